@@ -1,0 +1,16 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** The `YYYY-MM-DD` of a date, in that date's own zone. */
+export const toCalendarDate = (date: Date) => formatISO(date, { representation: 'date' });
+
+/** Local midnight of a `YYYY-MM-DD`. `new Date` would give UTC's, a day early in the Americas. */
+export const fromCalendarDate = (date: string) => parseISO(date);
+
+/** The calendar date on a farm at an instant. */
+export const dateIn = (timeZone: string, instant: Date | string = new Date()) =>
+  toCalendarDate(new TZDate(new Date(instant), timeZone));
+
+export const daysAfter = (date: string, days: number) => toCalendarDate(addDays(fromCalendarDate(date), days));

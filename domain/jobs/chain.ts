@@ -1,0 +1,57 @@
+import type { Job, Payload } from '../records';
+import type { JobStatus } from '../records/job';
+
+// A chain is a recommendation, its work order and their actuals. All share one `chainId`.
+
+type JobContent = Payload<'job'>;
+
+export const isPlan = (job: Pick<Job, 'stage'>) => job.stage === 'recommendation' || job.stage === 'work_order';
+
+/** Submitted, and neither cancelled nor voided. Only such jobs count in any total. */
+export const isLive = (job: Pick<Job, 'status'>) => job.status === 'todo' || job.status === 'done';
+
+export const liveWorkOrder = <J extends Job>(chain: readonly J[]) =>
+  chain.find((job) => job.stage === 'work_order' && isLive(job));
+
+export const actualsOn = <J extends Job>(chain: readonly J[], fieldId: string) =>
+  chain.filter((job) => job.stage === 'actual' && isLive(job) && job.fieldIds.includes(fieldId));
+
+export const isFieldFinished = (chain: readonly Job[], fieldId: string) =>
+  actualsOn(chain, fieldId).some((actual) => !actual.moreToDo);
+
+/** What the field's part-done actuals have left. If they cover it all, a new pass starts afresh. */
+export function remainingAreaHa(chain: readonly Job[], field: { id: string; areaHa: number }): number {
+  const treated = actualsOn(chain, field.id).reduce(
+    (sum, actual) => sum + (actual.moreToDo ? (actual.treatedAreaHa ?? 0) : 0),
+    0,
+  );
+  return treated < field.areaHa ? field.areaHa - treated : field.areaHa;
+}
+
+/** A plan is done when each of its fields has a finishing actual. */
+export function statusIn(job: JobContent, chain: readonly Job[]): JobStatus {
+  if (!isLive(job) || job.stage === 'observation') return job.status;
+  if (job.stage === 'actual') return 'done';
+  // A task with no products has nothing to record, so it can simply be ticked off.
+  if (!job.lines.length && !chain.some((other) => other.stage === 'actual')) return job.status;
+  return job.fieldIds.every((fieldId) => isFieldFinished(chain, fieldId)) ? 'done' : 'todo';
+}
+
+/** The other jobs that hold the place this one claims: a chain's one work order, or a field's one finish. */
+export function rivalsOf(job: JobContent, others: readonly Job[]): Job[] {
+  if (!isLive(job)) return [];
+  if (job.stage === 'work_order') return others.filter((other) => other.stage === 'work_order' && isLive(other));
+  if (job.stage !== 'actual' || job.moreToDo) return [];
+  return job.fieldIds.flatMap((fieldId) => actualsOn(others, fieldId)).filter((other) => !other.moreToDo);
+}
+
+export function groupByChain<J extends Job>(jobs: Iterable<J>): Map<string, J[]> {
+  const chains = new Map<string, J[]>();
+  for (const job of jobs) {
+    const key = job.chainId ?? job.id;
+    const chain = chains.get(key);
+    if (chain) chain.push(job);
+    else chains.set(key, [job]);
+  }
+  return chains;
+}

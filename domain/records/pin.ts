@@ -1,0 +1,3 @@
+import { GeoPoint, Id, listOf, LongText, shape } from './parts';
+
+export const PinSchema = shape({ point: GeoPoint, note: LongText, photoKeys: listOf(Id, 50) });

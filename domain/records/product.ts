@@ -1,0 +1,18 @@
+import Type from 'typebox';
+import { rateUnits } from '../units';
+import { LabelFacts } from './label';
+import { Amount, AmountUnitName, Id, Name, nullable, PositiveAmount, shape, ShortText } from './parts';
+
+export const ProductSchema = shape({
+  name: Name,
+  activeIngredient: ShortText,
+  unit: Type.Enum(rateUnits, { default: 'L/ha' }),
+  labelMinRate: nullable(Amount),
+  labelMaxRate: nullable(PositiveAmount),
+  seedsPerBag: nullable(Type.Integer({ minimum: 1, maximum: 1e12 })),
+  costPerUnit: nullable(Amount),
+  costUnit: nullable(AmountUnitName),
+  labelDocKey: nullable(Id),
+  sdsDocKey: nullable(Id),
+  ...LabelFacts.properties,
+});

@@ -1,0 +1,3 @@
+export const chainTag = (chainId: string) => `chain:${chainId}`;
+
+export const actualsTag = (fieldId: string) => `actuals:${fieldId}`;

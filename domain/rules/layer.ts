@@ -1,0 +1,8 @@
+import { can } from '../permissions';
+import type { RecordRules } from './types';
+
+export const layerRules: RecordRules<'layer'> = {
+  mayWrite: (actor) => can(actor.role, 'editLayers'),
+  references: (layer) => [['field', layer.fieldId]],
+  files: (layer) => [layer.fileKey],
+};

@@ -1,0 +1,48 @@
+import { limits } from '../limits';
+import { can } from '../permissions';
+import type { Entity, Payload, RecordOf } from '../records';
+import type { RecordMeta } from '../records/parts';
+import { forbidden, Refusal } from '../refusal';
+import { rulesFor } from '../rules';
+import type { WriteContext } from '../rules/types';
+
+// The steps of a write that a device takes before saving and the server takes again.
+
+export function checkAllowed<E extends Entity>(
+  entity: E,
+  next: Payload<E> | undefined,
+  { actor, stored, farm }: WriteContext<E>,
+) {
+  if (!rulesFor(entity).mayWrite(actor, next, stored, farm)) throw forbidden();
+}
+
+export function settle<E extends Entity>(entity: E, payload: Payload<E>, context: WriteContext<E>): Payload<E> {
+  const settled = rulesFor(entity).settle?.(payload, context) ?? payload;
+  if (JSON.stringify(settled).length > limits.recordChars)
+    throw new Refusal('record_too_large', 'This record is too large to save.');
+  return settled;
+}
+
+type Authorship<E extends Entity> = Pick<WriteContext<E>, 'id' | 'actor' | 'now' | 'stored'> & {
+  farm: { id: string; orgId?: string };
+};
+
+export function toRecord<E extends Entity>(
+  entity: E,
+  payload: Payload<E>,
+  version: number,
+  { id, actor, farm, now, stored }: Authorship<E>,
+): RecordOf<E> {
+  const meta: RecordMeta = {
+    id,
+    ...(rulesFor(entity).catalogue
+      ? { farmId: null, orgId: stored?.orgId ?? (can(actor.role, 'bringCatalogue') ? actor.orgId : farm.orgId) }
+      : { farmId: farm.id }),
+    authorId: stored?.authorId ?? actor.userId,
+    authorName: stored?.authorName ?? actor.name,
+    version,
+    createdAt: stored?.createdAt ?? now,
+    updatedAt: now,
+  };
+  return { ...payload, ...meta };
+}
