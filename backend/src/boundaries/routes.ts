@@ -1,0 +1,17 @@
+import { buffer } from 'node:stream/consumers';
+import { requireMember } from '../farms/repository';
+import { IdParams, type Routes } from '../http/context';
+import { receiveFile, wholeStream } from '../http/uploads';
+import { readBoundaries } from './read';
+
+export const boundaryRoutes: Routes = async (app, { pool }) => {
+  app.post(
+    '/farms/:id/imports/boundaries',
+    { schema: { summary: 'Preview the fields in a file', params: IdParams, consumes: ['multipart/form-data'] } },
+    async (request) => {
+      await requireMember(pool, request.user, request.params.id);
+      const upload = await receiveFile(request);
+      return readBoundaries(await buffer(wholeStream(upload)), upload.filename);
+    },
+  );
+};

@@ -1,0 +1,50 @@
+import { actorOf, type User } from '../../../domain/account';
+import type { Role } from '../../../domain/permissions';
+import { notFound, Refusal } from '../../../domain/refusal';
+import { revealTo } from '../../../domain/rules';
+import type { Row } from '../../../domain/sync/ledger';
+import type { Queryable } from '../database/pool';
+import { fileTag } from '../sync/repository';
+
+export interface MediaFile {
+  fileKey: string;
+  farmId: string;
+  uploaderId: string;
+  name: string;
+  mimeType: string;
+  size: number;
+  sha256: string;
+}
+
+/** Claims a key. The same person sending the same bytes again is a retry, and succeeds. */
+export async function insertMedia(db: Queryable, file: MediaFile) {
+  const { rowCount } = await db.query(
+    `INSERT INTO media (file_key, farm_id, uploader_id, name, mime_type, size, sha256) VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (file_key) DO UPDATE SET size = media.size
+     WHERE media.uploader_id = excluded.uploader_id AND media.sha256 = excluded.sha256`,
+    [file.fileKey, file.farmId, file.uploaderId, file.name, file.mimeType, file.size, file.sha256],
+  );
+  if (!rowCount) throw new Refusal('file_key_taken', 'Another file is already stored under this key.', undefined, 409);
+}
+
+/** A file that the user may fetch: one named by a record they can see, or their own upload to a farm they are on. */
+export async function requireMedia(db: Queryable, user: User, fileKey: string): Promise<MediaFile> {
+  const {
+    rows: [file],
+  } = await db.query<MediaFile & { own: boolean }>(
+    `SELECT file_key AS "fileKey", farm_id AS "farmId", uploader_id AS "uploaderId", name, mime_type AS "mimeType",
+            size::float8, sha256,
+            uploader_id = $2 AND EXISTS (SELECT FROM memberships m WHERE m.user_id = $2 AND m.farm_id = media.farm_id) AS own
+     FROM media WHERE file_key = $1`,
+    [fileKey, user.id],
+  );
+  if (!file) throw notFound();
+  if (file.own) return file;
+  const { rows: owners } = await db.query<Row & { role: Role }>(
+    `SELECT r.entity, r.data AS record, m.role FROM records r JOIN memberships m ON m.farm_id = r.space_id
+     WHERE m.user_id = $1 AND r.tags @> ARRAY[$2] AND NOT r.deleted AND (r.space_id = $3 OR r.copied_from IS NOT NULL)`,
+    [user.id, fileTag(fileKey), file.farmId],
+  );
+  if (!owners.some(({ entity, record, role }) => revealTo(actorOf(user, role), entity, record))) throw notFound();
+  return file;
+}

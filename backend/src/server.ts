@@ -1,0 +1,10 @@
+import { readSettings } from './settings';
+import { startBackend } from './start';
+
+try {
+  const backend = await startBackend(readSettings(process.env));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void backend.stop());
+} catch (error) {
+  console.error(`Fieldfare cannot start: ${error instanceof Error ? error.message : String(error)}`);
+  process.exit(1);
+}

@@ -1,0 +1,117 @@
+import type pg from 'pg';
+import type { User } from '../../../domain/account';
+import { fileKeysOf, referencesOf, rulesFor } from '../../../domain/rules';
+import { judge, readChange, rejection, type ReadChange } from '../../../domain/sync/judge';
+import { Ledger } from '../../../domain/sync/ledger';
+import type { Change, PushResult } from '../../../domain/sync/protocol';
+import { inTransaction, type Queryable } from '../database/pool';
+import { requireMember } from '../farms/repository';
+import { lockCatalogues, spreadCatalogue } from './catalogues';
+import { findReceipts, saveReceipts } from './receipts';
+import { lockSpace, rowsById, rowsByTag, saveLedger } from './repository';
+
+/** Neighbouring items that can share a transaction. */
+interface Run {
+  farmId: string;
+  catalogue: boolean;
+  changes: ReadChange[];
+}
+
+const distinct = (values: string[]) => [...new Set(values)];
+
+async function fillLedger(tx: Queryable, ledger: Ledger, { farmId, changes }: Run) {
+  const ids = distinct(
+    changes.flatMap(({ entity, entityId, payload }) => [
+      entityId,
+      ...referencesOf(entity, payload).map(([, id]) => id),
+    ]),
+  );
+  for (const row of await rowsById(tx, farmId, ids)) ledger.load(row);
+  const tags = distinct(
+    changes.flatMap(({ entity, entityId, payload }) => rulesFor(entity).needs?.(entityId, payload, ledger) ?? []),
+  );
+  for (const row of await rowsByTag(tx, farmId, tags, ids)) ledger.load(row);
+}
+
+/** The record ids and file keys in a run that are taken outside this farm's view. */
+async function findForeign(tx: Queryable, user: User, ledger: Ledger, { farmId, catalogue, changes }: Run) {
+  const recordIds = changes.map((change) => change.entityId).filter((id) => catalogue || !ledger.rows.has(id));
+  const fileKeys = changes.flatMap(({ entity, payload }) => fileKeysOf(entity, payload));
+  if (!recordIds.length && !fileKeys.length) return new Set<string>();
+  const { rows } = await tx.query<{ id: string }>(
+    `SELECT id FROM records WHERE id = ANY($2) AND copied_from IS NULL AND space_id <> $1
+       AND space_id NOT IN (SELECT org_id FROM farm_catalogues WHERE farm_id = $1)
+     UNION ALL
+     SELECT file_key FROM media WHERE file_key = ANY($3) AND farm_id <> $1 AND NOT ($4 AND uploader_id = $5)`,
+    [farmId, recordIds, fileKeys, catalogue, user.id],
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Catalogue writes are judged against the farm's copies, then stored with their organisation. */
+async function saveToCatalogues(tx: Queryable, ledger: Ledger) {
+  const byOrganisation = new Map<string, Ledger>();
+  for (const row of ledger.written.values()) {
+    const orgId = String(row.record.orgId);
+    if (!byOrganisation.has(orgId)) byOrganisation.set(orgId, new Ledger(ledger.clock));
+    byOrganisation.get(orgId)?.write(row);
+  }
+  for (const [orgId, own] of byOrganisation) {
+    await saveLedger(tx, orgId, own);
+    await spreadCatalogue(tx, orgId, [...own.written.keys()]);
+  }
+}
+
+async function applyRun(tx: Queryable, user: User, run: Run, results: Map<string, PushResult>) {
+  // Checked before the lock, so that an outsider cannot hold it, and again under it, so that a removal counts at once.
+  await requireMember(tx, user, run.farmId);
+  if (run.catalogue) await lockCatalogues(tx);
+  const ledger = await lockSpace(tx, run.farmId);
+  const { actor, farm } = await requireMember(tx, user, run.farmId);
+
+  for (const receipt of await findReceipts(
+    tx,
+    user.id,
+    run.changes.map((change) => change.id),
+  )) {
+    results.set(receipt.id, { ...receipt, status: 'ok' });
+  }
+  await fillLedger(tx, ledger, run);
+  const court = { actor, farm, ledger, results, foreign: await findForeign(tx, user, ledger, run) };
+  const applied = [];
+  for (const change of run.changes) {
+    if (results.has(change.id)) continue;
+    const result = judge(change, court);
+    results.set(change.id, result);
+    if (result.status === 'ok') applied.push(result);
+  }
+  await (run.catalogue ? saveToCatalogues(tx, ledger) : saveLedger(tx, run.farmId, ledger));
+  await saveReceipts(tx, user.id, applied);
+}
+
+/** Applies outbox items in order. One that is refused does not stop those that are independent of it. */
+export async function pushChanges(pool: pg.Pool, user: User, items: Change[]): Promise<PushResult[]> {
+  const results = new Map<string, PushResult>();
+  const runs: Run[] = [];
+  for (const item of items) {
+    try {
+      const change = readChange(item);
+      const catalogue = !!rulesFor(change.entity).catalogue;
+      const last = runs.at(-1);
+      if (last?.farmId === item.farmId && last.catalogue === catalogue) last.changes.push(change);
+      else runs.push({ farmId: item.farmId, catalogue, changes: [change] });
+    } catch (error) {
+      results.set(item.id, rejection(item.id, error));
+    }
+  }
+  for (const run of runs) {
+    await inTransaction(pool, (tx) => applyRun(tx, user, run, results)).catch(async (error: unknown) => {
+      const ids = run.changes.map((change) => change.id);
+      for (const id of ids) results.set(id, rejection(id, error));
+      // What was applied before the user lost the farm is still acknowledged.
+      for (const receipt of await findReceipts(pool, user.id, ids))
+        results.set(receipt.id, { ...receipt, status: 'ok' });
+    });
+  }
+  return items.flatMap((item) => results.get(item.id) ?? []);
+}

@@ -1,0 +1,21 @@
+import type { Queryable } from '../database/pool';
+
+interface Receipt {
+  id: string;
+  version: number;
+}
+
+export async function findReceipts(db: Queryable, userId: string, itemIds: string[]): Promise<Receipt[]> {
+  const { rows } = await db.query<Receipt>(
+    'SELECT item_id AS id, version FROM receipts WHERE user_id = $1 AND item_id = ANY($2)',
+    [userId, itemIds],
+  );
+  return rows;
+}
+
+export async function saveReceipts(tx: Queryable, userId: string, receipts: Receipt[]) {
+  await tx.query(
+    'INSERT INTO receipts (user_id, item_id, version) SELECT $1, * FROM unnest($2::uuid[], $3::integer[])',
+    [userId, receipts.map((receipt) => receipt.id), receipts.map((receipt) => receipt.version)],
+  );
+}

@@ -1,0 +1,71 @@
+import type { Entity, RecordOf } from '../../../domain/records';
+import { fileKeysOf } from '../../../domain/rules';
+import { Ledger, tagsOf, type Row } from '../../../domain/sync/ledger';
+import { parseStamp } from '../../../domain/sync/stamp';
+import { onlyRow, type Queryable } from '../database/pool';
+import { announce } from '../live/announce';
+
+export const fileTag = (fileKey: string) => `file:${fileKey}`;
+
+/** Takes a farm's or organisation's lock until the transaction ends, and gives an empty ledger on its clock. */
+export async function lockSpace(tx: Queryable, spaceId: string): Promise<Ledger> {
+  const { clock } = onlyRow(
+    await tx.query<{ clock: string }>('SELECT clock FROM spaces WHERE id = $1 FOR NO KEY UPDATE', [spaceId]),
+  );
+  return new Ledger(Number(clock));
+}
+
+export async function rowsById(db: Queryable, spaceId: string, ids: string[]): Promise<Row[]> {
+  const { rows } = await db.query<Row>(
+    'SELECT entity, deleted, data AS record FROM records WHERE space_id = $1 AND id = ANY($2)',
+    [spaceId, ids],
+  );
+  return rows;
+}
+
+/** The rows that carry any of `tags`, less those whose ids the caller already has. */
+export async function rowsByTag(db: Queryable, spaceId: string, tags: string[], except: string[] = []): Promise<Row[]> {
+  if (!tags.length) return [];
+  const { rows } = await db.query<Row>(
+    `SELECT entity, deleted, data AS record FROM records WHERE space_id = $1 AND id IN (
+       SELECT r.id FROM unnest($2::text[]) tag, LATERAL (SELECT id FROM records WHERE tags @> ARRAY[tag] OFFSET 0) r
+       EXCEPT SELECT unnest($3::uuid[]))`,
+    [spaceId, tags, except],
+  );
+  return rows;
+}
+
+/** A farm's existing records of one kind, unredacted. Pass them through `revealTo` before they leave. */
+export async function recordsOf<E extends Entity>(db: Queryable, farmId: string, entity: E): Promise<RecordOf<E>[]> {
+  const { rows } = await db.query<{ data: RecordOf<E> }>(
+    'SELECT data FROM records WHERE space_id = $1 AND entity = $2 AND NOT deleted ORDER BY stamp',
+    [farmId, entity],
+  );
+  return rows.map((row) => row.data);
+}
+
+/** Stores what a ledger wrote, advances the space's clock and tells its devices. */
+export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger) {
+  const rows = [...ledger.written.values()];
+  if (!rows.length) return;
+  await tx.query(
+    `WITH clock AS (UPDATE spaces SET clock = $2 WHERE id = $1)
+     INSERT INTO records (space_id, id, entity, stamp, deleted, tags, data)
+     SELECT $1, id, entity, stamp, deleted, string_to_array(tags, ' '), data
+     FROM ROWS FROM (unnest($3::uuid[]), unnest($4::text[]), unnest($5::bigint[]), unnest($6::boolean[]),
+                     unnest($7::text[]), json_array_elements($8::json)) AS r (id, entity, stamp, deleted, tags, data)
+     ON CONFLICT (id, space_id) DO UPDATE
+     SET stamp = excluded.stamp, deleted = excluded.deleted, tags = excluded.tags, data = excluded.data`,
+    [
+      spaceId,
+      ledger.clock,
+      rows.map((row) => row.record.id),
+      rows.map((row) => row.entity),
+      rows.map((row) => parseStamp(row.record.updatedAt)),
+      rows.map((row) => row.deleted),
+      rows.map((row) => [...tagsOf(row), ...fileKeysOf(row.entity, row.record).map(fileTag)].join(' ')),
+      JSON.stringify(rows.map((row) => row.record)),
+    ],
+  );
+  await announce(tx, { farmId: spaceId });
+}
