@@ -1,0 +1,6 @@
+import type { DeviceServices } from './device';
+import type { MapServices } from './map';
+import type { NotificationServices } from './notifications';
+
+/** Everything that an entry point hands to the app. */
+export type Services = DeviceServices & MapServices & NotificationServices;

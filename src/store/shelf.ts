@@ -1,0 +1,73 @@
+import { Refusal } from '../../domain/refusal';
+import type { KeyValueStore } from '../services/device';
+
+/** Part of every key. A later format is written beside this one, then this one is removed. */
+export const STORE_FORMAT = 1;
+
+/** Pads a counter so that keys sort in numeric order. */
+export const ordinal = (count: number) => String(count).padStart(10, '0');
+
+export const lastPart = (key: string) => key.slice(key.lastIndexOf('/') + 1);
+
+/** The part of the device's storage that belongs to one account on one server. Values are JSON. */
+export class Shelf {
+  private keeping: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly storage: KeyValueStore,
+    private readonly root: string,
+    private readonly known: Set<string>,
+  ) {}
+
+  static async open(storage: KeyValueStore, accountKey: string) {
+    const root = `v${STORE_FORMAT}/${accountKey}/`;
+    const own = (await storage.keys()).filter((key) => key.startsWith(root));
+    return new Shelf(storage, root, new Set(own.map((key) => key.slice(root.length))));
+  }
+
+  keys(prefix: string): string[] {
+    return [...this.known].filter((key) => key.startsWith(prefix)).sort();
+  }
+
+  async read<T>(keys: string[]): Promise<T[]> {
+    if (!keys.length) return [];
+    const values = await this.storage.read(keys.map((key) => this.root + key));
+    return values.flatMap((value) => (value ? [JSON.parse(value) as T] : []));
+  }
+
+  /** Writes a key that is never written again: on iOS, a crash while overwriting can lose a value. */
+  async add(key: string, json: string) {
+    try {
+      await this.storage.write(this.root + key, json);
+    } catch (cause) {
+      throw Object.assign(
+        new Refusal('storage_failed', 'This device could not save. Free some space and try again.', undefined, 507),
+        { cause },
+      );
+    }
+    this.known.add(key);
+  }
+
+  async remove(keys: string[]) {
+    if (!keys.length) return;
+    await this.storage.remove(keys.map((key) => this.root + key));
+    for (const key of keys) this.known.delete(key);
+  }
+
+  /** Replaces a small value, such as a setting or a half-typed form. Null forgets it. */
+  keep(name: string, value: unknown): Promise<void> {
+    const kept = this.keeping.then(async () => {
+      const older = this.keys(`kept/${name}/`);
+      const next = Number(lastPart(older.at(-1) ?? '0')) + 1;
+      if (value !== null) await this.add(`kept/${name}/${ordinal(next)}`, JSON.stringify(value));
+      await this.remove(older);
+    });
+    this.keeping = kept.catch(() => {});
+    return kept;
+  }
+
+  async recall<T>(name: string): Promise<T | undefined> {
+    await this.keeping;
+    return (await this.read<T>(this.keys(`kept/${name}/`).slice(-1)))[0];
+  }
+}

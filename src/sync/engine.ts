@@ -1,0 +1,132 @@
+import { createStore } from 'zustand/vanilla';
+import type { Problem } from '../../domain/refusal';
+import { viewpointOf } from '../../domain/sync/protocol';
+import { hasStatus, isUnreachable } from '../http/client';
+import { refreshAccount } from './account';
+import { Listeners } from './listeners';
+import { oneAtATime } from './one-at-a-time';
+import { toProblem, type SyncParts } from './parts';
+import { pullFarm, type FarmNews } from './pull';
+import { pushOutbox } from './push';
+import { clearFinished, uploadFiles } from './uploads';
+
+export interface EngineState {
+  online: boolean;
+  running: boolean;
+  /** Why the last attempt stopped short. */
+  problem: Problem | null;
+}
+
+/** Pushes the outbox, then pulls. One sync runs at a time; failures are reported in `state`, never thrown. */
+export class SyncEngine {
+  readonly state = createStore<EngineState>(() => ({ online: true, running: false, problem: null }));
+  readonly news = new Listeners<FarmNews>();
+  private readonly wanted = new Set<string>();
+  private everythingWanted = false;
+  private stopped = false;
+
+  constructor(private readonly parts: SyncParts) {}
+
+  /** Syncs the account, every kept farm and all waiting files. */
+  async syncAll() {
+    this.everythingWanted = true;
+    await this.syncFarms([]);
+  }
+
+  /** Sends the outbox and pulls these farms. Files go separately, so a large one holds up no record. */
+  async syncFarms(farmIds: string[]) {
+    for (const farmId of farmIds) this.wanted.add(farmId);
+    await this.exchangeRecords();
+    if (!this.state.getState().problem) await this.sendFiles();
+  }
+
+  afterSave() {
+    if (this.state.getState().online) void this.syncFarms([]);
+  }
+
+  stop() {
+    this.stopped = true;
+  }
+
+  private readonly sendFiles = oneAtATime(() => this.attempt(() => uploadFiles(this.parts)));
+
+  private readonly exchangeRecords = oneAtATime(async () => {
+    this.state.setState({ running: true });
+    await this.attempt(async () => {
+      await this.pushAndPull();
+      this.state.setState({ problem: null });
+    });
+    this.state.setState({ running: false });
+  });
+
+  private async attempt(work: () => Promise<void>) {
+    if (this.stopped) return;
+    try {
+      await work();
+    } catch (error) {
+      this.everythingWanted = true;
+      this.state.setState({ problem: toProblem(error) });
+    }
+  }
+
+  private async pushAndPull() {
+    const { workspace } = this.parts;
+    const everything = this.everythingWanted;
+    const asked = new Set(this.wanted);
+    this.everythingWanted = false;
+    this.wanted.clear();
+
+    await pushOutbox(this.parts);
+    if (everything) await refreshAccount(this.parts);
+    for (const { item, progress } of workspace.outbox.entries) if (progress === 'accepted') asked.add(item.farmId);
+
+    const { currentFarmId } = workspace.profile;
+    const kept = workspace.keptFarms.map(({ farmId }) => farmId);
+    const farmIds = [...new Set(everything ? [...kept, ...asked] : asked)];
+    const synced: Record<string, string> = {};
+    let failure: unknown;
+    for (const farmId of farmIds.sort((a, b) => Number(b === currentFarmId) - Number(a === currentFarmId))) {
+      if (this.stopped || isUnreachable(failure)) break;
+      try {
+        if (kept.includes(farmId)) {
+          if (asked.has(farmId) || (await this.isBehind(farmId))) await pullFarm(this.parts, farmId, this.news.emit);
+          synced[farmId] = new Date().toISOString();
+        }
+        await this.land(farmId);
+      } catch (error) {
+        // A farm that answers 404 has been lost, which the account will confirm.
+        if (hasStatus(error, 404) && !everything) void this.syncAll();
+        else failure = error;
+      }
+    }
+    if (Object.keys(synced).length)
+      await workspace.updateProfile({ syncedAt: { ...workspace.profile.syncedAt, ...synced } });
+    if (failure) throw failure;
+  }
+
+  /** Compares with the account just fetched, so forty quiet farms cost one request. */
+  private async isBehind(farmId: string) {
+    const { workspace } = this.parts;
+    const { replica, standing } = await workspace.load(farmId);
+    const { memberships, epoch } = workspace.profile;
+    const newest = memberships.find((membership) => membership.farmId === farmId)?.cursor;
+    const { mark } = replica;
+    return (
+      !replica.whole ||
+      mark?.cursor !== newest ||
+      mark?.epoch !== epoch ||
+      mark.viewpoint !== viewpointOf(standing.actor)
+    );
+  }
+
+  /** The pull that followed a push has brought back the server's version of everything accepted. */
+  private async land(farmId: string) {
+    const { workspace } = this.parts;
+    const items = workspace.outbox.entries.flatMap(({ item, progress }) =>
+      item.farmId === farmId && progress === 'accepted' ? item : [],
+    );
+    for (const item of items) workspace.outbox.update(item.id, { progress: 'landed' });
+    if (items.length) workspace.showOutbox(items);
+    await clearFinished(this.parts);
+  }
+}

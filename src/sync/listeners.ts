@@ -1,0 +1,11 @@
+export class Listeners<T> {
+  private readonly listeners = new Set<(event: T) => void>();
+
+  /** Listens until the returned function is called. */
+  add = (listener: (event: T) => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  emit = (event: T) => this.listeners.forEach((listener) => listener(event));
+}

@@ -1,0 +1,79 @@
+import { limits } from '../../domain/limits';
+import { referencesOf } from '../../domain/rules';
+import type { PushResult } from '../../domain/sync/protocol';
+import type { OutboxEntry, OutboxItem } from '../store/outbox';
+import { toProblem, type SyncParts } from './parts';
+
+/** Small enough to get through a weak signal before the request times out. */
+const BATCH_CHARS = 1_500_000;
+
+const needsAny = ({ entity, entityId, payload }: OutboxItem, recordIds: Set<string>) =>
+  recordIds.size > 0 && referencesOf(entity, payload).some(([, id]) => id !== entityId && recordIds.has(id));
+
+/** The items that can go now. One waits only for an earlier change to its record, or for a record that it names. */
+function nextBatch(entries: OutboxEntry[]) {
+  const unsent = entries.filter((entry) => entry.progress === 'queued');
+  const uncreated = new Set(unsent.filter(({ item }) => item.op === 'create').map(({ item }) => item.entityId));
+  const held = new Set<string>();
+  const items: OutboxItem[] = [];
+  const json: string[] = [];
+  let chars = 0;
+  for (const { item, verdict } of unsent) {
+    if (verdict || held.has(item.entityId) || needsAny(item, uncreated)) {
+      held.add(item.entityId);
+      continue;
+    }
+    const text = JSON.stringify(item);
+    items.push(item);
+    json.push(text);
+    uncreated.delete(item.entityId);
+    chars += text.length;
+    if (items.length === limits.batchItems || chars > BATCH_CHARS) break;
+  }
+  return { items, body: `{"items":[${json.join()}]}` };
+}
+
+async function takeResults({ workspace: { outbox } }: SyncParts, items: OutboxItem[], results: PushResult[]) {
+  const failed = new Set<string>();
+  const uncreated = new Set<string>();
+  for (const [index, item] of items.entries()) {
+    const result = results[index];
+    if (result?.id !== item.id) throw new Error('The reply does not match the items sent');
+    if (result.status === 'ok') {
+      outbox.update(item.id, { progress: 'accepted', lastError: undefined });
+      continue;
+    }
+    // What failed only because something before it did stays queued, and goes once that is settled.
+    if (!failed.has(item.entityId) && !needsAny(item, uncreated)) await outbox.block(item.id, result);
+    failed.add(item.entityId);
+    if (item.op === 'create') uncreated.add(item.entityId);
+  }
+}
+
+/** Sends the outbox in order, until nothing more can go. */
+export async function pushOutbox(parts: SyncParts) {
+  const { api, workspace } = parts;
+  for (;;) {
+    const { items, body } = nextBatch(workspace.outbox.entries);
+    if (!items.length) return;
+    try {
+      const headers = { 'Content-Type': 'application/json' };
+      const { results } = await api.request<{ results: PushResult[] }>({
+        url: '/sync/outbox',
+        method: 'POST',
+        headers,
+        data: body,
+        transformRequest: [],
+      });
+      await takeResults(parts, items, results);
+    } catch (error) {
+      await workspace.outbox.noteFailure(
+        items.map((item) => item.id),
+        toProblem(error),
+      );
+      throw error;
+    } finally {
+      workspace.showOutbox(items);
+    }
+  }
+}
