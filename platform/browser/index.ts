@@ -1,0 +1,20 @@
+import type { Services } from '../../src/services';
+import { newId } from '../shared/ids';
+import { watchNetwork } from '../shared/network';
+import { DateInput } from './DateInput';
+import { files } from './files';
+import { mapServices } from './map';
+import { notificationServices } from './notifications';
+import { secrets, storage } from './storage';
+
+export const browserServices = (serverUrl: string): Services => ({
+  serverUrl,
+  storage,
+  secrets,
+  files,
+  newId,
+  network: watchNetwork(serverUrl),
+  DateInput,
+  ...mapServices(),
+  ...notificationServices(),
+});

@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileStore } from '../../src/services/device';
+import { newId } from '../shared/ids';
+
+const fileNamed = (name: string) => new File(Paths.document, name);
+
+/** Fills a scratch file and then moves it into place, so that no half-written file is ever seen. */
+async function place(name: string, fill: (scratch: File) => unknown) {
+  const scratch = new File(Paths.cache, newId());
+  const target = fileNamed(name);
+  await fill(scratch);
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await scratch.move(target, { overwrite: true });
+  return target.size;
+}
+
+export const files: FileStore = {
+  write: async (name, bytes) => void (await place(name, (scratch) => scratch.write(bytes))),
+  copyIn: (name, uri) => place(name, (scratch) => new File(uri).copy(scratch)),
+  async uriOf(name) {
+    const file = fileNamed(name);
+    return file.exists ? file.uri : null;
+  },
+  bytesAt: (uri) => new File(uri).bytes(),
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name, size }) => ({ name, size: size ?? 0 })) : [];
+  },
+  async remove(name) {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+  },
+  async attach(form, { uri, name, mimeType }) {
+    // React Native's FormData streams a file from its address.
+    form.append('file', { uri, name, type: mimeType } as unknown as Blob);
+  },
+  async share(fileName, bytes, mimeType) {
+    const file = new File(Paths.cache, 'shared', fileName.replace(/[/\\:*?"<>|%#]/g, '-'));
+    file.create({ intermediates: true, overwrite: true });
+    await file.write(bytes);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,56 @@
+import { createContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { Farm } from '../../domain/account';
+import { dateIn } from '../../domain/dates';
+import type { Ability, Actor } from '../../domain/permissions';
+import type { Entity, RecordOf } from '../../domain/records';
+import { currentSeason } from '../../domain/seasons';
+import type { Draft } from '../store/editor';
+import type { FarmView } from '../store/farm-view';
+import type { OutboxItem } from '../store/outbox';
+import { useProvided } from './useServices';
+import { useProfile, useSession } from './useSession';
+
+/** The open farm. Screens that can reach it can rely on its records being whole. */
+export interface OpenFarm {
+  farm: Farm;
+  actor: Actor;
+  view: FarmView;
+  can(ability: Ability): boolean;
+  save<E extends Entity>(entity: E, draft: Draft<E>, onRival?: OutboxItem['onRival']): Promise<RecordOf<E>>;
+  remove(entity: Entity, id: string): Promise<void>;
+}
+
+export const FarmContext = createContext<OpenFarm | null>(null);
+
+export const useFarm = () => useProvided(FarmContext);
+
+/** The open farm's records of one kind. The table is a new object whenever any of them changes. */
+export function useTable<E extends Entity>(entity: E) {
+  const { view } = useFarm();
+  return useStore(useSession().workspace.state, () => view.table(entity));
+}
+
+export const useToday = () => dateIn(useFarm().farm.timeZone);
+
+/** The season that the user is looking at, which is the current one until they choose another. */
+export function useSeason() {
+  const { workspace } = useSession();
+  const { farm } = useFarm();
+  const table = useTable('season');
+  const today = useToday();
+  const chosenId = useProfile((profile) => profile.seasonByFarm[farm.id]);
+  return useMemo(
+    () => ({
+      season: table.get(chosenId) ?? currentSeason(table.all(), today),
+      seasons: [...table.all()].sort((a, b) => b.startDate.localeCompare(a.startDate)),
+      chooseSeason(seasonId: string) {
+        // Choosing the current season is not remembered, so the app moves on when the next one starts.
+        const { [farm.id]: _before, ...others } = workspace.profile.seasonByFarm;
+        const isCurrent = seasonId === currentSeason(table.all(), today)?.id;
+        return workspace.updateProfile({ seasonByFarm: isCurrent ? others : { ...others, [farm.id]: seasonId } });
+      },
+    }),
+    [workspace, farm.id, table, chosenId, today],
+  );
+}

@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { colours, sizes, space, typeScale } from '../theme';
+
+export type TabRoutes = { Map: undefined; Jobs: undefined; More: undefined };
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tab = (title: string, icon: IconName) => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ color }: { color: string }) => <Icon name={icon} size={24} colour={color} />,
+});
+
+export function HomeTabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: colours.primary,
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelStyle: { ...typeScale.tiny, fontWeight: 'normal' },
+        tabBarStyle: { height: sizes.touch + space.md + bottom, borderTopWidth: 2 },
+      }}
+    >
+      <Tabs.Screen name="Map" component={MapScreen} options={tab(t('common.tabs.map'), 'map-outline')} />
+      <Tabs.Screen name="Jobs" component={JobsScreen} options={tab(t('common.tabs.jobs'), 'clipboard-outline')} />
+      <Tabs.Screen name="More" component={MoreScreen} options={tab(t('common.tabs.more'), 'grid-outline')} />
+    </Tabs.Navigator>
+  );
+}
