@@ -23,6 +23,7 @@ function fail(sentence: string): never {
 await ensureDatabase().catch((error: Error) => fail(databaseAdvice(error)));
 const backend = await startDevBackend({
   HOST: options.lan ? '0.0.0.0' : 'localhost',
+  PUBLIC_URL: `http://${host}:${PORT}`,
   CORS_ORIGINS: [host, 'localhost', '127.0.0.1'].map((name) => `http://${name}:${APP_PORT}`).join(),
 }).catch((error: NodeJS.ErrnoException) => {
   if (error.code === 'EADDRINUSE') fail(`Port ${PORT} is in use: stop what is using it, or set PORT to another.`);

@@ -3,7 +3,8 @@ import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 
 await build({
-  entryPoints: ['backend/src/server.ts'],
+  entryPoints: ['backend/src/server.ts', 'backend/src/**/*.worker.ts'],
+  entryNames: '[name]',
   outdir: 'dist/backend',
   bundle: true,
   packages: 'external',

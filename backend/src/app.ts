@@ -13,6 +13,7 @@ import { requireSignIn } from './auth/guard';
 import { features } from './features';
 import type { Parts } from './http/context';
 import { answerErrors } from './http/errors';
+import { limitRequests } from './http/rate-limit';
 
 /** The source that lets a page load images from a tile address such as `https://{s}.example.com/{z}/{x}/{y}.png`. */
 const tileSource = (template: string) => /^https?:\/\/[^/]+/.exec(template.replace('{s}', '*')) ?? [];
@@ -21,6 +22,7 @@ export async function createBackend(parts: Parts) {
   const { pool, settings } = parts;
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL },
+    trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: limits.requestBytes,
     genReqId: () => randomUUID(),
   });
@@ -57,6 +59,7 @@ export async function createBackend(parts: Parts) {
 
   await app.register(async (api) => {
     requireSignIn(api, pool);
+    await limitRequests(api, settings.REQUESTS_PER_MINUTE);
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
     api.get('/health', { config: { open: true }, logLevel: 'warn' }, async () => {
       await pool.query('SELECT 1');

@@ -2,6 +2,8 @@ import type { Services } from '../../src/services';
 import { newId } from '../shared/ids';
 import { watchNetwork } from '../shared/network';
 import { DateInput } from './DateInput';
+import { driveServices } from './drive';
+import { viewerServices } from './viewer';
 import { files } from './files';
 import { mapServices } from './map';
 import { notificationServices } from './notifications';
@@ -15,6 +17,8 @@ export const browserServices = (serverUrl: string): Services => ({
   newId,
   network: watchNetwork(serverUrl),
   DateInput,
-  ...mapServices(),
+  ...mapServices(serverUrl),
   ...notificationServices(),
+  ...driveServices(),
+  ...viewerServices(),
 });

@@ -10,7 +10,7 @@ import { FarmContext, type OpenFarm } from '../hooks/useFarm';
 import { useSession, useUser } from '../hooks/useSession';
 import { explainProblem } from '../i18n/explain';
 import { Navigator } from './Navigator';
-import { farmScreens } from './screens';
+import { openFarmScreens } from './screens';
 
 /** Shows a farm's screens once all of its records are on the device. */
 export function FarmRoot({ farmId }: { farmId: string }) {
@@ -41,7 +41,7 @@ export function FarmRoot({ farmId }: { farmId: string }) {
   if (!whole) return <FirstDownload farmId={farmId} name={open.farm.name} />;
   return (
     <FarmContext value={open}>
-      <Navigator screens={farmScreens} first="Home" />
+      <Navigator screens={openFarmScreens} first="Home" />
     </FarmContext>
   );
 }

@@ -1,4 +1,4 @@
 import type { MapServices } from '../../../src/services/map';
 import { LeafletMap } from './LeafletMap';
 
-export const mapServices = (): MapServices => ({ MapView: LeafletMap });
+export const mapServices = (_serverUrl: string): MapServices => ({ MapView: LeafletMap });

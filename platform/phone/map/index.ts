@@ -1,4 +1,4 @@
 import type { MapServices } from '../../../src/services/map';
 import { PhoneMap } from './PhoneMap';
 
-export const mapServices = (): MapServices => ({ MapView: PhoneMap });
+export const mapServices = (_serverUrl: string): MapServices => ({ MapView: PhoneMap });

@@ -1,5 +1,17 @@
 export { default as account } from './account.json';
+export { default as audit } from './audit.json';
+export { default as catalogue } from './catalogue.json';
 export { default as common } from './common.json';
+export { default as economics } from './economics.json';
+export { default as farm } from './farm.json';
+export { default as fields } from './fields.json';
 export { default as jobs } from './jobs.json';
+export { default as layers } from './layers.json';
+export { default as library } from './library.json';
 export { default as map } from './map.json';
+export { default as messages } from './messages.json';
+export { default as notifications } from './notifications.json';
+export { default as precision } from './precision.json';
+export { default as scouting } from './scouting.json';
 export { default as sync } from './sync.json';
+export { default as tankMix } from './tank-mix.json';

@@ -1,0 +1,3 @@
+import type { Routes } from '../http/context';
+
+export const productRoutes: Routes = async () => {};

@@ -1,0 +1,3 @@
+import type { Demo } from './farm';
+
+export async function seedLibrary(_demo: Demo) {}

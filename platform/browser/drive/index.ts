@@ -1,0 +1,3 @@
+import type { DriveServices } from '../../../src/services/drive';
+
+export const driveServices = (): DriveServices => ({});

@@ -1,0 +1,3 @@
+import type { ViewerServices } from '../../../src/services/viewer';
+
+export const viewerServices = (): ViewerServices => ({});

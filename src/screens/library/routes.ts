@@ -1,0 +1,5 @@
+import type { ScreensOf } from '../../navigation/types';
+
+export type LibraryRoutes = Record<never, never>;
+
+export const libraryScreens: ScreensOf<LibraryRoutes> = {};
