@@ -26,7 +26,13 @@ export function App({ services, gate }: { services: Services; gate: Gate }) {
           <ServicesContext value={services}>
             <GateContext value={gate}>
               <StatusBar style="dark" />
-              <CrashBoundary>{(fontsLoaded || fontError) && <Root />}</CrashBoundary>
+              <CrashBoundary>
+                {(fontsLoaded || fontError) && (
+                  <services.SoleInstance>
+                    <Root />
+                  </services.SoleInstance>
+                )}
+              </CrashBoundary>
               <PromptHost />
             </GateContext>
           </ServicesContext>

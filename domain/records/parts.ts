@@ -55,6 +55,8 @@ export interface RecordMeta {
   orgId?: string;
   authorId: string;
   authorName: string;
+  /** Who made the last change. */
+  editorId: string;
   version: number;
   createdAt: string;
   updatedAt: string;

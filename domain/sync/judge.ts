@@ -103,7 +103,12 @@ function decide(change: ReadChange, court: Court): PushResult {
     for (const { record: other, derived } of rules.consequences?.(record, context, onRival) ?? []) {
       ledger.write({
         entity,
-        record: { ...other, version: other.version + (derived ? 0 : 1), updatedAt: ledger.tick() },
+        record: {
+          ...other,
+          editorId: actor.userId,
+          version: other.version + (derived ? 0 : 1),
+          updatedAt: ledger.tick(),
+        },
         deleted: false,
       });
     }

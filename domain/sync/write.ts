@@ -40,6 +40,7 @@ export function toRecord<E extends Entity>(
       : { farmId: farm.id }),
     authorId: stored?.authorId ?? actor.userId,
     authorName: stored?.authorName ?? actor.name,
+    editorId: actor.userId,
     version,
     createdAt: stored?.createdAt ?? now,
     updatedAt: now,

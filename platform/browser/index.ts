@@ -7,6 +7,7 @@ import { viewerServices } from './viewer';
 import { files } from './files';
 import { mapServices } from './map';
 import { notificationServices } from './notifications';
+import { OneTab } from './OneTab';
 import { secrets, storage } from './storage';
 
 export const browserServices = (serverUrl: string): Services => ({
@@ -17,6 +18,7 @@ export const browserServices = (serverUrl: string): Services => ({
   newId,
   network: watchNetwork(serverUrl),
   DateInput,
+  SoleInstance: OneTab,
   ...mapServices(serverUrl),
   ...notificationServices(),
   ...driveServices(),

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import type { Services } from '../../src/services';
 import { newId } from '../shared/ids';
 import { watchNetwork } from '../shared/network';
@@ -17,6 +18,7 @@ export const phoneServices = (serverUrl: string): Services => ({
   newId,
   network: watchNetwork(serverUrl),
   DateInput,
+  SoleInstance: Fragment,
   ...mapServices(serverUrl),
   ...notificationServices(),
   ...driveServices(),

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 /** Durable text values. A value holds at most 2 MB, and no call is atomic across keys. */
 export interface KeyValueStore {
@@ -63,4 +63,6 @@ export interface StorageServices {
 export interface DeviceServices extends StorageServices {
   network: NetworkWatcher;
   DateInput: ComponentType<DateInputProps>;
+  /** Holds the app back until no other copy of it is using the store. */
+  SoleInstance: ComponentType<{ children: ReactNode }>;
 }

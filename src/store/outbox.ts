@@ -60,7 +60,7 @@ export class Outbox {
         lastError: tries ? attempts?.lastError : undefined,
       });
     }
-    outbox.count = Number(lastPart(keys.at(-1) ?? '0'));
+    outbox.count = parseInt(lastPart(keys.at(-1) ?? '0'), 10);
     await outbox.remove(items.flatMap((item) => item.replaces ?? []));
     return outbox;
   }
@@ -74,7 +74,7 @@ export class Outbox {
   }
 
   async add(item: OutboxItem): Promise<OutboxEntry> {
-    const key = `outbox/${ordinal(++this.count)}`;
+    const key = `outbox/${ordinal(++this.count)}-${item.id}`;
     await this.shelf.add(key, JSON.stringify(item));
     const entry = this.enter(key, item);
     // The item is saved. If clearing up fails, the next start finishes it.

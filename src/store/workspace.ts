@@ -105,6 +105,7 @@ export class Workspace {
   /** Takes a farm's records off the device. Its outbox items stay. */
   async eraseFarm(farmId: string) {
     await Replica.erase(this.shelf, farmId);
+    await this.shelf.remove(this.shelf.keys(`kept/farm/${farmId}/`));
     this.views.delete(farmId);
     this.loading.delete(farmId);
     const { [farmId]: _erased, ...syncedAt } = this.profile.syncedAt;
