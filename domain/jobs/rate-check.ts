@@ -1,6 +1,6 @@
 import type { Payload } from '../records';
 import type { RateCheck } from '../records/job';
-import { convertRate, exceeds, type Rate } from '../units';
+import { convertRate, exceeds, isConcentration, type Rate } from '../units';
 
 type Label = Pick<Payload<'product'>, 'unit' | 'labelMinRate' | 'labelMaxRate' | 'seedsPerBag' | 'cropLabels'>;
 
@@ -35,4 +35,30 @@ export function checkRate(
     return max === null ? 'unknown' : 'ok';
   });
   return worstFirst.find((result) => results.includes(result)) ?? 'unknown';
+}
+
+type Line = Rate & { productId: string };
+
+interface Mix {
+  lines: readonly Line[];
+  waterRateLha: number | null;
+}
+
+/** How much of a line's product the whole mix gives, in that line's unit: two lines of one product add up. */
+function combinedRate(line: Line, { lines, waterRateLha }: Mix, product: Label | undefined): Rate {
+  const context = { waterRateLha, seedsPerBag: product?.seedsPerBag };
+  const rate = lines
+    .filter((other) => other.productId === line.productId)
+    .reduce((sum, other) => sum + (convertRate(other, line.unit, context) ?? 0), 0);
+  return { rate, unit: line.unit };
+}
+
+export const checkLine = (line: Line, mix: Mix, product: Label | undefined, crops: (string | null)[]) =>
+  checkRate(combinedRate(line, mix, product), product, mix.waterRateLha, crops);
+
+/** All that a line's check turns on. A reason for going above the label holds for as long as this is unchanged. */
+export function doseKey(line: Line, mix: Mix, product: Label | undefined): string {
+  const { rate, unit } = combinedRate(line, mix, product);
+  const waterMatters = isConcentration(unit) !== (!!product && isConcentration(product.unit));
+  return `${rate} ${unit} ${waterMatters ? mix.waterRateLha : ''}`;
 }

@@ -42,6 +42,9 @@ export const JobLine = shape({
 });
 export type JobLine = Type.Static<typeof JobLine>;
 
+export const MAX_LINES = 50;
+export const MAX_PHOTOS = 50;
+
 export const JobSchema = shape({
   seasonId: Id,
   stage: Type.Enum(stages),
@@ -54,15 +57,16 @@ export const JobSchema = shape({
   notes: LongText,
   location: nullable(GeoPoint),
   createdOffline: Flag,
-  lines: listOf(JobLine, 50),
+  lines: listOf(JobLine, MAX_LINES),
   assignments: listOf(shape({ operatorId: nullable(Id), assetId: nullable(Id) }), 100),
-  photoKeys: listOf(Id, 50),
+  photoKeys: listOf(Id, MAX_PHOTOS),
   layerIds: listOf(Id, 2000),
   cancelReason: LongText,
   // Actuals only:
   appliedOn: nullable(CalendarDate),
   treatedAreaHa: nullable(PositiveAmount),
   moreToDo: Flag,
+  correctionReason: LongText,
   ...auditProperties,
   // Derived:
   chainId: nullable(Id),

@@ -1,5 +1,5 @@
 import { isLive } from '../jobs/chain';
-import { checkRate, cropLabelFor } from '../jobs/rate-check';
+import { checkLine, cropLabelFor, doseKey } from '../jobs/rate-check';
 import type { Job, Payload, Product } from '../records';
 import type { JobLine } from '../records/job';
 import type { ProductFacts } from '../records/label';
@@ -18,9 +18,24 @@ const factsOf = (product: Product, crop: string | null): ProductFacts => ({
   withholdingDays: cropLabelFor(product, crop)?.withholdingDays ?? null,
 });
 
-function counterpart(line: JobLine, job: Job | undefined) {
-  const sameProduct = job?.lines.filter((other) => other.productId === line.productId);
-  return sameProduct?.find((other) => other.id === line.id) ?? sameProduct?.[0];
+/** The same line in an earlier version of the job or in its parent. */
+type Counterpart = JobLine & { sameDose: boolean };
+
+function counterpart(line: JobLine, job: Payload<'job'>, other: Job | undefined, product: Product | undefined) {
+  const sameProduct = other?.lines.filter(({ productId }) => productId === line.productId);
+  const match = sameProduct?.find(({ id }) => id === line.id) ?? sameProduct?.[0];
+  if (!other || !match) return undefined;
+  return { ...match, sameDose: doseKey(match, other, product) === doseKey(line, job, product) };
+}
+
+/** A reason that arrives still bearing its signature for another dose was carried along, not given for this one. */
+function reasonGiven(line: JobLine, earlier: Counterpart[]): string {
+  const reason = line.overrideReason.trim();
+  const sources = earlier.filter(
+    (other) =>
+      other.overrideReason === reason && !!line.overriddenBy && other.overriddenBy?.at === line.overriddenBy.at,
+  );
+  return sources.length && !sources.some((other) => other.sameDose) ? '' : reason;
 }
 
 /** Gives each line its rate check, price and product facts, and demands a reason above the label. */
@@ -29,35 +44,36 @@ export function settleLines(
   parent: Job | undefined,
   { actor, now, stored, find }: WriteContext<'job'>,
 ): JobLine[] {
-  const crops = job.fieldIds
-    .map((id) => find('field', id))
-    .map((field) => (field ? cropIn(field, job.seasonId) : null));
+  const fields = job.fieldIds.map((id) => find('field', id));
+  const crops = [...new Set(fields.map((field) => (field ? cropIn(field, job.seasonId) : null)))];
   const recorded = stored?.stage === 'actual' && stored.status !== 'draft';
+  const onPlannedField =
+    job.stage === 'actual' && parent?.status !== 'draft' && job.fieldIds.every((id) => parent?.fieldIds.includes(id));
 
   return job.lines.map((line) => {
     const product = find('product', line.productId);
-    const before = counterpart(line, stored);
-    const planned = counterpart(line, parent);
-    const sameRate = (other: JobLine | undefined): other is JobLine =>
-      other?.rate === line.rate && other.unit === line.unit;
+    const before = counterpart(line, job, stored, product);
+    const planned = counterpart(line, job, parent, product);
+    const earlier = [before, planned].filter((other) => other !== undefined);
+    const unchanged = earlier.filter((other) => other.sameDose);
 
     // A recorded actual keeps the label and price that were in force when it was applied.
     const kept = recorded ? before : undefined;
-    const facts =
-      kept?.product ?? (product ? factsOf(product, crops[0] ?? null) : ((before ?? planned)?.product ?? null));
-    const rateCheck =
-      sameRate(kept) && stored?.waterRateLha === job.waterRateLha
-        ? kept.rateCheck
-        : checkRate(line, product, job.waterRateLha, crops);
+    const facts = kept?.product ?? (product ? factsOf(product, crops[0] ?? null) : (earlier[0] ?? line).product);
+    const checkedNow = product ? checkLine(line, job, product, crops) : (unchanged[0]?.rateCheck ?? 'unknown');
+    const rateCheck = kept?.sameDose ? kept.rateCheck : checkedNow;
     const typedPrice = seesMoney(actor) ? priceOf(line) : undefined;
     const price = typedPrice ?? priceOf(before) ?? priceOf(planned) ?? priceOf(product) ?? noPrice;
 
-    const overrideReason = line.overrideReason.trim();
-    if (rateCheck === 'above' && isLive(job) && !overrideReason) {
+    // Work done as planned stands, flagged, even if the label was tightened while the operator had no signal.
+    const doneAsPlanned = onPlannedField && planned?.sameDose && planned.rateCheck !== 'above';
+    const accepted = doneAsPlanned || (kept?.sameDose && stored?.status === 'done');
+    const overrideReason = reasonGiven(line, earlier);
+    if (rateCheck === 'above' && isLive(job) && !overrideReason && !accepted) {
       const name = facts?.name ?? '';
       throw new Refusal('reason_required', `${name} is above its label rate. Give a reason to submit it.`, { name });
     }
-    const signed = [before, planned].filter(sameRate).find((other) => other.overrideReason === overrideReason);
+    const signed = unchanged.find((other) => other.overrideReason === overrideReason);
     const overriddenBy = overrideReason
       ? (signed?.overriddenBy ?? { userId: actor.userId, name: actor.name, at: now })
       : null;

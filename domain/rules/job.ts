@@ -40,6 +40,9 @@ function checkFlow(job: JobContent, parent: Job | undefined, stored: Job | undef
   if (parent && (parent.id === stored?.id || stages.indexOf(parent.stage) >= stages.indexOf(job.stage))) {
     throw new Refusal('stage_order', 'A job can only follow from one at an earlier stage.');
   }
+  if (stored?.stage === 'actual' && isLive(stored) && job.status === 'cancelled' && !job.cancelReason.trim()) {
+    throw new Refusal('void_reason_required', 'Give a reason for voiding this record.');
+  }
   if (!isLive(job)) return;
   if (job.stage !== 'observation' && !job.fieldIds.length)
     throw new Refusal('fields_required', 'Choose at least one field.');
@@ -48,7 +51,8 @@ function checkFlow(job: JobContent, parent: Job | undefined, stored: Job | undef
 }
 
 function withActualDefaults(job: JobContent, chain: Job[], { find, farm, now }: WriteContext<'job'>): JobContent {
-  if (job.stage !== 'actual' || !isLive(job)) return job;
+  if (job.stage !== 'actual') return { ...job, appliedOn: null, treatedAreaHa: null, moreToDo: false };
+  if (!isLive(job)) return job;
   const field = find('field', job.fieldIds[0] ?? '');
   return {
     ...job,
@@ -100,6 +104,8 @@ export const jobRules: RecordRules<'job'> = {
       ...withActualDefaults(job, chain, context),
       status,
       replacedBy: status === 'cancelled' ? (stored?.replacedBy ?? null) : null,
+      cancelReason: status === 'cancelled' ? job.cancelReason.trim() : '',
+      createdOffline: stored?.createdOffline ?? job.createdOffline,
       lines: settleLines(job, parent, context),
       history:
         status === stored?.status ? history : [...history, { status, userId: actor.userId, name: actor.name, at: now }],
@@ -129,7 +135,11 @@ export const jobRules: RecordRules<'job'> = {
     }));
     const standing = restOfChain(job, context).filter((other) => !replaced.some(({ id }) => id === other.id));
     const chain = [...standing, job];
+    const parent = parentOf(job, context);
+    const justSubmitted = isLive(job) && !(context.stored && isLive(context.stored));
+    const answered = justSubmitted && parent?.stage === 'observation' && parent.status === 'todo' ? [parent] : [];
     return [
+      ...answered.map((observation) => ({ record: moved(observation, 'done'), derived: true })),
       ...replaced.map((record) => ({ record, derived: false })),
       ...standing
         .filter((other) => statusIn(other, chain) !== other.status)

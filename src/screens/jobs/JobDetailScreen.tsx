@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { isFieldFinished, isPlan, liveWorkOrder } from '../../../domain/jobs/chain';
+import { finishedFieldIds, isPlan, liveWorkOrder } from '../../../domain/jobs/chain';
 import { actualFrom, workOrderFrom } from '../../../domain/jobs/steps';
 import { mayEditJob } from '../../../domain/rules/job';
 import { chainTag } from '../../../domain/rules/job-tags';
@@ -66,7 +66,7 @@ export function JobDetailScreen({ route }: ScreenProps<{ jobId: string }>) {
       <Panel icon="map-outline" title={t('jobs.fields')}>
         {fields.pick(job.fieldIds).map((field) => (
           <ListRow key={field.id} title={field.name} subtitle={format.area(field.areaHa)}>
-            {open && !isFieldFinished(chain, field.id) && (
+            {open && !finishedFieldIds(chain).has(field.id) && (
               <Button look="pale" label={t('jobs.convert')} onPress={() => save('job', actualFrom(job, field.id))} />
             )}
           </ListRow>
