@@ -1,12 +1,27 @@
 import Type from 'typebox';
-import { CalendarDate, Id, shape, ShortText } from './parts';
+import { CalendarDate, Id, nullable, shape, ShortText } from './parts';
+
+export const layerKinds = ['yield', 'sampling'] as const;
+export type LayerKind = (typeof layerKinds)[number];
+
+const Count = Type.Integer({ minimum: 0, maximum: 1e9, default: 0 });
 
 export const LayerSchema = shape({
   fieldId: Id,
-  kind: Type.Enum(['yield', 'sampling']),
+  kind: Type.Enum(layerKinds),
   name: ShortText,
   fileKey: Id,
+  /** A picture of a yield grid, covering the grid's bounds. */
+  imageKey: nullable(Id),
   capturedOn: CalendarDate,
-  summaryValue: Type.Number(),
+  /** Null leaves it to `capturedOn` to say which season this is. */
+  seasonId: nullable(Id),
+  crop: nullable(ShortText),
+  /** The column that `summaryValue` is the mean of. */
+  measure: ShortText,
+  summaryValue: Type.Number({ minimum: -1e12, maximum: 1e12 }),
   unit: ShortText,
+  pointCount: Count,
+  removedCount: Count,
+  coverage: Type.Number({ exclusiveMinimum: 0, maximum: 1, default: 1, description: 'The share of the field mapped.' }),
 });

@@ -3,6 +3,9 @@ import type { RecordRules } from './types';
 
 export const layerRules: RecordRules<'layer'> = {
   mayWrite: (actor) => can(actor.role, 'editLayers'),
-  references: (layer) => [['field', layer.fieldId]],
-  files: (layer) => [layer.fileKey],
+  references: (layer) => [
+    ['field', layer.fieldId],
+    ['season', layer.seasonId],
+  ],
+  files: (layer) => [layer.fileKey, layer.imageKey],
 };

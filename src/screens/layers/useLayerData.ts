@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { decodeLayer, type LayerData } from '../../../domain/layers/file';
+import type { Layer } from '../../../domain/records';
+import { useOnline } from '../../hooks/useOnline';
+import { useSession } from '../../hooks/useSession';
+import type { MediaStore } from '../../store/media';
+
+interface LayerFiles {
+  data: LayerData;
+  imageUri: string | null;
+}
+
+export type OpenLayer = LayerFiles & { layer: Layer };
+
+type Loads = Map<string, PromiseSettledResult<LayerFiles> | undefined>;
+
+const keyOf = (layer: Layer) => `${layer.fileKey}/${layer.imageKey ?? ''}`;
+
+async function load(media: MediaStore, key: string): Promise<LayerFiles> {
+  const [fileKey = '', imageKey] = key.split('/');
+  const [bytes, imageUri] = await Promise.all([media.bytes(fileKey), imageKey ? media.fetch(imageKey) : null]);
+  return { data: decodeLayer(bytes), imageUri };
+}
+
+/** Opens layers' files from the device, downloading any that are missing. It tries again when the signal returns. */
+export function useOpenLayers(layers: readonly Layer[]) {
+  const { media } = useSession();
+  const online = useOnline();
+  const [loads, setLoads] = useState<Loads>(new Map());
+  const [attempt, setAttempt] = useState(0);
+  const wanted = layers.map(keyOf).join(' ');
+
+  useEffect(() => {
+    if (!wanted) return undefined;
+    let current = true;
+    const keys = wanted.split(' ');
+    void Promise.allSettled(keys.map((key) => load(media, key))).then((settled) => {
+      if (current) setLoads(new Map(keys.map((key, index) => [key, settled[index]])));
+    });
+    return () => void (current = false);
+  }, [media, wanted, online, attempt]);
+
+  const retry = useCallback(() => {
+    setLoads(new Map());
+    setAttempt((count) => count + 1);
+  }, []);
+
+  return useMemo(() => {
+    const open: OpenLayer[] = [];
+    let error: unknown;
+    let loading = false;
+    for (const layer of layers) {
+      const result = loads.get(keyOf(layer));
+      if (!result) loading = true;
+      else if (result.status === 'rejected') error = result.reason;
+      else open.push({ layer, ...result.value });
+    }
+    return { open, loading, error, retry };
+  }, [layers, loads, retry]);
+}
+
+/** One layer's grid or samples. `data` is undefined while it loads and after an `error`. */
+export function useLayerData(layer: Layer | undefined) {
+  const { open, ...state } = useOpenLayers(useMemo(() => (layer ? [layer] : []), [layer]));
+  return { ...state, data: open[0]?.data };
+}
