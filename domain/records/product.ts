@@ -7,6 +7,8 @@ export const ProductSchema = shape({
   name: Name,
   activeIngredient: ShortText,
   unit: Type.Enum(rateUnits, { default: 'L/ha' }),
+  /** `spread` covers sowing too. Left blank, the rate decides whether the product goes in a tank. */
+  method: nullable(Type.Enum(['spray', 'spread'])),
   labelMinRate: nullable(Amount),
   labelMaxRate: nullable(PositiveAmount),
   seedsPerBag: nullable(Type.Integer({ minimum: 1, maximum: 1e12 })),

@@ -22,10 +22,19 @@ export const productRules: RecordRules<'product'> = {
 
 export const templateRules: RecordRules<'template'> = {
   catalogue: true,
-  mayWrite: (actor) => can(actor.role, 'editTemplates'),
+  // Colleagues look after a shared template together, but only its author can make it private again.
+  mayWrite: (actor, next, stored) =>
+    can(actor.role, 'editTemplates') && (!stored || !next || next.sharedWithOrg || stored.authorId === actor.userId),
   reveal: (template, viewer) =>
     template.authorId === viewer.userId || (template.sharedWithOrg && template.orgId === viewer.orgId)
       ? template
       : null,
   references: (template) => template.lines.map((line) => ['product', line.productId]),
+  settle: (template, { find }) => ({
+    ...template,
+    lines: template.lines.map((line) => ({
+      ...line,
+      productName: find('product', line.productId)?.name ?? line.productName,
+    })),
+  }),
 };

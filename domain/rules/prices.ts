@@ -11,7 +11,7 @@ export const noPrice: Price = { costPerUnit: null, costUnit: null };
 export const seesMoney = (viewer: Actor) => can(viewer.role, 'seeMoney');
 
 /** A price with its unit named. One given without a unit is per unit of the rate beside it. */
-export function priceOf(priced: (Price & { unit: RateUnit }) | undefined): Price | undefined {
+export function priceOf(priced: (Price & { unit: RateUnit }) | undefined) {
   if (!priced || priced.costPerUnit === null) return undefined;
   return { costPerUnit: priced.costPerUnit, costUnit: priced.costUnit ?? splitRateUnit(priced.unit).amount };
 }

@@ -1,5 +1,6 @@
 import type { ScreensOf } from '../../navigation/types';
+import { FieldBudgetScreen } from '../economics/FieldBudgetScreen';
 
-export type CatalogueRoutes = Record<never, never>;
+export type CatalogueRoutes = { FieldBudget: { fieldId: string; seasonId: string } };
 
-export const catalogueScreens: ScreensOf<CatalogueRoutes> = {};
+export const catalogueScreens: ScreensOf<CatalogueRoutes> = { FieldBudget: FieldBudgetScreen };
