@@ -1,5 +1,6 @@
 import { can } from '../permissions';
 import { Refusal } from '../refusal';
+import { seasonTag } from '../seasons';
 import { seesMoney } from './prices';
 import type { RecordRules } from './types';
 
@@ -14,7 +15,7 @@ export const financeRules: RecordRules<'fieldFinance'> = {
     ['field', finance.fieldId],
     ['season', finance.seasonId],
   ],
-  tags: (finance) => [financeTag(finance)],
+  tags: (finance) => [financeTag(finance), seasonTag(finance.seasonId)],
   needs: (_id, finance) => (finance ? [financeTag(finance)] : []),
   // The app derives a row's id, so two devices meet in one row. Other programs choose their own ids.
   settle(finance, { id, stored, tagged }) {

@@ -23,15 +23,20 @@ function separatorOf(text: string): string {
 export const notATable = () =>
   new Refusal('table_unreadable', 'This file cannot be read as a table. Save it as XLSX or as CSV UTF-8.');
 
-export function readCsv(bytes: Uint8Array): string[][] {
+export function eachCsvRow(bytes: Uint8Array, visit: (cells: string[], rowNumber: number) => void) {
+  // Files joined from several sources mix their line endings.
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw notATable();
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: separatorOf(text), newline: '\n' });
-  // A stray quote swallows the rows after it, so reading on would lose them silently.
-  const broken = errors.find((error) => error.type === 'Quotes');
-  if (broken) {
-    const row = (broken.row ?? 0) + 1;
-    throw new Refusal('table_quotes', `Row ${row} has a quotation mark that is not closed.`, { row });
-  }
-  return data;
+  let row = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text),
+    newline: '\n',
+    step({ data, errors }) {
+      row += 1;
+      // A stray quote swallows the rows after it, so reading on would lose them silently.
+      if (errors.length)
+        throw new Refusal('table_quotes', `Row ${row} has a quotation mark that is not closed.`, { row });
+      visit(data, row);
+    },
+  });
 }

@@ -48,7 +48,8 @@ export function columnNumbers({ rows }: Pick<Table, 'rows'>, column: number): Fl
   return values;
 }
 
-function numberIn(cell: Cell, mark: DecimalMark): number {
+/** NaN for a cell that is blank or not a number. Refuses an ambiguous one. */
+export function numberIn(cell: Cell, mark: DecimalMark): number {
   if (typeof cell === 'number') return cell;
   // Nearly every cell of a machine's file is a plain number, and there can be millions.
   const plain = mark === '.' ? +cell : cell.includes('.') ? NaN : mark ? +cell.replace(',', '.') : +cell;

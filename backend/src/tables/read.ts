@@ -1,5 +1,5 @@
 import { Refusal } from '../../../domain/refusal';
-import { readCsv } from './csv';
+import { eachCsvRow } from './csv';
 
 /** A CSV's cells are all text, untrimmed. A spreadsheet's numbers stay numbers. */
 export type Cell = string | number;
@@ -36,28 +36,20 @@ function headerScore(row: Cell[], knows?: KnowsHeading): number {
   return distinct.length + (knows ? distinct.filter(knows).length * 1000 : 0);
 }
 
-function tableOf(sheet: Cell[][], knows?: KnowsHeading) {
-  const rows: Cell[][] = [];
-  const rowNumbers: number[] = [];
-  sheet.forEach((row, index) => {
-    if (!row.some(isFilled)) return;
-    rows.push(row);
-    rowNumbers.push(index + 1);
-  });
-  const scores = rows.slice(0, HEADER_ROWS).map((row) => headerScore(row, knows));
-  const score = Math.max(0, ...scores);
-  const start = score ? scores.indexOf(score) + 1 : 0;
-  const header = rows[start - 1]?.map(textOf) ?? [];
-  return { score, table: { header, rows: rows.slice(start), rowNumbers: rowNumbers.slice(start) } };
+/** Visits every row that is not empty, titles and header included, of a CSV with any usual separator. */
+export async function eachRow(bytes: Uint8Array, visit: (cells: Cell[], rowNumber: number) => void) {
+  eachCsvRow(bytes, (cells, rowNumber) => cells.some(isFilled) && visit(cells, rowNumber));
 }
 
-/** Reads a CSV with any usual separator, or the sheet of an XLSX that has the best header. */
 export async function readTable(bytes: Uint8Array, knows?: KnowsHeading): Promise<Table> {
-  const sheets = [readCsv(bytes)];
-  const [best] = sheets
-    .map((sheet) => tableOf(sheet, knows))
-    .filter(({ table }) => table.rows.length)
-    .sort((a, b) => b.score - a.score);
-  if (!best) throw new Refusal('table_empty', 'This file has no rows of data.');
-  return best.table;
+  const rows: Cell[][] = [];
+  const rowNumbers: number[] = [];
+  await eachRow(bytes, (cells, rowNumber) => {
+    rows.push(cells);
+    rowNumbers.push(rowNumber);
+  });
+  const scores = rows.slice(0, HEADER_ROWS).map((row) => headerScore(row, knows));
+  const start = scores.indexOf(Math.max(1, ...scores)) + 1;
+  if (start === rows.length) throw new Refusal('table_empty', 'This file has no rows of data.');
+  return { header: rows[start - 1]?.map(textOf) ?? [], rows: rows.slice(start), rowNumbers: rowNumbers.slice(start) };
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { yieldsFromLayers } from '../../../domain/layers/field-yield';
 import { costsToDate, fieldEconomics, type FieldEconomics } from '../../../domain/money/economics';
 import { financeTag } from '../../../domain/rules/finance';
 import { useTable } from '../../hooks/useFarm';
@@ -18,15 +19,19 @@ export function useFieldEconomics(seasonId: string | undefined): ReadonlyMap<str
   const fields = useTable('field');
   const jobs = useTable('job');
   const finances = useTable('fieldFinance');
+  const layers = useTable('layer');
+  const season = useTable('season').get(seasonId);
   return useMemo(() => {
     if (!seasonId) return new Map();
     const costs = costsIn(jobs).get(seasonId);
+    const yields = season && yieldsFromLayers(layers.counted(), season);
     const rows = new Map(finances.counted().map((row) => [financeTag(row), row]));
     return new Map(
       fields.all().map((field) => {
         const finance = rows.get(financeTag({ fieldId: field.id, seasonId }));
-        return [field.id, fieldEconomics(field, seasonId, { finance, cost: costs?.get(field.id) })];
+        const known = { finance, cost: costs?.get(field.id), layerYieldTHa: yields?.get(field.id) };
+        return [field.id, fieldEconomics(field, seasonId, known)];
       }),
     );
-  }, [fields, jobs, finances, seasonId]);
+  }, [fields, jobs, finances, layers, season, seasonId]);
 }
