@@ -16,6 +16,7 @@ const abilities = {
   editLayers: advisers,
   editControllerFiles: advisers,
   sendToMachine: roles,
+  linkMachinery: allButStaff,
   /** The farm sees these members' own catalogues. Everyone else writes to the farm's. */
   bringCatalogue: ['consultant', 'precision'],
   editProducts: allButStaff,
