@@ -1,15 +1,40 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import geodesic from 'geographiclib-geodesic';
-import { limits } from '../limits';
+import polylabel from 'polylabel';
 import type { Boundary, Position } from '../records/parts';
-import { Refusal } from '../refusal';
-
-export const MIN_FIELD_HA = 0.01;
+import { planeAround, signedArea } from './plane';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** A boundary's parts, each an outer ring followed by its holes. */
 export const partsOf = (boundary: Boundary): Position[][][] =>
   boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
+
+export const boundaryOf = (parts: Position[][][]): Boundary =>
+  parts[0] && parts.length === 1
+    ? { type: 'Polygon', coordinates: parts[0] }
+    : { type: 'MultiPolygon', coordinates: parts };
+
+/** The boundary with each ring changed. Ring 0 of a part is its outer one. */
+export const mapRings = (boundary: Boundary, change: (ring: Position[], index: number) => Position[]): Boundary =>
+  boundary.type === 'Polygon'
+    ? { type: 'Polygon', coordinates: boundary.coordinates.map(change) }
+    : { type: 'MultiPolygon', coordinates: boundary.coordinates.map((rings) => rings.map(change)) };
+
+export const cornersOf = (boundary: Boundary) => partsOf(boundary).flatMap((rings) => rings.flatMap((ring) => ring));
+
+/** The ring, ending where it starts. */
+export function closed(ring: Position[]): Position[] {
+  const [first, last] = [ring[0], ring.at(-1)];
+  return !first || (first[0] === last?.[0] && first[1] === last[1]) ? ring : [...ring, first];
+}
+
+/** Outer rings run the way named, and holes the other way. */
+export const wound = (boundary: Boundary, outer: 'clockwise' | 'anticlockwise') =>
+  mapRings(boundary, (ring, index) => {
+    const wantsClockwise = (outer === 'clockwise') === (index === 0);
+    return signedArea(ring) < 0 === wantsClockwise ? ring : [...ring].reverse();
+  });
 
 export function ringAreaHa(ring: Position[]): number {
   const polygon = geodesic.Geodesic.WGS84.Polygon(false);
@@ -35,18 +60,41 @@ export function boundsOf(positions: Iterable<Position>): Bounds | null {
   return west <= east ? [west, south, east, north] : null;
 }
 
-export const cornersOf = (boundary: Boundary) => partsOf(boundary).flatMap((rings) => rings.flatMap((ring) => ring));
+export const overlaps = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 
-/** The area of a boundary that is fit to be a field; any other is refused. */
-export function measureField(boundary: Boundary): number {
-  const max = limits.boundaryVertices;
-  if (cornersOf(boundary).length > max) {
-    throw new Refusal('boundary_too_detailed', `A boundary can have at most ${max} points.`, { max });
-  }
-  if (partsOf(boundary).some((rings) => rings.some((ring) => ring.length < 4))) {
-    throw new Refusal('boundary_too_few_points', 'A boundary needs at least 3 points.');
-  }
-  const areaHa = areaHaOf(boundary);
-  if (!(areaHa >= MIN_FIELD_HA)) throw new Refusal('boundary_too_small', 'A field must cover at least 0.01 ha.');
-  return areaHa;
+export const within = (bounds: Bounds, [x, y]: Position) =>
+  x >= bounds[0] && x <= bounds[2] && y >= bounds[1] && y <= bounds[3];
+
+/** Boundaries are never changed in place, so what is worked out from one holds for as long as it lives. */
+export function perBoundary<T>(work: (boundary: Boundary) => T): (boundary: Boundary) => T {
+  const known = new WeakMap<Boundary, T>();
+  return (boundary) => {
+    let value = known.get(boundary);
+    if (value === undefined) known.set(boundary, (value = work(boundary)));
+    return value;
+  };
 }
+
+export const extentOf = perBoundary((boundary): Bounds => boundsOf(cornersOf(boundary)) ?? [0, 0, 0, 0]);
+
+export const diagonalOf = ([west, south, east, north]: Bounds): Position[] => [
+  [west, south],
+  [east, north],
+];
+
+export const boundsAround = (shapes: readonly { boundary: Boundary }[]) =>
+  boundsOf(shapes.flatMap(({ boundary }) => diagonalOf(extentOf(boundary))));
+
+/** Whether a position is on the land: inside a part, and not in one of its holes. */
+export const contains = (boundary: Boundary, position: Position) =>
+  within(extentOf(boundary), position) && booleanPointInPolygon(position, boundary);
+
+/** The point of the largest part that is farthest from any edge. A centroid can fall outside the field. */
+export const pointInside = perBoundary((boundary): Position => {
+  const size = ([outer = []]: Position[][]) => Math.abs(signedArea(outer));
+  const rings = partsOf(boundary).reduce((largest, part) => (size(part) > size(largest) ? part : largest));
+  const plane = planeAround(rings[0]?.[0] ?? [0, 0]);
+  const flat = rings.map((ring) => ring.map(plane.toMetres));
+  const [x, y] = polylabel(flat, Math.sqrt(size(flat)) / 50 || 1);
+  return plane.toPosition([x, y]);
+});

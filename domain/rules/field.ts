@@ -1,6 +1,7 @@
-import { measureField } from '../geometry/boundary';
+import { measureField } from '../geometry/measure';
 import { can, ownsOr } from '../permissions';
 import { Refusal } from '../refusal';
+import { seasonTag } from '../seasons';
 import { actualsTag } from './job-tags';
 import type { RecordRules } from './types';
 
@@ -10,9 +11,10 @@ export const fieldRules: RecordRules<'field'> = {
     return can(actor.role, draftThroughout ? 'draftFields' : 'editFields') && ownsOr(actor, stored, 'editFields');
   },
   references: (field) => [field, ...field.otherCrops].map(({ seasonId }) => ['season', seasonId]),
+  tags: (field) => [field, ...field.otherCrops].map(({ seasonId }) => seasonTag(seasonId)),
   needs: (id, field) => (field ? [] : [actualsTag(id)]),
   isDraft: (field) => field.status === 'draft',
-  settle: (field) => ({ ...field, areaHa: measureField(field.boundary) }),
+  settle: (field) => ({ ...field, ...measureField(field.boundary) }),
   checkDelete(field, { tagged }) {
     if (tagged('job', actualsTag(field.id)).length) {
       throw new Refusal('field_has_actuals', 'This field has application records. Archive it instead.');

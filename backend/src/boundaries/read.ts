@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import shp from 'shpjs';
 import { Check } from 'typebox/value';
-import { measureField } from '../../../domain/geometry/boundary';
+import { measureField } from '../../../domain/geometry/measure';
 import type { BoundaryPreview } from '../../../domain/imports/boundaries';
 import { Boundary } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
@@ -40,7 +40,7 @@ export async function readBoundaries(bytes: Buffer, fileName: string): Promise<B
       );
     }
     try {
-      preview.fields.push({ name, boundary, areaHa: measureField(boundary) });
+      preview.fields.push({ name, ...measureField(boundary) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       preview.skipped.push({ name, code: error.code, reason: error.message });

@@ -4,7 +4,16 @@ import { IdParams, type Routes } from '../http/context';
 import { receiveFile, wholeStream } from '../http/uploads';
 import { readBoundaries } from './read';
 
-export const boundaryRoutes: Routes = async (app, { pool }) => {
+export const boundaryRoutes: Routes = async (app, { pool, settings }) => {
+  app.get(
+    '/map/tiles',
+    { config: { open: true }, schema: { summary: 'The base map for browsers', security: [] } },
+    () => ({
+      url: settings.MAP_TILE_URL,
+      attribution: settings.MAP_TILE_ATTRIBUTION,
+    }),
+  );
+
   app.post(
     '/farms/:id/imports/boundaries',
     { schema: { summary: 'Preview the fields in a file', params: IdParams, consumes: ['multipart/form-data'] } },

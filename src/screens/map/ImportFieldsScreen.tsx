@@ -42,7 +42,7 @@ export function ImportFieldsScreen() {
       <Button look="pale" icon="folder-open-outline" label={t('common.chooseFile')} onPress={choose} />
       {fields.length > 0 && (
         <Panel icon="map-outline" title={format.area(fields.reduce((sum, field) => sum + field.areaHa, 0))}>
-          <FieldsMap fields={fields} height={260} />
+          <FieldsMap fields={fields.map((field, index) => ({ ...field, id: String(index) }))} height={260} />
         </Panel>
       )}
       {preview?.skipped.map(({ name, reason }, index) => (

@@ -1,0 +1,39 @@
+import proj4 from 'proj4';
+import type { Position } from '../../../domain/records/parts';
+import { Refusal } from '../../../domain/refusal';
+import { orRefuse } from './unzip';
+
+export type ToDegrees = (x: number, y: number) => Position;
+
+export const inDegrees = (x: number, y: number) => Math.abs(x) <= 180 && Math.abs(y) <= 90;
+
+const notDegrees = () =>
+  new Refusal('not_degrees', 'The coordinates are not in degrees, and there is no .prj file to say what they are.');
+
+const unknownProjection = () =>
+  new Refusal('projection_unknown', 'The file’s projection cannot be read. Export it again in WGS 84.');
+
+const wrongProjection = () =>
+  new Refusal(
+    'projection_wrong',
+    'The coordinates do not fit the projection that the file names. Export it again in WGS 84.',
+  );
+
+const alreadyWgs84 = /^GEOGCS\["(GCS_WGS_1984|WGS[ _]?84)"/i;
+
+/** Turns a file's coordinates into WGS84 degrees, given the text of its .prj if it has one. */
+export function projectionOf(prj: string | undefined): ToDegrees {
+  const definition = prj?.trim();
+  if (!definition || alreadyWgs84.test(definition)) {
+    return (x, y) => {
+      if (!inDegrees(x, y)) throw definition ? wrongProjection() : notDegrees();
+      return [x, y];
+    };
+  }
+  const converter = orRefuse(() => proj4(definition, 'WGS84'), unknownProjection);
+  return (x, y) => {
+    const [longitude = NaN, latitude = NaN] = orRefuse(() => converter.forward([x, y]), wrongProjection);
+    if (!inDegrees(longitude, latitude)) throw wrongProjection();
+    return [longitude, latitude];
+  };
+}

@@ -1,0 +1,63 @@
+import * as L from 'leaflet';
+import { partsOf, type Bounds } from '../../../domain/geometry/boundary';
+import type { Position } from '../../../domain/records/parts';
+import type { MapCircle, MapImage, MapLine, MapShape } from '../../../src/services/map';
+import { mapColours } from '../../../src/screens/map/map-theme';
+
+/** From the ground up. Each kind has a pane, so redrawing one never lifts it over another. */
+export const panes = ['images', 'shapes', 'lines', 'circles'] as const;
+
+export const toLatLng = ([longitude, latitude]: Position) => L.latLng(latitude, longitude);
+
+export function toPosition(at: L.LatLng): Position {
+  const { lng, lat } = at.wrap();
+  return [lng, lat];
+}
+
+export const toLatLngBounds = ([west, south, east, north]: Bounds) => L.latLngBounds([south, west], [north, east]);
+
+export const drawImage = ({ uri, bounds }: MapImage) => L.imageOverlay(uri, toLatLngBounds(bounds), { pane: 'images' });
+
+export const drawShape = ({ boundary, fill, stroke, strokeWidth }: MapShape) =>
+  L.polygon(
+    partsOf(boundary).map((rings) => rings.map((ring) => ring.map(toLatLng))),
+    {
+      pane: 'shapes',
+      interactive: false,
+      smoothFactor: 0,
+      fillColor: fill,
+      fillOpacity: 1,
+      color: stroke,
+      weight: strokeWidth,
+    },
+  );
+
+export const drawLine = ({ path, colour, width, dashed }: MapLine) =>
+  L.polyline(path.map(toLatLng), {
+    pane: 'lines',
+    interactive: false,
+    color: colour,
+    weight: width,
+    dashArray: dashed ? '6 8' : undefined,
+  });
+
+export const drawCircle = ({ centre, radiusM, fill, stroke }: MapCircle) =>
+  L.circle(toLatLng(centre), {
+    pane: 'circles',
+    interactive: false,
+    radius: radiusM,
+    fillColor: fill,
+    fillOpacity: 1,
+    color: stroke,
+    weight: 1.5,
+  });
+
+/** Squared paper beneath any tiles. It moves with the map, so a drag over empty ground can be seen. */
+export class SquaredPaper extends L.GridLayer {
+  protected override createTile() {
+    const tile = document.createElement('div');
+    const rule = (direction: string) => `linear-gradient(to ${direction}, ${mapColours.rule} 1px, transparent 1px)`;
+    tile.style.background = `${rule('right')} 0 0 / 25% 25%, ${rule('bottom')} 0 0 / 25% 25%`;
+    return tile;
+  }
+}

@@ -1,0 +1,112 @@
+import { extentOf, mapRings, overlaps, perBoundary, within } from '../../../../domain/geometry/boundary';
+import { simplified } from '../../../../domain/geometry/simplify';
+import { grown, metresPerPoint, toScreen, type Viewport } from '../../../../domain/geometry/viewport';
+import type { Boundary, Position } from '../../../../domain/records/parts';
+import type { MapCircle, MapShape } from '../../../services/map';
+import { colours } from '../../../theme';
+import { faded, mapColours } from '../map-theme';
+import type { MapDot, MapField } from './types';
+
+/** Drawn beyond the edges, so that a short drag uncovers no blank ground. */
+const MARGIN = 0.5;
+/** A field narrower than this many points would be lost to the eye, and is drawn as a dot. */
+const SMALLEST_FIELD = 5;
+const DOT_RADIUS = 7;
+const SPECK_RADIUS = 4;
+
+/** The width and height of a boundary on screen. */
+export function sizeOnScreen(boundary: Boundary, zoom: number) {
+  const [west, south, east, north] = extentOf(boundary);
+  const [[left, bottom], [right, top]] = [toScreen([west, south], zoom), toScreen([east, north], zoom)];
+  return { width: right - left, height: bottom - top };
+}
+
+export function isSpeck(boundary: Boundary, zoom: number) {
+  const { width, height } = sizeOnScreen(boundary, zoom);
+  return Math.max(width, height) < SMALLEST_FIELD;
+}
+
+export function middleOf(boundary: Boundary): Position {
+  const [west, south, east, north] = extentOf(boundary);
+  return [(west + east) / 2, (south + north) / 2];
+}
+
+/** Fields as shapes. `hollow` lets a layer beneath them show. */
+export const fieldShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>
+  fields.map(({ id, boundary, colour = mapColours.field, warning }) => ({
+    id,
+    boundary,
+    fill: hollow ? mapColours.clear : faded(colour, 0.78),
+    stroke: warning ? colours.error : mapColours.outline,
+    strokeWidth: warning ? 2.5 : 1.2,
+  }));
+
+/** What goes over a chosen field: a stronger fill, and a white outline with a dark casing. */
+export const highlightShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>
+  fields.flatMap(({ id, boundary, colour = mapColours.chosenField, warning }) => [
+    {
+      id: `${id}/casing`,
+      boundary,
+      fill: hollow ? mapColours.clear : faded(colour, 0.6),
+      stroke: warning ? colours.error : mapColours.chosenCasing,
+      strokeWidth: 5.5,
+    },
+    { id: `${id}/chosen`, boundary, fill: mapColours.clear, stroke: mapColours.chosenOutline, strokeWidth: 2.5 },
+  ]);
+
+const outlinesOf = perBoundary(() => new Map<number, Boundary>());
+
+function outlineAt(boundary: Boundary, level: number): Boundary {
+  const known = outlinesOf(boundary);
+  const outline =
+    known.get(level) ??
+    mapRings(boundary, (ring) => {
+      const fewer = simplified(ring, metresPerPoint(extentOf(boundary)[1], level) / 2);
+      return fewer.length < 4 ? ring : fewer;
+    });
+  known.set(level, outline);
+  return outline;
+}
+
+const lastDrawn = new WeakMap<MapShape, MapShape>();
+
+/** The shapes near the view, with no more corners than can be seen. One that has not changed is the same object. */
+export function shapesInView(shapes: readonly MapShape[], { region, zoom }: Viewport): MapShape[] {
+  const near = grown(region, MARGIN);
+  return shapes
+    .filter(({ boundary }) => overlaps(near, extentOf(boundary)))
+    .map((shape) => {
+      const boundary = outlineAt(shape.boundary, Math.ceil(zoom));
+      const before = lastDrawn.get(shape);
+      const drawn = before?.boundary === boundary ? before : { ...shape, boundary };
+      lastDrawn.set(shape, drawn);
+      return drawn;
+    });
+}
+
+/** The dots near the view, less those that another would hide. */
+export function dotsInView(dots: readonly MapDot[], { region, zoom }: Viewport, radius = DOT_RADIUS): MapCircle[] {
+  const near = grown(region, MARGIN);
+  const byCell = new Map<string, MapDot>();
+  for (const dot of dots) {
+    if (!within(near, dot.position)) continue;
+    const [x, y] = toScreen(dot.position, zoom);
+    byCell.set(`${Math.round(x / radius)} ${Math.round(y / radius)}`, dot);
+  }
+  return Array.from(byCell.values(), ({ id, position, colour }) => ({
+    id,
+    centre: position,
+    radiusM: radius * metresPerPoint(position[1], zoom),
+    fill: colour,
+    stroke: mapColours.outline,
+  }));
+}
+
+export const specksInView = (fields: readonly MapField[], viewport: Viewport) =>
+  dotsInView(
+    fields
+      .filter(({ boundary }) => isSpeck(boundary, viewport.zoom))
+      .map(({ id, boundary, colour = mapColours.field }) => ({ id, position: middleOf(boundary), colour })),
+    viewport,
+    SPECK_RADIUS,
+  );

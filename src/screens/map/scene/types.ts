@@ -1,0 +1,31 @@
+import type { Boundary, Position } from '../../../../domain/records/parts';
+import type { IconName } from '../../../components/Icon';
+
+/** A Field record will do, and so will a shape that has not been saved. */
+export interface MapField {
+  id: string;
+  boundary: Boundary;
+  name?: string;
+  /** The fill, as `#rrggbb`. */
+  colour?: string;
+  /** A second line under the name. */
+  caption?: string;
+  /** Outlines the field in red and marks its name. */
+  warning?: boolean;
+}
+
+export interface MapPin {
+  id: string;
+  position: Position;
+  colour: string;
+  /** For screen readers. */
+  label: string;
+  icon?: IconName;
+}
+
+/** A spot of colour that keeps its size on screen, such as a soil sample. */
+export interface MapDot {
+  id: string;
+  position: Position;
+  colour: string;
+}
