@@ -3,7 +3,13 @@ import { roles } from '../permissions';
 import { CalendarDate, Id, Name, nullable, shape, ShortText } from './parts';
 
 /** A person on the farm. Only the server writes these; the id is the membership's. */
-export const MemberSchema = shape({ userId: Id, displayName: Name, email: Type.String(), role: Type.Enum(roles) });
+export const MemberSchema = shape({
+  userId: Id,
+  displayName: Name,
+  email: Type.String(),
+  phone: ShortText,
+  role: Type.Enum(roles),
+});
 
 export const SeasonSchema = shape({ name: Name, startDate: CalendarDate, endDate: CalendarDate });
 

@@ -1,36 +1,36 @@
-import { randomUUID } from 'node:crypto';
-import argon2 from 'argon2';
 import Type from 'typebox';
-import { Account, Tokens } from '../../../domain/account';
+import { Tokens } from '../../../domain/account';
+import { Secret } from '../../../domain/account-input';
 import { Refusal } from '../../../domain/refusal';
-import { findLogin, loadAccount } from '../accounts/repository';
 import type { Routes } from '../http/context';
+import { repeat } from '../http/repeat';
 import { announce } from '../live/announce';
+import { mailSender } from '../mail/sender';
+import { codeRoutes } from './code-routes';
+import { Entry, grantEntry } from './entry';
 import { signedOut } from './guard';
-import { closeSession, openSession, rotateSession } from './sessions';
+import { checkLogin, decoyHash } from './passwords';
+import { closeSession, rotateSession } from './sessions';
+import { sweepExpired } from './sweep';
 
-const Secret = Type.String({ maxLength: 1024 });
+const SWEEP_MS = 60 * 60_000;
+
 const Login = Type.Object({ email: Type.String({ maxLength: 320, pattern: '^[^\\u0000]*$' }), password: Secret });
 
-export const authRoutes: Routes = async (app, { pool }) => {
-  // An unknown address is checked against this, so it takes as long to refuse as a wrong password.
-  const decoyHash = await argon2.hash(randomUUID());
+export const authRoutes: Routes = async (app, parts) => {
+  const { pool } = parts;
+  await decoyHash();
+  await app.register(codeRoutes, parts);
+  await app.register(mailSender, parts);
+  repeat(app, SWEEP_MS, () => sweepExpired(pool));
 
   app.post(
     '/auth/login',
-    {
-      config: { open: true },
-      schema: {
-        summary: 'Sign in',
-        body: Login,
-        response: { 200: Type.Object({ ...Tokens.properties, ...Account.properties }) },
-      },
-    },
-    async ({ body }) => {
-      const login = await findLogin(pool, body.email);
-      const matches = await argon2.verify(login?.passwordHash ?? decoyHash, body.password);
-      if (!login || !matches) throw new Refusal('wrong_login', 'The email or password is wrong.', undefined, 401);
-      return { ...(await openSession(pool, login.user.id)), ...(await loadAccount(pool, login.user)) };
+    { config: { open: true }, schema: { summary: 'Sign in', body: Login, response: { 200: Entry } } },
+    async ({ body, ip }) => {
+      const user = await checkLogin(pool, body.email, body.password, ip);
+      if (!user) throw new Refusal('wrong_login', 'The email or password is wrong.', undefined, 401);
+      return grantEntry(pool, user);
     },
   );
 

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Tokens, User } from '../../../domain/account';
 import { userJson } from '../accounts/repository';
 import type { Queryable } from '../database/pool';
+import { announce } from '../live/announce';
 
 const ACCESS_LIFE = '1 hour';
 /** Counted from the last refresh, and long enough for a phone that is used one season a year. */
@@ -9,10 +10,9 @@ const REFRESH_LIFE = '365 days';
 
 export const digest = (token: string) => createHash('sha256').update(token).digest();
 
-const newTokens = (): Tokens => ({
-  accessToken: randomBytes(32).toString('base64url'),
-  refreshToken: randomBytes(32).toString('base64url'),
-});
+export const newToken = () => randomBytes(32).toString('base64url');
+
+const newTokens = (): Tokens => ({ accessToken: newToken(), refreshToken: newToken() });
 
 export async function openSession(db: Queryable, userId: string): Promise<Tokens> {
   const tokens = newTokens();
@@ -58,4 +58,10 @@ export async function findSession(db: Queryable, accessToken: string) {
 
 export async function closeSession(db: Queryable, sessionId: string) {
   await db.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+/** Signs a user out on every device, but for the session named in `keptId`. */
+export async function closeSessions(db: Queryable, userId: string, keptId: string | null = null) {
+  await db.query('DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2', [userId, keptId]);
+  await announce(db, { userId });
 }
