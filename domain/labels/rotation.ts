@@ -2,7 +2,6 @@ import { groupByChain, isLive, isPlan, openFieldIds } from '../jobs/chain';
 import type { Job } from '../records';
 import { fold } from '../search';
 
-
 /** Herbicide group 3 and fungicide group 3 are unrelated. `kind` is h, f or i where the text says which. */
 interface Group {
   kind: string;

@@ -27,7 +27,7 @@ export function CorrectionsPanel({ actual }: { actual: Job }) {
           return (
             <Version key={version} version={version} title={title} at={correction.at}>
               {!!correction.reason && <Text selectable>{correction.reason}</Text>}
-{changes.map(({ label, before, after }) => (
+              {changes.map(({ label, before, after }) => (
                 <Stack key={label} gap="none" style={styles.change}>
                   <Text kind="label" colour="soft">
                     {label}
