@@ -1,3 +1,4 @@
 import type { ViewerServices } from '../../../src/services/viewer';
+import { PdfView } from './PdfView';
 
-export const viewerServices = (): ViewerServices => ({});
+export const viewerServices = (): ViewerServices => ({ PdfView });

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { paperOf } from '../../../domain/library';
+import { IconButton } from '../../components/Button';
+import { useTable } from '../../hooks/useFarm';
+import type { ScreenProps } from '../../navigation/types';
+import { GonePage } from '../library/GonePage';
+import { PaperPage } from '../library/PaperPage';
+import { DocumentOptions } from './DocumentOptions';
+
+export function DocumentScreen({ route }: ScreenProps<{ documentId: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const document = useTable('document').get(route.params.documentId);
+  const [showOptions, setShowOptions] = useState(false);
+  if (!document) return <GonePage />;
+  return (
+    <>
+      <PaperPage
+        paper={paperOf(document)}
+        title={document.title}
+        subtitle={t(`library.documents.categories.${document.category}`)}
+        fileName={document.fileName || document.title}
+        mimeType={document.mimeType}
+        actions={
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('library.documents.options', { name: document.title })}
+            onPress={() => setShowOptions(true)}
+          />
+        }
+      />
+      {showOptions && (
+        <DocumentOptions document={document} onClose={() => setShowOptions(false)} onDeleted={navigation.goBack} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { sheetOf, type SheetKind } from '../../../domain/library';
+import { PDF } from '../../../domain/media';
+import { useTable } from '../../hooks/useFarm';
+import type { ScreenProps } from '../../navigation/types';
+import { GonePage } from './GonePage';
+import { PaperPage } from './PaperPage';
+
+export function ProductSheetScreen({ route }: ScreenProps<{ productId: string; kind: SheetKind }>) {
+  const { t } = useTranslation();
+  const { productId, kind } = route.params;
+  const product = useTable('product').get(productId);
+  const paper = product && sheetOf(product, kind);
+  if (!paper) return <GonePage />;
+  const subtitle = t(`library.sheets.${kind}`);
+  return (
+    <PaperPage
+      paper={paper}
+      title={product.name}
+      subtitle={subtitle}
+      fileName={`${product.name} - ${subtitle}.pdf`}
+      mimeType={PDF}
+    />
+  );
+}
