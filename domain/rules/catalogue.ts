@@ -1,21 +1,33 @@
-import { can, ownsOr } from '../permissions';
+import type { Farm } from '../account';
+import { can, ownsOr, type Actor } from '../permissions';
+import type { Payload, Product } from '../records';
 import { Refusal } from '../refusal';
 import { noPrice, priceOf, seesMoney } from './prices';
 import type { RecordRules } from './types';
 
+/** The organisation whose catalogue takes the products and templates that someone adds on a farm. */
+export const catalogueOf = (actor: Actor, farm: { orgId?: string }) =>
+  can(actor.role, 'bringCatalogue') ? actor.orgId : farm.orgId;
+
+export const mayEditProduct = (actor: Actor, stored: Product | undefined, farm: Farm) =>
+  can(actor.role, 'editProducts') &&
+  (!stored || stored.orgId === actor.orgId || (stored.orgId === farm.orgId && ownsOr(actor, stored, 'manageFarm')));
+
+export function checkLabelRanges(product: Pick<Payload<'product'>, 'labelMinRate' | 'labelMaxRate' | 'cropLabels'>) {
+  const ranges = [{ minRate: product.labelMinRate, maxRate: product.labelMaxRate }, ...product.cropLabels];
+  if (ranges.some(({ minRate, maxRate }) => minRate !== null && maxRate !== null && minRate > maxRate)) {
+    throw new Refusal('label_range', 'The label minimum is higher than its maximum.');
+  }
+}
+
 export const productRules: RecordRules<'product'> = {
   catalogue: true,
-  mayWrite: (actor, _next, stored, farm) =>
-    can(actor.role, 'editProducts') &&
-    (!stored || stored.orgId === actor.orgId || (stored.orgId === farm.orgId && ownsOr(actor, stored, 'manageFarm'))),
+  mayWrite: (actor, _next, stored, farm) => mayEditProduct(actor, stored, farm),
   seesAll: seesMoney,
   reveal: (product) => ({ ...product, ...noPrice }),
   files: (product) => [product.labelDocKey, product.sdsDocKey],
   settle(product) {
-    const ranges = [{ minRate: product.labelMinRate, maxRate: product.labelMaxRate }, ...product.cropLabels];
-    if (ranges.some(({ minRate, maxRate }) => minRate !== null && maxRate !== null && minRate > maxRate)) {
-      throw new Refusal('label_range', 'The label minimum is higher than its maximum.');
-    }
+    checkLabelRanges(product);
     return { ...product, ...priceOf(product) };
   },
 };

@@ -1,11 +1,9 @@
 import { parseNumber, type ParsedNumber } from '../../../domain/numbers';
 import { Refusal } from '../../../domain/refusal';
-import type { Cell, Table } from './read';
+import type { Cell } from './read';
 
 /** Null when the file does not show which it uses. */
 export type DecimalMark = '.' | ',' | null;
-
-const SAMPLE_ROWS = 500;
 
 /** Reads a cell by the file's decimal mark. With none, `1,500` and `1.500` are both ambiguous. */
 export function parseCell(cell: Cell | undefined, mark: DecimalMark): ParsedNumber {
@@ -36,17 +34,6 @@ export const ambiguousNumber = (value: string, { small, large }: { small: number
     small,
     large,
   });
-
-/** A column as numbers, with NaN for each cell that is blank or not a number. Refuses an ambiguous one. */
-export function columnNumbers({ rows }: Pick<Table, 'rows'>, column: number): Float64Array {
-  const sample = rows.slice(0, SAMPLE_ROWS);
-  let mark = decimalMarkOf(sample.map((row) => row[column]));
-  // A column of whole numbers, or of three decimals throughout, takes the mark of the rest of the file.
-  mark ??= decimalMarkOf(sample.slice(0, 50).flat());
-  const values = new Float64Array(rows.length);
-  for (let index = 0; index < rows.length; index++) values[index] = numberIn(rows[index]?.[column] ?? '', mark);
-  return values;
-}
 
 /** NaN for a cell that is blank or not a number. Refuses an ambiguous one. */
 export function numberIn(cell: Cell, mark: DecimalMark): number {

@@ -1,5 +1,7 @@
 import { Refusal } from '../../../domain/refusal';
+import { isZip } from '../geo-files/unzip';
 import { eachCsvRow } from './csv';
+import { readSheets } from './xlsx';
 
 /** A CSV's cells are all text, untrimmed. A spreadsheet's numbers stay numbers. */
 export type Cell = string | number;
@@ -27,29 +29,54 @@ export const textOf = (cell: Cell | undefined) =>
 
 const isFilled = (cell: Cell) => typeof cell === 'number' || cell.trim() !== '';
 
+const knownIn = (row: Cell[], knows: KnowsHeading) => new Set(row.map(textOf).filter(knows)).size;
+
 /** A header is mostly words. Headings that the caller knows count for far more than others. */
-function headerScore(row: Cell[], knows?: KnowsHeading): number {
+function headerScore(row: Cell[], knows: KnowsHeading): number {
   const filled = row.filter(isFilled).map(textOf);
-  const words = filled.filter((text) => /^[^\d]*\p{L}/u.test(text.slice(0, 100)));
-  if (words.length * 2 <= filled.length) return 0;
-  const distinct = [...new Set(words)];
-  return distinct.length + (knows ? distinct.filter(knows).length * 1000 : 0);
+  const words = filled.filter((text) => /^\D*\p{L}/u.test(text.slice(0, 100)));
+  const known = knownIn(words, knows);
+  const isHeader = known ? words.length * 2 > filled.length : words.length === filled.length;
+  return isHeader ? known * 1000 + words.length : 0;
 }
 
-/** Visits every row that is not empty, titles and header included, of a CSV with any usual separator. */
-export async function eachRow(bytes: Uint8Array, visit: (cells: Cell[], rowNumber: number) => void) {
-  eachCsvRow(bytes, (cells, rowNumber) => cells.some(isFilled) && visit(cells, rowNumber));
+/**
+ * Visits every row that is not empty, titles and header included, of a CSV with any usual separator or of an XLSX.
+ * Of several sheets it takes the one with the most known headings, or else the longest.
+ */
+export async function eachRow(
+  bytes: Uint8Array,
+  visit: (cells: Cell[], rowNumber: number) => void,
+  knows: KnowsHeading = () => false,
+) {
+  const visitFilled = (cells: Cell[], rowNumber: number) => cells.some(isFilled) && visit(cells, rowNumber);
+  if (!isZip(bytes)) return eachCsvRow(bytes, visitFilled);
+  const [best] = (await readSheets(bytes))
+    .map((rows) => ({ rows, known: Math.max(0, ...rows.slice(0, HEADER_ROWS).map((row) => knownIn(row, knows))) }))
+    .sort((a, b) => b.known - a.known || b.rows.length - a.rows.length);
+  best?.rows.forEach((cells, index) => visitFilled(cells, index + 1));
 }
 
-export async function readTable(bytes: Uint8Array, knows?: KnowsHeading): Promise<Table> {
+export async function readTable(
+  bytes: Uint8Array,
+  knows: KnowsHeading,
+  most: { rows: number; columns: number },
+): Promise<Table> {
   const rows: Cell[][] = [];
   const rowNumbers: number[] = [];
-  await eachRow(bytes, (cells, rowNumber) => {
-    rows.push(cells);
+  function keep(cells: Cell[], rowNumber: number) {
+    if (rows.length > most.rows || cells.slice(most.columns).some(isFilled)) throw tooLarge(most);
+    rows.push(cells.slice(0, most.columns));
     rowNumbers.push(rowNumber);
-  });
+  }
+  await eachRow(bytes, keep, knows);
   const scores = rows.slice(0, HEADER_ROWS).map((row) => headerScore(row, knows));
   const start = scores.indexOf(Math.max(1, ...scores)) + 1;
   if (start === rows.length) throw new Refusal('table_empty', 'This file has no rows of data.');
   return { header: rows[start - 1]?.map(textOf) ?? [], rows: rows.slice(start), rowNumbers: rowNumbers.slice(start) };
+}
+
+function tooLarge({ rows, columns }: { rows: number; columns: number }) {
+  const message = `The table is over the limit of ${rows} rows or ${columns} columns. Split it up.`;
+  return new Refusal('table_too_large', message, { rows, columns }, 413);
 }

@@ -11,9 +11,11 @@ export function ProductPicker({ onPick, error }: { onPick(product: Product): voi
   const products = useTable('product');
   const options = useMemo(
     () =>
-      [...products.all()]
-        .sort(byName)
-        .map(({ id, name, activeIngredient }) => ({ value: id, label: name, detail: activeIngredient })),
+      [...products.all()].sort(byName).map(({ id, name, activeIngredient, authorName }, index, sorted) => {
+        // The farm and its consultant may each list a product, with their own limits and price.
+        const twin = sorted[index - 1]?.name === name || sorted[index + 1]?.name === name;
+        return { value: id, label: name, detail: [activeIngredient, twin && authorName].filter(Boolean).join(' · ') };
+      }),
     [products],
   );
   return (

@@ -14,7 +14,7 @@ export interface TypedRate {
 }
 
 interface UnitProps extends LabelledProps {
-  value: RateUnit;
+  value: RateUnit | null;
   onChange(unit: RateUnit): void;
   /** Units that can be checked against this one come first. */
   like?: RateUnit;

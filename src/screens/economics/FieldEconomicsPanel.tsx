@@ -9,7 +9,7 @@ import { SyncPill } from '../../components/Pill';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { SyncNotice } from '../sync/SyncNotice';
 import { MarginTable } from './MarginTable';
-import { NO_FIGURE, useEconomicsFormat } from './useEconomicsFormat';
+import { useEconomicsFormat } from './useEconomicsFormat';
 import { useFieldEconomics } from './useFieldEconomics';
 
 /** A field's yield, budget, cost to date and gross margins. Staff see the yield alone. */
@@ -25,10 +25,7 @@ export function FieldEconomicsPanel({ field, seasonId }: { field: Field; seasonI
   const { yieldTHa, crop, finance } = figures;
   const fromLayer = yieldTHa !== null && yieldTHa !== finance?.yieldTHa;
   const harvest = (
-    <Fact
-      label={t(fromLayer ? 'economics.yieldFromMap' : 'economics.yield')}
-      value={yieldTHa === null ? NO_FIGURE : show.yield(yieldTHa, crop)}
-    />
+    <Fact label={t(fromLayer ? 'economics.yieldFromMap' : 'economics.yield')} value={show.yield(yieldTHa, crop)} />
   );
   if (!can('seeMoney')) return yieldTHa === null ? null : <Panel>{harvest}</Panel>;
 

@@ -1,37 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Sum } from '../../../domain/money/cost';
-import { yieldUnit } from '../../../domain/money/yield';
 import { useFormat } from '../../hooks/useFormat';
+import { createEconomicsFormat } from './economics-format';
 
-export const NO_FIGURE = '–';
-
-/** Yields and sums of money in the user's units. */
 export function useEconomicsFormat() {
   const { t } = useTranslation();
   const format = useFormat();
-  return useMemo(() => {
-    function moneyPerArea(perHa: number) {
-      const amount = perHa / format.shown('area', 1);
-      return `${format.money(amount)}/${format.unitOf('area')}`;
-    }
-    const money = (sum: Sum, areaHa?: number) =>
-      areaHa ? moneyPerArea(sum.amount / areaHa) : format.money(sum.amount);
-    return {
-      moneyPerArea,
-      yield(tonnesPerHa: number, crop: string | null) {
-        const { unit, tHa } = yieldUnit(format.unitSystem, crop);
-        return `${format.number(tonnesPerHa / tHa, { 't/ha': 2, 'bu/ac': 1, 'lb/ac': 0 }[unit])} ${unit}`;
-      },
-      /** With `areaHa`, per area. A missing price makes a cost "at least" so much, and never zero. */
-      cost(sum: Sum | null, areaHa?: number): string {
-        if (!sum) return NO_FIGURE;
-        if (sum.complete) return money(sum, areaHa);
-        return sum.amount ? `≥ ${money(sum, areaHa)}` : t('economics.incomplete');
-      },
-      /** With `areaHa`, per area. A missing price makes a margin "at most" so much. */
-      margin: (sum: Sum | null, areaHa?: number) =>
-        sum ? `${sum.complete ? '' : '≤ '}${money(sum, areaHa)}` : NO_FIGURE,
-    };
-  }, [t, format]);
+  return useMemo(() => createEconomicsFormat(t, format), [t, format]);
 }
