@@ -61,6 +61,19 @@ export async function freeSpareFiles(parts: Parts) {
   for (const fileKey of (await surveyFiles(parts)).spare.fileKeys) await parts.media.remove(fileKey);
 }
 
+/** Frees spare files whenever a farm is switched off or lost, until the returned function is called. */
+export function freeFilesOfDepartedFarms(parts: Parts): () => void {
+  const { workspace } = parts;
+  let before = workspace.keptFarms;
+  return workspace.state.subscribe(({ profile }, previous) => {
+    if (profile === previous.profile) return;
+    const kept = new Set(workspace.keptFarms.map(({ farmId }) => farmId));
+    // Whatever this fails to remove can still be freed from Settings.
+    if (before.some(({ farmId }) => !kept.has(farmId))) freeSpareFiles(parts).catch(() => {});
+    before = workspace.keptFarms;
+  });
+}
+
 export async function removeDownloads(parts: Parts) {
   const { copies } = parts.media;
   const papers = (await keptViews(parts)).flatMap(papersOn);

@@ -124,6 +124,13 @@ export class MediaStore {
     this.note('held', fileKey, undefined);
   }
 
+  /** Takes every one of the account's files off the device. */
+  async eraseAll() {
+    this.ahead.setOnline(false);
+    await this.list();
+    for (const fileKey of this.state.getState().held.keys()) await this.remove(fileKey);
+  }
+
   private async list() {
     const found = (await this.services.files.list(this.folder)).map(({ name, size }) => [name, size] as const);
     this.state.setState(({ held }) => ({ held: new Map([...found, ...held]) }));

@@ -15,10 +15,7 @@ export class Prefetcher {
   private readonly underWay = new Set<string>();
   private online = false;
 
-  constructor(
-    private readonly media: Pick<MediaStore, 'fetch' | 'holds' | 'listed'>,
-    private readonly retryMs = RETRY_MS,
-  ) {}
+  constructor(private readonly media: Pick<MediaStore, 'fetch' | 'holds' | 'listed'>) {}
 
   /** Replaces what one part of the app wants on the device. */
   want(wisher: unknown, fileKeys: readonly string[]) {
@@ -68,6 +65,6 @@ export class Prefetcher {
       this.resting.delete(fileKey);
       void this.advance();
     };
-    this.resting.set(fileKey, setTimeout(wake, this.retryMs[failures] ?? this.retryMs.at(-1)));
+    this.resting.set(fileKey, setTimeout(wake, RETRY_MS[failures] ?? RETRY_MS.at(-1)));
   }
 }

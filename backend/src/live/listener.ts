@@ -3,6 +3,9 @@ import { LIVE_CHANNEL, type Announcement } from './announce';
 
 const RECONNECT_MS = 1000;
 
+/** A connection that only listens would never notice that the database had failed over, so it asks this often. */
+const PROBE_MS = 15_000;
+
 interface Handlers {
   onAnnouncement(announcement: Announcement): void;
   /** Anything announced while the connection was down has been missed. */
@@ -12,15 +15,22 @@ interface Handlers {
 
 /** Keeps one LISTEN connection open until the returned function is called. */
 export function listenForAnnouncements(connectionString: string, handlers: Handlers): () => Promise<void> {
-  let client: pg.Client;
+  let current: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
 
   async function connect() {
-    client = new pg.Client({ connectionString, keepAlive: true });
-    client.on('error', handlers.onError);
+    const timeouts = { connectionTimeoutMillis: PROBE_MS, query_timeout: PROBE_MS / 2 };
+    const client = (current = new pg.Client({ connectionString, application_name: LIVE_CHANNEL, ...timeouts }));
+    const giveUp = (error: unknown) => {
+      if (!stopped) handlers.onError(error);
+      client.connection.stream.destroy();
+    };
+    const probe = setInterval(() => client.query('SELECT').catch(giveUp), PROBE_MS);
+    client.on('error', giveUp);
     client.on('notification', ({ payload = '{}' }) => handlers.onAnnouncement(JSON.parse(payload) as Announcement));
     client.once('end', () => {
+      clearInterval(probe);
       if (!stopped) retry = setTimeout(connect, RECONNECT_MS);
     });
     try {
@@ -28,8 +38,7 @@ export function listenForAnnouncements(connectionString: string, handlers: Handl
       await client.query(`LISTEN ${LIVE_CHANNEL}`);
       handlers.onListening();
     } catch (error) {
-      handlers.onError(error);
-      await client.end();
+      giveUp(error);
     }
   }
 
@@ -37,6 +46,6 @@ export function listenForAnnouncements(connectionString: string, handlers: Handl
   return async () => {
     stopped = true;
     clearTimeout(retry);
-    await client.end();
+    await current.end();
   };
 }

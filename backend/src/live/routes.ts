@@ -1,17 +1,17 @@
 import type { WebSocket } from '@fastify/websocket';
-import { loadAccount } from '../accounts/repository';
+import { UNAUTHORIZED } from '../../../domain/notifications/live';
 import { findSession } from '../auth/sessions';
+import type { Queryable } from '../database/pool';
 import type { Routes } from '../http/context';
+import { Audience } from './audience';
+import { keepAlive } from './heartbeat';
 import { listenForAnnouncements } from './listener';
 
 const SIGN_IN_MS = 10_000;
-const PING_MS = 30_000;
-const UNAUTHORIZED = 4401;
 
-interface Subscriber {
-  token: string;
-  userId: string;
-  farmIds: Set<string>;
+async function farmIdsOf(db: Queryable, userId: string) {
+  const { rows } = await db.query<{ farm_id: string }>('SELECT farm_id FROM memberships WHERE user_id = $1', [userId]);
+  return rows.map((row) => row.farm_id);
 }
 
 /**
@@ -19,19 +19,22 @@ interface Subscriber {
  * It is then sent `{ "farmId" }` when that farm changes, and `{}` when anything may have.
  */
 export const liveRoutes: Routes = async (app, { pool, settings }) => {
-  const subscribers = new Map<WebSocket, Subscriber>();
+  const audience = new Audience();
+  /** Each socket's latest check of its token. A check that has been overtaken by a newer one stands down. */
+  const checks = new Map<WebSocket, { token: string }>();
 
-  async function subscribe(socket: WebSocket, token: string) {
+  async function subscribe(socket: WebSocket, token = checks.get(socket)?.token ?? '') {
+    const check = { token };
+    checks.set(socket, check);
     try {
       const session = await findSession(pool, token);
+      if (checks.get(socket) !== check) return;
+      // Following the user first means that a change to their farms from here on is not missed.
+      audience.follow(socket, session ? [session.user.id] : []);
       if (!session) return socket.close(UNAUTHORIZED);
-      const { memberships } = await loadAccount(pool, session.user);
-      if (socket.readyState !== socket.OPEN) return;
-      subscribers.set(socket, {
-        token,
-        userId: session.user.id,
-        farmIds: new Set(memberships.map(({ farmId }) => farmId)),
-      });
+      const farmIds = await farmIdsOf(pool, session.user.id);
+      if (checks.get(socket) !== check) return;
+      audience.follow(socket, [session.user.id, ...farmIds]);
       socket.send('{}');
     } catch (error) {
       app.log.warn({ err: error }, 'live subscription failed');
@@ -41,33 +44,31 @@ export const liveRoutes: Routes = async (app, { pool, settings }) => {
 
   const stopListening = listenForAnnouncements(settings.DATABASE_URL, {
     onAnnouncement(news) {
-      for (const [socket, { token, userId, farmIds }] of subscribers) {
-        if ('farmId' in news && farmIds.has(news.farmId)) socket.send(JSON.stringify(news));
-        if ('userId' in news && userId === news.userId) void subscribe(socket, token);
-      }
+      if ('userId' in news) return audience.of(news.userId).forEach((socket) => void subscribe(socket));
+      const message = JSON.stringify({ farmId: news.farmId });
+      for (const socket of audience.of(news.farmId)) socket.send(message);
     },
-    onListening: () => subscribers.forEach(({ token }, socket) => void subscribe(socket, token)),
+    onListening: () => [...checks.keys()].forEach((socket) => void subscribe(socket)),
     onError: (error) => app.log.warn({ err: error }, 'live updates interrupted'),
   });
-  // Keeps proxies from closing quiet sockets.
-  const pings = setInterval(() => subscribers.forEach((_, socket) => socket.ping()), PING_MS);
-  app.addHook('onClose', async () => {
-    clearInterval(pings);
-    await stopListening();
-  });
+  // A device out of signal would never answer a polite close, and would hold up the shutdown.
+  app.addHook('preClose', async () => app.websocketServer.clients.forEach((socket) => socket.terminate()));
+  app.addHook('onClose', stopListening);
 
   app.get(
     '/live',
     { websocket: true, config: { open: true }, schema: { summary: 'A WebSocket that names farms as they change' } },
     (socket) => {
       const deadline = setTimeout(() => socket.close(UNAUTHORIZED), SIGN_IN_MS);
+      keepAlive(socket);
       socket.once('message', (token) => {
         clearTimeout(deadline);
         void subscribe(socket, String(token));
       });
       socket.once('close', () => {
         clearTimeout(deadline);
-        subscribers.delete(socket);
+        checks.delete(socket);
+        audience.follow(socket, []);
       });
     },
   );

@@ -1,16 +1,25 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 /** Files are named by their content, so a stored file is never overwritten with other bytes. */
 export const pathOf = (mediaDir: string, sha256: string) => path.resolve(mediaDir, sha256.slice(0, 2), sha256);
 
-/** Streams bytes to disk. The file appears under its name only once it is whole and flushed. */
-export async function writeToDisk(mediaDir: string, source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
-  const partial = path.join(mediaDir, 'partial', randomUUID());
-  await mkdir(path.dirname(partial), { recursive: true });
+async function partialsFolder(mediaDir: string) {
+  const folder = path.join(mediaDir, 'partial');
+  await mkdir(folder, { recursive: true });
+  return folder;
+}
+
+/** Streams bytes to disk. The file appears under its name only once it is whole, flushed and passed by `vet`. */
+export async function writeToDisk(
+  mediaDir: string,
+  source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  vet?: (sha256: string) => Promise<void>,
+) {
+  const partial = path.join(await partialsFolder(mediaDir), randomUUID());
   const hash = createHash('sha256');
   let size = 0;
   try {
@@ -25,10 +34,23 @@ export async function writeToDisk(mediaDir: string, source: AsyncIterable<Uint8A
       createWriteStream(partial, { flush: true }),
     );
     const sha256 = hash.digest('hex');
+    await vet?.(sha256);
     await mkdir(path.dirname(pathOf(mediaDir, sha256)), { recursive: true });
     await rename(partial, pathOf(mediaDir, sha256));
     return { sha256, size };
   } finally {
     await rm(partial, { force: true });
+  }
+}
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** Clears up after a process that was killed during an upload. Other processes may be writing the newer files. */
+export async function sweepPartials(mediaDir: string) {
+  const folder = await partialsFolder(mediaDir);
+  for (const name of await readdir(folder)) {
+    const file = path.join(folder, name);
+    const found = await stat(file).catch(() => undefined);
+    if (found && Date.now() - found.mtimeMs > DAY_MS) await rm(file, { force: true });
   }
 }

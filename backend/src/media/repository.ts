@@ -1,10 +1,11 @@
 import { actorOf, type User } from '../../../domain/account';
 import type { Role } from '../../../domain/permissions';
 import { notFound, Refusal } from '../../../domain/refusal';
-import { revealTo } from '../../../domain/rules';
+import { fileKeysOf, revealTo } from '../../../domain/rules';
 import type { Row } from '../../../domain/sync/ledger';
 import type { Queryable } from '../database/pool';
 import { fileTag } from '../sync/repository';
+import { plainName, plainType } from './labels';
 
 export interface MediaFile {
   fileKey: string;
@@ -16,15 +17,49 @@ export interface MediaFile {
   sha256: string;
 }
 
-/** Claims a key. The same person sending the same bytes again is a retry, and succeeds. */
+const keyTaken = () => new Refusal('file_key_taken', 'Another file is already stored under this key.', undefined, 409);
+
+/** Reserves, for a record's writer, the keys that it names and that hold no file yet. */
+export async function claimFileKeys(tx: Queryable, userId: string, written: Iterable<Row>) {
+  const fileKeys = [...written].flatMap(({ entity, record }) => fileKeysOf(entity, record));
+  if (!fileKeys.length) return;
+  await tx.query(
+    `INSERT INTO file_claims (file_key, user_id)
+     SELECT named, $2 FROM unnest($1::uuid[]) named WHERE NOT EXISTS (SELECT FROM media WHERE file_key = named)
+     ORDER BY named ON CONFLICT DO NOTHING`,
+    [fileKeys, userId],
+  );
+}
+
+/** Refuses a key that someone else has reserved, or that holds other bytes. */
+export async function requireKeyFree(db: Queryable, file: Pick<MediaFile, 'fileKey' | 'uploaderId' | 'sha256'>) {
+  const { rowCount } = await db.query(
+    `SELECT FROM media WHERE file_key = $1 AND sha256 <> $3
+     UNION ALL
+     SELECT FROM file_claims WHERE file_key = $1 AND user_id <> $2`,
+    [file.fileKey, file.uploaderId, file.sha256],
+  );
+  if (rowCount) throw keyTaken();
+}
+
+/** Stores a file's details under its key. The same bytes again, from that person or on that farm, are a retry. */
 export async function insertMedia(db: Queryable, file: MediaFile) {
   const { rowCount } = await db.query(
-    `INSERT INTO media (file_key, farm_id, uploader_id, name, mime_type, size, sha256) VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `WITH met AS (DELETE FROM file_claims WHERE file_key = $1 AND user_id = $3)
+     INSERT INTO media (file_key, farm_id, uploader_id, name, mime_type, size, sha256) VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (file_key) DO UPDATE SET size = media.size
-     WHERE media.uploader_id = excluded.uploader_id AND media.sha256 = excluded.sha256`,
-    [file.fileKey, file.farmId, file.uploaderId, file.name, file.mimeType, file.size, file.sha256],
+     WHERE media.sha256 = excluded.sha256 AND (media.uploader_id = excluded.uploader_id OR media.farm_id = excluded.farm_id)`,
+    [
+      file.fileKey,
+      file.farmId,
+      file.uploaderId,
+      plainName(file.name),
+      plainType(file.mimeType),
+      file.size,
+      file.sha256,
+    ],
   );
-  if (!rowCount) throw new Refusal('file_key_taken', 'Another file is already stored under this key.', undefined, 409);
+  if (!rowCount) throw keyTaken();
 }
 
 /** A file that the user may fetch: one named by a record they can see, or their own upload to a farm they are on. */
