@@ -3,7 +3,7 @@ import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 
 await build({
-  entryPoints: ['backend/src/server.ts', 'backend/src/**/*.worker.ts'],
+  entryPoints: ['backend/src/server.ts', 'backend/src/admin.ts', 'backend/src/**/*.worker.ts'],
   entryNames: '[name]',
   outdir: 'dist/backend',
   bundle: true,

@@ -3,7 +3,7 @@
 -- One row. A restore gives it a new epoch, which tells devices that their cursors are void.
 CREATE TABLE server_state (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
-  epoch uuid NOT NULL DEFAULT gen_random_uuid()
+  epoch text NOT NULL DEFAULT gen_random_uuid()
 );
 INSERT INTO server_state DEFAULT VALUES;
 
@@ -81,10 +81,14 @@ CREATE TABLE records (
   deleted boolean NOT NULL,
   copied_from uuid,
   tags text[] NOT NULL,
+  -- Jobs only. A chain with no open job is history, which devices load last.
+  chain_id uuid,
+  open boolean NOT NULL DEFAULT false,
   data json NOT NULL,
   PRIMARY KEY (id, space_id)
 );
 CREATE INDEX ON records (space_id, stamp);
+CREATE INDEX ON records (space_id, chain_id) WHERE open;
 CREATE INDEX ON records USING gin (tags) WITH (fastupdate = off);
 CREATE INDEX ON records (space_id, copied_from) WHERE copied_from IS NOT NULL;
 

@@ -1,8 +1,8 @@
-import { readSettings } from './settings';
+import { readReleaseSettings } from './settings';
 import { startBackend } from './start';
 
 try {
-  const backend = await startBackend(readSettings(process.env));
+  const backend = await startBackend(readReleaseSettings());
   console.log(`Fieldfare is listening at ${backend.url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void backend.stop());
 } catch (error) {

@@ -27,3 +27,6 @@ export type Settings = Type.Static<typeof Settings>;
 
 export const readSettings = (data: Record<string, string | undefined>) =>
   envSchema<Settings>({ schema: Settings, data, env: false });
+
+/** The environment, over a `.env` file in the working folder if there is one. */
+export const readReleaseSettings = () => envSchema<Settings>({ schema: Settings, dotenv: true });

@@ -19,6 +19,8 @@ export interface WriteContext<E extends Entity> extends Lookup {
   farm: Farm;
   now: string;
   stored: RecordOf<E> | undefined;
+  /** On the server, the payloads of this kind in the same push. */
+  pushedWith?(): Payload<E>[];
 }
 
 /** A change to another record of the same kind that follows from a write. */
@@ -44,7 +46,7 @@ export interface RecordRules<E extends Entity> {
   /** Index keys under which other writes can find this record. */
   tags?(record: RecordOf<E>): string[];
   /** The tags to load before judging a write. `payload` is undefined for a delete. */
-  needs?(id: string, payload: Payload<E> | undefined, lookup: Pick<Lookup, 'find'>): string[];
+  needs?(id: string, payload: Payload<E> | undefined, lookup: Lookup): string[];
   /** Checks a payload and fills in what is derived. Throws a Refusal. */
   settle?(payload: Payload<E>, context: WriteContext<E>): Payload<E>;
   /** Throws a Refusal if the record must stay. */

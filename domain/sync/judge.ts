@@ -19,6 +19,8 @@ export interface Court {
   actor: Actor;
   farm: Farm;
   ledger: Ledger;
+  /** Everything being judged together. */
+  changes?: readonly ReadChange[];
   /** Record ids and file keys in the batch that belong to some other farm. */
   foreign: ReadonlySet<string>;
   /** The results so far in this push. */
@@ -63,6 +65,7 @@ function decide(change: ReadChange, court: Court): PushResult {
     now: ledger.tick(),
     find: ledger.find,
     tagged: ledger.tagged,
+    pushedWith: () => court.changes?.flatMap((other) => (other.entity === entity && other.payload) || []) ?? [],
   };
   const version = (stored?.version ?? 0) + 1;
 

@@ -21,7 +21,12 @@ export const Change = Type.Object({
 });
 export type Change = Type.Static<typeof Change>;
 
-export const PushRequest = Type.Object({ items: Type.Array(Change, { maxItems: limits.batchItems }) });
+export const PushRequest = Type.Object({
+  items: Type.Array(Change, { maxItems: limits.batchItems }),
+  epoch: Type.Optional(
+    Type.String({ description: 'The epoch last pulled. After a restore, the push is answered with 409.' }),
+  ),
+});
 
 export interface Conflict {
   status: 'conflict';

@@ -19,6 +19,12 @@ async function store(name: string, blob: Blob) {
   return blob.size;
 }
 
+function download(fileName: string, blob: Blob) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
 export const files: FileStore = {
   write: async (name, bytes) => void (await store(name, toBlob(bytes))),
   copyIn: async (name, uri) => store(name, await blobAt(uri)),
@@ -41,9 +47,10 @@ export const files: FileStore = {
   async attach(form, { uri, name, mimeType }) {
     form.append('file', new Blob([await blobAt(uri)], { type: mimeType }), name);
   },
-  async share(fileName, bytes, mimeType) {
-    const href = URL.createObjectURL(toBlob(bytes, mimeType));
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
-    setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  share: async (fileName, bytes, mimeType) => download(fileName, toBlob(bytes, mimeType)),
+  async shareDownload(fileName, url, headers) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`The download was answered with ${response.status}`);
+    download(fileName, await response.blob());
   },
 };

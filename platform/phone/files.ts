@@ -15,6 +15,13 @@ async function place(name: string, fill: (scratch: File) => unknown) {
   return target.size;
 }
 
+async function share(fileName: string, mimeType: string, fill: (file: File) => unknown) {
+  const file = new File(Paths.cache, 'shared', fileName.replace(/[/\\:*?"<>|%#]/g, '-'));
+  file.create({ intermediates: true, overwrite: true });
+  await fill(file);
+  await shareAsync(file.uri, { mimeType });
+}
+
 export const files: FileStore = {
   write: async (name, bytes) => void (await place(name, (scratch) => scratch.write(bytes))),
   copyIn: (name, uri) => place(name, (scratch) => new File(uri).copy(scratch)),
@@ -35,10 +42,7 @@ export const files: FileStore = {
     // React Native's FormData streams a file from its address.
     form.append('file', { uri, name, type: mimeType } as unknown as Blob);
   },
-  async share(fileName, bytes, mimeType) {
-    const file = new File(Paths.cache, 'shared', fileName.replace(/[/\\:*?"<>|%#]/g, '-'));
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(bytes);
-    await shareAsync(file.uri, { mimeType });
-  },
+  share: (fileName, bytes, mimeType) => share(fileName, mimeType, (file) => file.write(bytes)),
+  shareDownload: (fileName, url, headers, mimeType) =>
+    share(fileName, mimeType, (file) => File.downloadFileAsync(url, file, { headers, idempotent: true })),
 };

@@ -1,4 +1,4 @@
-import { createContext, useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Farm } from '../../domain/account';
 import { dateIn } from '../../domain/dates';
@@ -16,6 +16,8 @@ export interface OpenFarm {
   farm: Farm;
   actor: Actor;
   view: FarmView;
+  /** Settles once the farm's closed jobs have been read. */
+  history: Promise<unknown>;
   can(ability: Ability): boolean;
   save<E extends Entity>(entity: E, draft: Draft<E>, onRival?: OutboxItem['onRival']): Promise<RecordOf<E>>;
   remove(entity: Entity, id: string): Promise<void>;
@@ -25,10 +27,20 @@ export const FarmContext = createContext<OpenFarm | null>(null);
 
 export const useFarm = () => useProvided(FarmContext);
 
-/** The open farm's records of one kind. The table is a new object whenever any of them changes. */
+/**
+ * The open farm's records of one kind. The table is a new object whenever any of them changes.
+ * For jobs it suspends until the history is read, so no total is ever worked out from part of them.
+ */
 export function useTable<E extends Entity>(entity: E) {
-  const { view } = useFarm();
+  const { view, history } = useFarm();
+  if (entity === 'job') use(history);
   return useStore(useSession().workspace.state, () => view.table(entity));
+}
+
+/** Every chain that has an open job, at once. Closed chains join the table a moment later. */
+export function useOpenChains() {
+  const { view } = useFarm();
+  return useStore(useSession().workspace.state, () => view.table('job'));
 }
 
 export const useToday = () => dateIn(useFarm().farm.timeZone);

@@ -1,4 +1,4 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Tokens } from '../../domain/account';
 import { Refusal, type Problem } from '../../domain/refusal';
 import type { FileStore, LocalFile } from '../services/device';
@@ -14,18 +14,24 @@ export const hasStatus = (error: unknown, status: number) => error instanceof Re
 export const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && [403, 404, 409, 413, 422].includes(error.status);
 
+const http = create({ timeout: REQUEST_MS });
+
+/** A proxy's error page is not in our shape, and a request for text gets its error as text too. */
+function problemIn({ data, headers }: AxiosResponse<unknown>): Problem {
+  const isJsonText = typeof data === 'string' && String(headers['content-type']).includes('json');
+  const body = (isJsonText ? JSON.parse(data) : data) as { error?: Problem } | undefined;
+  return body?.error ?? new Refusal('server_error', 'The server could not do this. Try again.').toProblem();
+}
+
 /** A request that needs no session. Every failure arrives as a Refusal. */
 export async function callServer<T>(serverUrl: string, config: AxiosRequestConfig): Promise<T> {
   try {
-    return (await create({ baseURL: serverUrl, timeout: REQUEST_MS }).request<T>(config)).data;
+    return (await http.request<T>({ baseURL: serverUrl, ...config })).data;
   } catch (error) {
-    if (!isAxiosError<{ error?: Problem } | undefined>(error)) throw error;
+    if (!isAxiosError(error)) throw error;
     if (!error.response)
       throw new Refusal('unreachable', 'The server cannot be reached. Check your connection.', undefined, 0);
-    const { code, message, params } = error.response.data?.error ?? {
-      code: 'server_error',
-      message: 'The server could not do this. Try again.',
-    };
+    const { code, message, params } = problemIn(error.response);
     throw new Refusal(code, message, params, error.response.status);
   }
 }

@@ -22,20 +22,26 @@ export function FarmRoot({ farmId }: { farmId: string }) {
   const farm = useStore(workspace.state, () => view?.standing.farm);
   const role = useStore(workspace.state, () => view?.standing.actor.role);
   useEffect(() => {
-    if (!view) workspace.load(farmId).catch(crash);
+    if (!view) workspace.loadCurrent(farmId).catch(crash);
   }, [workspace, farmId, view, crash]);
+
+  const history = useMemo(
+    () => (view && whole ? workspace.load(farmId) : Promise.resolve()),
+    [workspace, farmId, view, whole],
+  );
 
   const open = useMemo((): OpenFarm | undefined => {
     if (!view || !farm || !role) return undefined;
     return {
       view,
+      history,
       farm,
       actor: actorOf(user, role),
       can: (ability) => can(role, ability),
       save: (entity, draft, onRival) => editor.save(farm.id, entity, draft, onRival),
       remove: (entity, id) => editor.remove(farm.id, entity, id),
     };
-  }, [view, farm, role, user, editor]);
+  }, [view, history, farm, role, user, editor]);
 
   if (!open) return <Busy />;
   if (!whole) return <FirstDownload farmId={farmId} name={open.farm.name} />;

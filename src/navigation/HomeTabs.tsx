@@ -6,6 +6,7 @@ import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { colours, sizes, space, typeScale } from '../theme';
+import { whileLoading } from './whileLoading';
 
 export type TabRoutes = { Map: undefined; Jobs: undefined; More: undefined };
 
@@ -22,6 +23,7 @@ export function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={whileLoading}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

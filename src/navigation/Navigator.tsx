@@ -5,6 +5,7 @@ import { colours } from '../theme';
 import { arrive, navigationRef } from './open-farm';
 import type { AppRoutes } from './screens';
 import type { ScreensOf } from './types';
+import { whileLoading } from './whileLoading';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,7 +29,11 @@ interface Props {
 export function Navigator({ screens, first }: Props) {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} onReady={arrive}>
-      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Navigator
+        initialRouteName={first}
+        screenLayout={whileLoading}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      >
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}

@@ -37,6 +37,8 @@ export interface FileStore {
   attach(form: FormData, file: LocalFile): Promise<void>;
   /** Hands a file to the system's share sheet, or downloads it in a browser. Neither reports the outcome. */
   share(fileName: string, bytes: Uint8Array, mimeType: string): Promise<void>;
+  /** Like `share`, for something that the server sends and that may be too large for memory. */
+  shareDownload(fileName: string, url: string, headers: Record<string, string>, mimeType: string): Promise<void>;
 }
 
 export interface NetworkWatcher {

@@ -10,6 +10,8 @@ import { emptyOverlay, Table } from './table';
 
 /** One farm as this device's user sees it. Tables are worked out when first read, and kept until they change. */
 export class FarmView {
+  /** Something has asked for every job, so each new replica must bring its history too. */
+  wantsHistory = false;
   private readonly tables = new Map<Entity, Table<Entity>>();
 
   constructor(

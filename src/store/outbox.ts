@@ -56,6 +56,7 @@ export class Outbox {
       const tries = attempts?.counts[item.id] ?? 0;
       outbox.enter(String(keys[index]), item, {
         verdict: verdicts.get(item.id),
+        progress: 'fileKey' in (verdicts.get(item.id) ?? {}) ? 'accepted' : 'queued',
         attempts: tries,
         lastError: tries ? attempts?.lastError : undefined,
       });

@@ -1,26 +1,36 @@
-import { entities, type Entity } from '../../domain/records';
-import type { RecordBatch } from '../../domain/sync/protocol';
-import { toChunks, type Chunk, type Mark } from './chunks';
+import { entities, type Entity, type Job } from '../../domain/records';
+import { readPage, type Mark, type PageText } from '../../domain/sync/page-text';
+import { oneAtATime } from '../sync/one-at-a-time';
+import { addLongText, longTexts, readLongText } from './long-text';
 import { RecordMap } from './record-map';
-import { lastPart, ordinal, type Shelf } from './shelf';
-
-/** Compaction is due once this many chunks, or twice the records, are more than a fresh copy needs. */
-const SPARE_CHUNKS = 200;
-const RECORDS_PER_CHUNK = 100;
+import { ordinal, type Shelf } from './shelf';
 
 const farmPrefix = (farmId: string) => `farm/${farmId}/`;
 
+/** A generation counts only while it has this key, which is written first and removed first. */
+const HEAD = 'head';
+
+const generationOf = (key: string) => Number(key.split('/')[2]);
+
+async function removeGenerations(shelf: Shelf, keys: string[]) {
+  await shelf.remove(keys.filter((key) => key.endsWith(HEAD)));
+  await shelf.remove(keys);
+}
+
 /**
- * The server's records of one farm, as last pulled. On disk it is a generation of chunks that are
+ * The server's records of one farm, as last pulled. On disk it is a generation of pages that are
  * only ever appended. A newer generation takes over once it is whole.
  */
 export class Replica {
   mark: Mark | undefined;
-  /** A pull has reached the end at least once, so totals can be trusted. */
+  /** A pull has reached the end at least once. */
   whole = false;
+  /** What it takes to open the farm, and how much of that came with the first pull. */
+  readonly weight = { pages: 0, chars: 0, charsWhenWhole: 0 };
   private readonly maps = new Map<Entity, RecordMap<Entity>>();
-  private chunkCount = 0;
-  private rowsOnDisk = 0;
+  private readonly unreadHistory: string[] = [];
+  private readonly deletedJobs = new Set<string>();
+  private lastPage = 0;
 
   private constructor(
     private readonly shelf: Shelf,
@@ -28,23 +38,23 @@ export class Replica {
     private readonly generation: number,
   ) {}
 
-  private static generations(shelf: Shelf, farmId: string) {
-    return [...new Set(shelf.keys(farmPrefix(farmId)).map((key) => Number(key.split('/')[2])))].reverse();
+  private static blank(shelf: Shelf, farmId: string, after = 0) {
+    return new Replica(
+      shelf,
+      farmId,
+      Math.max(after, generationOf(shelf.keys(farmPrefix(farmId)).at(-1) ?? '') || 0) + 1,
+    );
   }
 
-  static blank(shelf: Shelf, farmId: string, after = 0) {
-    return new Replica(shelf, farmId, Math.max(after, ...Replica.generations(shelf, farmId)) + 1);
-  }
-
+  /** Reads everything but the history. */
   static async open(shelf: Shelf, farmId: string): Promise<Replica> {
     let newest: Replica | undefined;
-    for (const generation of Replica.generations(shelf, farmId)) {
-      const replica = new Replica(shelf, farmId, generation);
-      const keys = shelf.keys(replica.prefix);
-      // A gap means that this generation was being removed.
-      if (keys.some((key, index) => Number(lastPart(key)) !== index)) continue;
-      for (const chunk of await shelf.read<Chunk>(keys)) replica.apply(chunk);
-      replica.chunkCount = keys.length;
+    for (const head of shelf
+      .keys(farmPrefix(farmId))
+      .filter((key) => key.endsWith(HEAD))
+      .reverse()) {
+      const replica = new Replica(shelf, farmId, generationOf(head));
+      await replica.readPages();
       if (replica.whole) return replica;
       newest ??= replica;
     }
@@ -52,11 +62,12 @@ export class Replica {
   }
 
   static erase(shelf: Shelf, farmId: string) {
-    return shelf.remove(shelf.keys(farmPrefix(farmId)));
+    return removeGenerations(shelf, shelf.keys(farmPrefix(farmId)));
   }
 
-  private get prefix() {
-    return `${farmPrefix(this.farmId)}${ordinal(this.generation)}/`;
+  /** Every job is in memory, so totals can be trusted. */
+  get hasHistory() {
+    return !this.unreadHistory.length;
   }
 
   map<E extends Entity>(entity: E): RecordMap<E> {
@@ -64,43 +75,68 @@ export class Replica {
     return this.maps.get(entity) as RecordMap<E>;
   }
 
+  /** Reads a page at a time, so that the screens get turns in between. */
+  readonly readHistory = oneAtATime(async () => {
+    const stored = longTexts(this.shelf, `${this.prefix}history/`);
+    const jobs = this.map('job');
+    for (const name of [...this.unreadHistory]) {
+      for (const job of JSON.parse(await readLongText(this.shelf, stored.get(name) ?? [])) as Job[]) {
+        // Any other page that mentions this job came later.
+        if (!jobs.byId.has(job.id) && !this.deletedJobs.has(job.id)) jobs.set(job);
+      }
+      this.unreadHistory.shift();
+    }
+  });
+
   /** An empty replica that can replace this one. */
   successor() {
     return Replica.blank(this.shelf, this.farmId, this.generation);
   }
 
-  async append(batch: RecordBatch, mark: Mark) {
-    for (const json of toChunks(batch, mark)) {
-      await this.shelf.add(this.prefix + ordinal(this.chunkCount), json);
-      this.chunkCount += 1;
-    }
-    this.apply({ ...batch, mark });
+  /** Stores a page's text as it came. The part with the cursor goes last. */
+  async append(text: string, page = readPage(text)) {
+    if (!this.lastPage) await this.shelf.add(this.prefix + HEAD, '{}');
+    const name = ordinal(++this.lastPage);
+    await addLongText(this.shelf, `${this.prefix}history/${name}`, page.history);
+    await addLongText(this.shelf, `${this.prefix}page/${name}`, text.slice(0, text.length - page.history.length));
+    this.apply(page, page.history ? name : undefined);
   }
 
   removeOtherGenerations() {
-    return this.shelf.remove(this.shelf.keys(farmPrefix(this.farmId)).filter((key) => !key.startsWith(this.prefix)));
+    return removeGenerations(
+      this.shelf,
+      this.shelf.keys(farmPrefix(this.farmId)).filter((key) => !key.startsWith(this.prefix)),
+    );
   }
 
-  /** The same records without their superseded versions, or undefined while that would gain little. */
-  async compacted(): Promise<Replica | undefined> {
-    const live = entities.reduce((sum, entity) => sum + this.map(entity).byId.size, 0);
-    const bloated =
-      this.chunkCount > SPARE_CHUNKS + live / RECORDS_PER_CHUNK || this.rowsOnDisk > SPARE_CHUNKS + 2 * live;
-    if (!bloated || !this.mark || this.mark.hasMore) return undefined;
-    const next = this.successor();
-    const records = Object.fromEntries(entities.map((entity) => [entity, [...this.map(entity).byId.values()]]));
-    await next.append({ records, deleted: {} }, this.mark);
-    return next;
+  private get prefix() {
+    return `${farmPrefix(this.farmId)}${ordinal(this.generation)}/`;
   }
 
-  private apply({ records, deleted, mark }: Chunk) {
+  private async readPages() {
+    const histories = longTexts(this.shelf, `${this.prefix}history/`);
+    const pages = [...longTexts(this.shelf, `${this.prefix}page/`)];
+    const texts = await Promise.all(pages.map(([, keys]) => readLongText(this.shelf, keys)));
+    for (const [index, [name]] of pages.entries())
+      this.apply(readPage(String(texts[index])), histories.has(name) ? name : undefined);
+    // An unfinished page keeps its number, so that no key is written twice.
+    this.lastPage = this.shelf
+      .keys(this.prefix)
+      .reduce((last, key) => Math.max(last, Number(key.split('/')[4] ?? 1)), 0);
+  }
+
+  private apply({ mark, lists, deleted }: PageText, historyName: string | undefined) {
+    const byEntity = new Map(lists);
     for (const entity of entities) {
-      const map = this.map(entity);
-      for (const record of records[entity] ?? []) map.set(record);
-      for (const id of deleted[entity] ?? []) map.byId.delete(id);
-      this.rowsOnDisk += records[entity]?.length ?? 0;
+      if (byEntity.has(entity) || deleted[entity])
+        this.map(entity).apply(byEntity.get(entity) ?? '[]', deleted[entity] ?? []);
     }
-    if (!mark) return;
+    for (const id of deleted.job ?? []) this.deletedJobs.add(id);
+    if (historyName) this.unreadHistory.push(historyName);
+
+    this.weight.chars += lists.reduce((sum, [, json]) => sum + json.length, 0);
+    if (this.whole) this.weight.pages += 1;
+    else this.weight.charsWhenWhole = this.weight.chars;
     this.mark = mark;
     this.whole ||= !mark.hasMore;
   }

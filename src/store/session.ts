@@ -77,6 +77,7 @@ export class Gate {
 
   private async close(expired: boolean) {
     this.session?.sync.stop();
+    this.session?.workspace.shelf.close();
     this.state.setState({ status: 'signedOut', expired }, true);
     await this.services.secrets.remove(SECRET);
   }

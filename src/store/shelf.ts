@@ -9,8 +9,9 @@ export const ordinal = (count: number) => String(count).padStart(10, '0');
 
 export const lastPart = (key: string) => key.slice(key.lastIndexOf('/') + 1);
 
-/** The part of the device's storage that belongs to one account on one server. Values are JSON. */
+/** The part of the device's storage that belongs to one account on one server. */
 export class Shelf {
+  private closed = false;
   private keeping: Promise<unknown> = Promise.resolve();
 
   private constructor(
@@ -29,16 +30,25 @@ export class Shelf {
     return [...this.known].filter((key) => key.startsWith(prefix)).sort();
   }
 
+  async readText(keys: string[]): Promise<string[]> {
+    const values = keys.length ? await this.storage.read(keys.map((key) => this.root + key)) : [];
+    return values.filter((value) => typeof value === 'string');
+  }
+
   async read<T>(keys: string[]): Promise<T[]> {
-    if (!keys.length) return [];
-    const values = await this.storage.read(keys.map((key) => this.root + key));
-    return values.flatMap((value) => (value ? [JSON.parse(value) as T] : []));
+    return (await this.readText(keys)).map((value) => JSON.parse(value) as T);
+  }
+
+  /** Stops a sync that outlives its session from writing under the next session's feet. */
+  close() {
+    this.closed = true;
   }
 
   /** Writes a key that is never written again: on iOS, a crash while overwriting can lose a value. */
-  async add(key: string, json: string) {
+  async add(key: string, text: string) {
+    if (this.closed) throw new Error('The session has ended');
     try {
-      await this.storage.write(this.root + key, json);
+      await this.storage.write(this.root + key, text);
     } catch (cause) {
       throw Object.assign(
         new Refusal('storage_failed', 'This device could not save. Free some space and try again.', undefined, 507),
@@ -49,6 +59,7 @@ export class Shelf {
   }
 
   async remove(keys: string[]) {
+    if (this.closed) throw new Error('The session has ended');
     if (!keys.length) return;
     await this.storage.remove(keys.map((key) => this.root + key));
     for (const key of keys) this.known.delete(key);

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { actorOf, type Account, type Membership } from '../../domain/account';
+import { actorOf, type Account, type Membership, type User } from '../../domain/account';
 import { entities, type Entity } from '../../domain/records';
 import { notFound } from '../../domain/refusal';
 import { FarmView } from './farm-view';
@@ -16,6 +16,8 @@ export interface Profile extends Account {
   switchedOff: string[];
   /** Farms that the user was removed from, held until they have seen their unsent work. */
   lost: Membership[];
+  /** Changes to the user's own details that the server has not been sent. */
+  unsentDetails?: Partial<User>;
 }
 
 export interface WorkspaceState {
@@ -65,12 +67,34 @@ export class Workspace {
     await this.shelf.keep('profile', profile);
   }
 
+  /** The times are shown to the minute, so only a new minute is worth a write. */
+  async noteSynced(farmIds: string[]) {
+    const minute = `${new Date().toISOString().slice(0, 16)}:00Z`;
+    const { syncedAt } = this.profile;
+    if (farmIds.every((farmId) => syncedAt[farmId] === minute)) return;
+    await this.updateProfile({
+      syncedAt: { ...syncedAt, ...Object.fromEntries(farmIds.map((farmId) => [farmId, minute])) },
+    });
+  }
+
   /** A farm that has been read from disk. */
   view(farmId: string): FarmView | undefined {
     return this.views.get(farmId);
   }
 
-  load(farmId: string): Promise<FarmView> {
+  /** A farm with all of its records. */
+  async load(farmId: string): Promise<FarmView> {
+    const view = await this.loadCurrent(farmId);
+    view.wantsHistory = true;
+    if (!view.replica.hasHistory) {
+      await view.replica.readHistory();
+      this.showRecords(view, ['job']);
+    }
+    return view;
+  }
+
+  /** A farm without its closed chains of jobs, which is several times quicker and enough for open work. */
+  loadCurrent(farmId: string): Promise<FarmView> {
     const loading = this.loading.get(farmId) ?? this.read(farmId);
     this.loading.set(farmId, loading);
     loading.catch(() => this.loading.delete(farmId));
@@ -97,6 +121,7 @@ export class Workspace {
   }
 
   async replaceReplica(view: FarmView, replica: Replica) {
+    if (view.wantsHistory) await replica.readHistory();
     view.replica = replica;
     this.showRecords(view);
     await replica.removeOtherGenerations();
@@ -104,10 +129,9 @@ export class Workspace {
 
   /** Takes a farm's records off the device. Its outbox items stay. */
   async eraseFarm(farmId: string) {
-    await Replica.erase(this.shelf, farmId);
-    await this.shelf.remove(this.shelf.keys(`kept/farm/${farmId}/`));
     this.views.delete(farmId);
-    this.loading.delete(farmId);
+    await Replica.erase(this.shelf, farmId).finally(() => this.loading.delete(farmId));
+    await this.shelf.remove(this.shelf.keys(`kept/farm/${farmId}/`));
     const { [farmId]: _erased, ...syncedAt } = this.profile.syncedAt;
     await this.updateProfile({ syncedAt });
   }

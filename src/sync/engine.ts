@@ -6,7 +6,7 @@ import { refreshAccount } from './account';
 import { Listeners } from './listeners';
 import { oneAtATime } from './one-at-a-time';
 import { toProblem, type SyncParts } from './parts';
-import { pullFarm, type FarmNews } from './pull';
+import { compactIfBloated, pullFarm, type FarmNews } from './pull';
 import { pushOutbox } from './push';
 import { clearFinished, uploadFiles } from './uploads';
 
@@ -64,50 +64,52 @@ export class SyncEngine {
     try {
       await work();
     } catch (error) {
+      if (this.stopped) return;
       this.everythingWanted = true;
       this.state.setState({ problem: toProblem(error) });
     }
   }
 
-  private async pushAndPull() {
+  private async pushAndPull(): Promise<void> {
     const { workspace } = this.parts;
-    const everything = this.everythingWanted;
+    const restored = (await pushOutbox(this.parts)) === 'restored';
+    const everything = this.everythingWanted || restored;
     const asked = new Set(this.wanted);
     this.everythingWanted = false;
     this.wanted.clear();
 
-    await pushOutbox(this.parts);
     if (everything) await refreshAccount(this.parts);
     for (const { item, progress } of workspace.outbox.entries) if (progress === 'accepted') asked.add(item.farmId);
 
     const { currentFarmId } = workspace.profile;
     const kept = workspace.keptFarms.map(({ farmId }) => farmId);
     const farmIds = [...new Set(everything ? [...kept, ...asked] : asked)];
-    const synced: Record<string, string> = {};
+    const synced: string[] = [];
     let failure: unknown;
     for (const farmId of farmIds.sort((a, b) => Number(b === currentFarmId) - Number(a === currentFarmId))) {
       if (this.stopped || isUnreachable(failure)) break;
       try {
         if (kept.includes(farmId)) {
           if (asked.has(farmId) || (await this.isBehind(farmId))) await pullFarm(this.parts, farmId, this.news.emit);
-          synced[farmId] = new Date().toISOString();
+          synced.push(farmId);
         }
         await this.land(farmId);
+        await compactIfBloated(this.parts, farmId);
       } catch (error) {
         // A farm that answers 404 has been lost, which the account will confirm.
         if (hasStatus(error, 404) && !everything) void this.syncAll();
         else failure = error;
       }
     }
-    if (Object.keys(synced).length)
-      await workspace.updateProfile({ syncedAt: { ...workspace.profile.syncedAt, ...synced } });
+    await workspace.noteSynced(synced);
     if (failure) throw failure;
+    if (restored && !this.stopped) await this.pushAndPull();
   }
 
   /** Compares with the account just fetched, so forty quiet farms cost one request. */
   private async isBehind(farmId: string) {
     const { workspace } = this.parts;
-    const { replica, standing } = await workspace.load(farmId);
+    const { replica, standing } = await workspace.loadCurrent(farmId);
     const { memberships, epoch } = workspace.profile;
     const newest = memberships.find((membership) => membership.farmId === farmId)?.cursor;
     const { mark } = replica;

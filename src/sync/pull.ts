@@ -1,8 +1,9 @@
-import { entities, type Entity, type RecordOf } from '../../domain/records';
-import type { ChangesPage } from '../../domain/sync/protocol';
+import type { Entity, RecordOf } from '../../domain/records';
+import { readPage, type Mark, type PageText } from '../../domain/sync/page-text';
+import { compact, isBloated } from '../store/compact';
 import type { Replica } from '../store/replica';
 import type { SyncParts } from './parts';
-import { offerWhatBackupLacks } from './restore';
+import { offerWhatBackupLacks, withdrawNeedlessOffers } from './restore';
 
 export type Arrival = { [E in Entity]: { entity: E; before: RecordOf<E> | undefined; after: RecordOf<E> } }[Entity];
 
@@ -12,9 +13,9 @@ export interface FarmNews {
   arrivals: Arrival[];
 }
 
-const arrivalsIn = (page: ChangesPage, replica: Replica) =>
-  entities.flatMap((entity) =>
-    (page.records[entity] ?? []).map(
+const arrivalsIn = ({ lists }: PageText, replica: Replica) =>
+  lists.flatMap(([entity, json]) =>
+    (JSON.parse(json) as RecordOf[]).map(
       (after) => ({ entity, after, before: replica.map(entity).byId.get(after.id) }) as Arrival,
     ),
   );
@@ -22,39 +23,46 @@ const arrivalsIn = (page: ChangesPage, replica: Replica) =>
 /** Pulls one farm to its end. */
 export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: FarmNews) => void) {
   const { api, workspace } = parts;
-  const view = await workspace.load(farmId);
-  const fetchPage = (since: string | undefined) => {
-    const request = api.get<ChangesPage>(`/farms/${farmId}/changes`, { since });
+  const view = await workspace.loadCurrent(farmId);
+  const fetchAfter = (mark: Mark | undefined) => {
+    const params = { layout: 'lines', since: mark?.cursor, historyBefore: mark ? mark.historyBefore : 'now' };
+    const request = api.request<string>({ url: `/farms/${farmId}/changes`, params, responseType: 'text' });
     // It is awaited only after the page before it is stored, and may fail sooner.
     request.catch(() => {});
     return request;
   };
 
   let replica = view.replica;
-  let coming: Promise<ChangesPage> | undefined = fetchPage(replica.mark?.cursor);
+  let coming: Promise<string> | undefined = fetchAfter(replica.mark);
   while (coming) {
-    const page: ChangesPage = await coming;
-    const { records, deleted, ...mark } = page;
+    const text: string = await coming;
+    // The user may have switched the farm off meanwhile.
+    if (workspace.view(farmId) !== view) return;
+    const page = readPage(text);
+    const { mark } = page;
     if (replica.mark && (replica.mark.viewpoint !== mark.viewpoint || replica.mark.epoch !== mark.epoch)) {
       // The old copy stays in use until the new one is whole.
       replica = replica.successor();
-      coming = fetchPage(undefined);
+      coming = fetchAfter(undefined);
       continue;
     }
-    coming = mark.hasMore ? fetchPage(mark.cursor) : undefined;
+    coming = mark.hasMore ? fetchAfter(mark) : undefined;
     if (replica.whole && mark.cursor === replica.mark?.cursor) continue;
 
     const arrivals = replica.whole ? arrivalsIn(page, replica) : undefined;
-    await replica.append({ records, deleted }, mark);
+    await replica.append(text, page);
     if (replica !== view.replica) continue;
-    workspace.showRecords(
-      view,
-      entities.filter((entity) => records[entity]?.length || deleted[entity]?.length),
-    );
+    workspace.showRecords(view, [...page.lists.map(([entity]) => entity), ...(Object.keys(page.deleted) as Entity[])]);
     if (arrivals) onNews({ farmId, arrivals });
   }
 
   if (replica.mark?.epoch !== view.replica.mark?.epoch) await offerWhatBackupLacks(parts, view, replica);
-  replica = (await replica.compacted()) ?? replica;
   if (replica !== view.replica) await workspace.replaceReplica(view, replica);
+  if (view.wantsHistory) await workspace.load(farmId);
+  await withdrawNeedlessOffers(parts, view);
+}
+
+export async function compactIfBloated({ workspace }: SyncParts, farmId: string) {
+  const view = workspace.view(farmId);
+  if (view && isBloated(view.replica)) await workspace.replaceReplica(view, await compact(view.replica));
 }

@@ -1,6 +1,8 @@
 import { limits } from '../../domain/limits';
 import { referencesOf } from '../../domain/rules';
+import { jsonArray } from '../../domain/sync/page-text';
 import type { PushResult } from '../../domain/sync/protocol';
+import { hasStatus } from '../http/client';
 import type { OutboxEntry, OutboxItem } from '../store/outbox';
 import { toProblem, type SyncParts } from './parts';
 
@@ -30,7 +32,7 @@ function nextBatch(entries: OutboxEntry[]) {
     chars += text.length;
     if (items.length === limits.batchItems || chars > BATCH_CHARS) break;
   }
-  return { items, body: `{"items":[${json.join()}]}` };
+  return { items, json: jsonArray(json) };
 }
 
 async function takeResults({ workspace: { outbox } }: SyncParts, items: OutboxItem[], results: PushResult[]) {
@@ -50,12 +52,23 @@ async function takeResults({ workspace: { outbox } }: SyncParts, items: OutboxIt
   }
 }
 
-/** Sends the outbox in order, until nothing more can go. */
+/** The epoch that these items were based on: an old one if any of their farms has yet to be pulled afresh. */
+async function epochOf({ workspace }: SyncParts, items: OutboxItem[]) {
+  for (const { farmId } of workspace.keptFarms) {
+    if (!items.some((item) => item.farmId === farmId)) continue;
+    const { mark } = (await workspace.loadCurrent(farmId)).replica;
+    if (mark && mark.epoch !== workspace.profile.epoch) return mark.epoch;
+  }
+  return workspace.profile.epoch;
+}
+
+/** Sends the outbox in order, until nothing more can go or the server turns out to have been restored. */
 export async function pushOutbox(parts: SyncParts) {
   const { api, workspace } = parts;
   for (;;) {
-    const { items, body } = nextBatch(workspace.outbox.entries);
-    if (!items.length) return;
+    const { items, json } = nextBatch(workspace.outbox.entries);
+    if (!items.length) return 'sent';
+    const body = `{"epoch":${JSON.stringify(await epochOf(parts, items))},"items":${json}}`;
     try {
       const headers = { 'Content-Type': 'application/json' };
       const { results } = await api.request<{ results: PushResult[] }>({
@@ -67,6 +80,7 @@ export async function pushOutbox(parts: SyncParts) {
       });
       await takeResults(parts, items, results);
     } catch (error) {
+      if (hasStatus(error, 409)) return 'restored';
       await workspace.outbox.noteFailure(
         items.map((item) => item.id),
         toProblem(error),

@@ -10,6 +10,7 @@ import { notFound } from '../../domain/refusal';
 import { revealTo } from '../../domain/rules';
 import { judge, readChange, rejection } from '../../domain/sync/judge';
 import { Ledger } from '../../domain/sync/ledger';
+import { writePage } from '../../domain/sync/page-text';
 import { viewpointOf } from '../../domain/sync/protocol';
 import { formatStamp } from '../../domain/sync/stamp';
 import { PASSWORD } from '../support/farm';
@@ -96,7 +97,7 @@ export async function startFakeServer() {
   app.post('/auth/refresh', ({ body }) => tokensFor(refreshTokens.get(body.refreshToken)));
   app.get('/me', ({ user }) => accountOf(user));
 
-  app.get('/farms/:id/changes', ({ user, params, query: { since = '', limit = 2000 } }) => {
+  app.get('/farms/:id/changes', ({ user, params, query: { since = '', limit = 2000, layout } }) => {
     const actor = actorOn(params.id, user);
     const changed = [...ledger.rows.values()]
       .filter(({ record }) => record.updatedAt > since)
@@ -109,7 +110,14 @@ export async function startFakeServer() {
     }
     const hasMore = changed.length > limit;
     const cursor = hasMore ? changed[limit - 1].record.updatedAt : formatStamp(ledger.clock);
-    return { records, deleted, cursor, hasMore, epoch, viewpoint: viewpointOf(actor) };
+    const mark = { cursor, hasMore, epoch, viewpoint: viewpointOf(actor) };
+    if (layout !== 'lines') return { records, deleted, ...mark };
+    return writePage({
+      mark,
+      deleted,
+      lists: entities.map((entity) => [entity, JSON.stringify(records[entity])]),
+      history: '',
+    });
   });
 
   app.post('/sync/outbox', ({ user, body }) => {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Entity } from '../../domain/records';
 import type { StorageServices } from '../../src/services/device';
@@ -65,7 +66,11 @@ export async function openDevice(
     table: <E extends Entity>(entity: E) => device.session.workspace.view(farmId).table(entity),
     save: <E extends Entity>(entity: E, draft) => device.session.editor.save(farmId, entity, draft),
     remove: (entity: Entity, id: string) => device.session.editor.remove(farmId, entity, id),
-    sync: () => device.session.sync.syncAll(),
+    async sync() {
+      const { sync } = device.session;
+      await sync.syncAll();
+      assert.notEqual(sync.state.getState().problem?.code, 'unexpected');
+    },
     async signIn({ email }: { email: string }) {
       await device.gate.signIn(email, PASSWORD);
       await settleIn();

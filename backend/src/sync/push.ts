@@ -27,10 +27,17 @@ async function fillLedger(tx: Queryable, ledger: Ledger, { farmId, changes }: Ru
     ]),
   );
   for (const row of await rowsById(tx, farmId, ids)) ledger.load(row);
-  const tags = distinct(
-    changes.flatMap(({ entity, entityId, payload }) => rulesFor(entity).needs?.(entityId, payload, ledger) ?? []),
-  );
-  for (const row of await rowsByTag(tx, farmId, tags, ids)) ledger.load(row);
+  // What one round loads can show that more is needed.
+  const loaded = new Set<string>();
+  for (;;) {
+    const needed = changes.flatMap(
+      ({ entity, entityId, payload }) => rulesFor(entity).needs?.(entityId, payload, ledger) ?? [],
+    );
+    const tags = distinct(needed).filter((tag) => !loaded.has(tag));
+    if (!tags.length) return;
+    for (const tag of tags) loaded.add(tag);
+    for (const row of await rowsByTag(tx, farmId, tags, [...ledger.rows.keys()])) ledger.load(row);
+  }
 }
 
 /** The record ids and file keys in a run that are taken outside this farm's view. */
@@ -77,7 +84,14 @@ async function applyRun(tx: Queryable, user: User, run: Run, results: Map<string
     results.set(receipt.id, { ...receipt, status: 'ok' });
   }
   await fillLedger(tx, ledger, run);
-  const court = { actor, farm, ledger, results, foreign: await findForeign(tx, user, ledger, run) };
+  const court = {
+    changes: run.changes,
+    actor,
+    farm,
+    ledger,
+    results,
+    foreign: await findForeign(tx, user, ledger, run),
+  };
   const applied = [];
   for (const change of run.changes) {
     if (results.has(change.id)) continue;

@@ -1,5 +1,6 @@
 import type { Entity, RecordOf } from '../../../domain/records';
 import { fileKeysOf } from '../../../domain/rules';
+import { isOpen } from '../../../domain/sync/history';
 import { Ledger, tagsOf, type Row } from '../../../domain/sync/ledger';
 import { parseStamp } from '../../../domain/sync/stamp';
 import { onlyRow, type Queryable } from '../database/pool';
@@ -48,14 +49,16 @@ export async function recordsOf<E extends Entity>(db: Queryable, farmId: string,
 export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger) {
   const rows = [...ledger.written.values()];
   if (!rows.length) return;
+  const jobs = rows.map((row) => (row.deleted ? undefined : ledger.find('job', row.record.id)));
   await tx.query(
     `WITH clock AS (UPDATE spaces SET clock = $2 WHERE id = $1)
-     INSERT INTO records (space_id, id, entity, stamp, deleted, tags, data)
-     SELECT $1, id, entity, stamp, deleted, string_to_array(tags, ' '), data
-     FROM ROWS FROM (unnest($3::uuid[]), unnest($4::text[]), unnest($5::bigint[]), unnest($6::boolean[]),
-                     unnest($7::text[]), json_array_elements($8::json)) AS r (id, entity, stamp, deleted, tags, data)
+     INSERT INTO records (space_id, id, entity, stamp, deleted, tags, data, chain_id, open)
+     SELECT $1, id, entity, stamp, deleted, string_to_array(tags, ' '), data::json, chain_id, open
+     FROM unnest($3::uuid[], $4::text[], $5::bigint[], $6::boolean[], $7::text[], string_to_array($8, E'\\n'),
+                 $9::uuid[], $10::boolean[]) AS r (id, entity, stamp, deleted, tags, data, chain_id, open)
      ON CONFLICT (id, space_id) DO UPDATE
-     SET stamp = excluded.stamp, deleted = excluded.deleted, tags = excluded.tags, data = excluded.data`,
+     SET stamp = excluded.stamp, deleted = excluded.deleted, tags = excluded.tags, data = excluded.data,
+         chain_id = excluded.chain_id, open = excluded.open`,
     [
       spaceId,
       ledger.clock,
@@ -64,7 +67,9 @@ export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger)
       rows.map((row) => parseStamp(row.record.updatedAt)),
       rows.map((row) => row.deleted),
       rows.map((row) => [...tagsOf(row), ...fileKeysOf(row.entity, row.record).map(fileTag)].join(' ')),
-      JSON.stringify(rows.map((row) => row.record)),
+      rows.map((row) => JSON.stringify(row.record)).join('\n'),
+      jobs.map((job) => job?.chainId),
+      jobs.map((job) => !!job && isOpen(job)),
     ],
   );
   await announce(tx, { farmId: spaceId });

@@ -17,7 +17,16 @@ export interface Difference {
 const UUID = /^[0-9a-f-]{36}$/;
 
 /** What the server works out for itself, so that nobody chooses between two versions of it. */
-const derived = new Set(['areaHa', 'chainId', 'createdOffline', 'history', 'parentJobId', 'replacedBy', 'revisions']);
+const derived = new Set([
+  'areaHa',
+  'chainId',
+  'createdOffline',
+  'history',
+  'overLimit',
+  'parentJobId',
+  'replacedBy',
+  'revisions',
+]);
 
 /** The values that differ between two versions of a record, in the user's words and units. */
 export function differences(
