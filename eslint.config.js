@@ -15,7 +15,7 @@ const mayNotImport = (files, folders, packages = []) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'bench/node_modules/']),
+  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'dev/public/', 'test-results/', 'bench/node_modules/']),
   expo,
   {
     rules: {

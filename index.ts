@@ -1,4 +1,6 @@
 import { phoneServices } from './platform/phone';
+import { syncInBackground } from './platform/phone/notifications/background-sync';
 import { launch } from './platform/shared/launch';
 
-launch(phoneServices(String(process.env.EXPO_PUBLIC_SERVER_URL)));
+const services = phoneServices(String(process.env.EXPO_PUBLIC_SERVER_URL));
+syncInBackground(launch(services), services);

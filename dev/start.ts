@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { addPdfViewer } from '../scripts/pdf-viewer';
 import accounts from './accounts.json';
 import { startDevBackend } from './backend';
 import { databaseAdvice, ensureDatabase } from './database';
@@ -30,6 +31,7 @@ const backend = await startDevBackend({
   throw error;
 });
 
+addPdfViewer('dev/public');
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const app = spawn(
   process.execPath,

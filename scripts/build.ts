@@ -1,6 +1,7 @@
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { expo } from './expo';
+import { addPdfViewer } from './pdf-viewer';
 
 await build({
   entryPoints: ['backend/src/server.ts', 'backend/src/admin.ts', 'backend/src/**/*.worker.ts'],
@@ -13,6 +14,7 @@ await build({
   sourcemap: true,
 });
 expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
+addPdfViewer('dist/web');
 await generateSW({
   globDirectory: 'dist/web',
   globPatterns: ['**/*'],

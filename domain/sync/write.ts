@@ -1,9 +1,9 @@
 import { limits } from '../limits';
-import { can } from '../permissions';
 import type { Entity, Payload, RecordOf } from '../records';
 import type { RecordMeta } from '../records/parts';
 import { forbidden, Refusal } from '../refusal';
 import { rulesFor } from '../rules';
+import { catalogueOf } from '../rules/catalogue';
 import type { WriteContext } from '../rules/types';
 
 // The steps of a write that a device takes before saving and the server takes again.
@@ -36,7 +36,7 @@ export function toRecord<E extends Entity>(
   const meta: RecordMeta = {
     id,
     ...(rulesFor(entity).catalogue
-      ? { farmId: null, orgId: stored?.orgId ?? (can(actor.role, 'bringCatalogue') ? actor.orgId : farm.orgId) }
+      ? { farmId: null, orgId: stored?.orgId ?? catalogueOf(actor, farm) }
       : { farmId: farm.id }),
     authorId: stored?.authorId ?? actor.userId,
     authorName: stored?.authorName ?? actor.name,

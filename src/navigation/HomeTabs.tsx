@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { useUnreadMessages } from '../screens/messages/useUnreadMessages';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { colours, sizes, space, typeScale } from '../theme';
 import { whileLoading } from './whileLoading';
 
-export type TabRoutes = { Map: undefined; Jobs: undefined; More: undefined };
+export type TabRoutes = { Map: undefined; Jobs: undefined; Library: undefined; Messages: undefined; More: undefined };
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -20,6 +23,7 @@ const tab = (title: string, icon: IconName) => ({
 
 export function HomeTabs() {
   const { t } = useTranslation();
+  const unread = useUnreadMessages();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -36,6 +40,16 @@ export function HomeTabs() {
     >
       <Tabs.Screen name="Map" component={MapScreen} options={tab(t('common.tabs.map'), 'map-outline')} />
       <Tabs.Screen name="Jobs" component={JobsScreen} options={tab(t('common.tabs.jobs'), 'clipboard-outline')} />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={tab(t('common.tabs.library'), 'library-outline')}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ ...tab(t('common.tabs.messages'), 'chatbubbles-outline'), tabBarBadge: unread || undefined }}
+      />
       <Tabs.Screen name="More" component={MoreScreen} options={tab(t('common.tabs.more'), 'grid-outline')} />
     </Tabs.Navigator>
   );

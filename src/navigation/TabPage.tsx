@@ -5,6 +5,7 @@ import { Avatar } from '../components/Avatar';
 import { Page, type PageProps } from '../components/Page';
 import { Tappable } from '../components/Tappable';
 import { useFarm } from '../hooks/useFarm';
+import { Bell } from '../screens/notifications/Bell';
 import { sizes } from '../theme';
 
 /** The frame of a tab: the farm's name under the title, and the way to the user's other farms. */
@@ -20,6 +21,7 @@ export function TabPage({ actions, ...page }: Omit<PageProps, 'tab' | 'subtitle'
       actions={
         <>
           {actions}
+          <Bell />
           <Tappable
             aria-label={t('common.switchFarm')}
             onPress={() => navigation.navigate('Farms')}

@@ -4,6 +4,7 @@ import { derivedId } from '../../domain/ids';
 import { ApiClient, callServer } from '../http/client';
 import type { StorageServices } from '../services/device';
 import { SyncEngine } from '../sync/engine';
+import { oneAtATime } from '../sync/one-at-a-time';
 import { Editor } from './editor';
 import { MediaStore } from './media';
 import { Shelf } from './shelf';
@@ -40,13 +41,14 @@ export class Gate {
     return state.status === 'signedIn' ? state.session : undefined;
   }
 
-  /** Opens the last session from the device alone. */
-  async resume() {
+  /** Opens the last session from the device alone. The screens and a background task may both ask. */
+  readonly resume = oneAtATime(async () => {
+    if (this.state.getState().status !== 'opening') return;
     const json = await this.services.secrets.read(SECRET);
     const stored = json ? (JSON.parse(json) as StoredSession) : undefined;
     if (stored?.serverUrl === this.services.serverUrl) await this.open(stored);
     if (!this.session) this.state.setState({ status: 'signedOut', expired: false }, true);
-  }
+  });
 
   async signIn(email: string, password: string) {
     await this.enter(

@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { signedOut } from '../../backend/src/auth/guard';
 import { answerErrors } from '../../backend/src/http/errors';
 import { actorOf } from '../../domain/account';
+import { FILE_SIZE_HEADER } from '../../domain/media';
 import { roles } from '../../domain/permissions';
 import { entities } from '../../domain/records';
 import { notFound } from '../../domain/refusal';
@@ -142,7 +143,11 @@ export async function startFakeServer() {
     media.set(fileKey, await upload.toBuffer());
     return { fileKey };
   });
-  app.get('/media/:fileKey', ({ params }) => media.get(params.fileKey) ?? Promise.reject(notFound()));
+  app.get('/media/:fileKey', ({ params }, reply) => {
+    const bytes = media.get(params.fileKey);
+    if (!bytes) throw notFound();
+    return reply.header(FILE_SIZE_HEADER, bytes.length).send(bytes);
+  });
 
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),

@@ -6,6 +6,7 @@ import { Ledger } from '../../../domain/sync/ledger';
 import type { Change, PushResult } from '../../../domain/sync/protocol';
 import { inTransaction, type Queryable } from '../database/pool';
 import { requireMember } from '../farms/repository';
+import { claimFileKeys } from '../media/repository';
 import { lockCatalogues, spreadCatalogue } from './catalogues';
 import { findReceipts, saveReceipts } from './receipts';
 import { lockSpace, rowsById, rowsByTag, saveLedger } from './repository';
@@ -100,6 +101,7 @@ async function applyRun(tx: Queryable, user: User, run: Run, results: Map<string
     if (result.status === 'ok') applied.push(result);
   }
   await (run.catalogue ? saveToCatalogues(tx, ledger) : saveLedger(tx, run.farmId, ledger));
+  await claimFileKeys(tx, user.id, ledger.written.values());
   await saveReceipts(tx, user.id, applied);
 }
 
