@@ -89,12 +89,15 @@ export const boundsAround = (shapes: readonly { boundary: Boundary }[]) =>
 export const contains = (boundary: Boundary, position: Position) =>
   within(extentOf(boundary), position) && booleanPointInPolygon(position, boundary);
 
-/** The point of the largest part that is farthest from any edge. A centroid can fall outside the field. */
-export const pointInside = perBoundary((boundary): Position => {
+/** The largest circle that fits in the largest part. */
+export const innerCircle = perBoundary((boundary) => {
   const size = ([outer = []]: Position[][]) => Math.abs(signedArea(outer));
   const rings = partsOf(boundary).reduce((largest, part) => (size(part) > size(largest) ? part : largest));
   const plane = planeAround(rings[0]?.[0] ?? [0, 0]);
   const flat = rings.map((ring) => ring.map(plane.toMetres));
-  const [x, y] = polylabel(flat, Math.sqrt(size(flat)) / 50 || 1);
-  return plane.toPosition([x, y]);
+  const pole = polylabel(flat, Math.sqrt(size(flat)) / 50 || 1);
+  return { centre: plane.toPosition([pole[0], pole[1]]), radiusM: pole.distance };
 });
+
+/** A point well inside a field. A centroid can fall outside it, or in a hole. */
+export const pointInside = (boundary: Boundary): Position => innerCircle(boundary).centre;

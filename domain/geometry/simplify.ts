@@ -9,7 +9,7 @@ export function distanceToSegment([x, y]: Point, [fromX, fromY]: Point, [toX, to
 
 /** A path without the points that move it by less than a distance on the ground (Douglas–Peucker). */
 export function simplified(path: Position[], toleranceM: number): Position[] {
-  if (!path[0] || path.length <= 5) return path;
+  if (!path[0]) return path;
   const points = path.map(planeAround(path[0]).toMetres);
   const at = (index: number) => points[index] ?? [0, 0];
   const kept = new Set([0, path.length - 1]);

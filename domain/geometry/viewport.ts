@@ -37,7 +37,7 @@ export function toScreen([longitude, latitude]: Position, zoom: number): Point {
   return [(longitude / 360 + 0.5) * world, (0.5 - north) * world];
 }
 
-function fromScreen([x, y]: Point, zoom: number): Position {
+export function fromScreen([x, y]: Point, zoom: number): Position {
   const world = WORLD_POINTS * 2 ** zoom;
   return [(x / world - 0.5) * 360, Math.atan(Math.sinh((0.5 - y / world) * 2 * Math.PI)) / RADIANS];
 }

@@ -1,50 +1,79 @@
-import type { Feature, FeatureCollection } from 'geojson';
-import shp from 'shpjs';
-import { Check } from 'typebox/value';
-import { measureField } from '../../../domain/geometry/measure';
-import type { BoundaryPreview } from '../../../domain/imports/boundaries';
-import { Boundary } from '../../../domain/records/parts';
+import { nameFromFile, type BoundaryPreview } from '../../../domain/imports/boundaries';
+import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
+import { readPolygons, shapefilesIn, type PolygonFeature } from '../geo-files/shapefile';
+import { taskDataIn } from '../geo-files/task-data';
+import { filesIn, isZip, type NamedFile } from '../geo-files/unzip';
+import { columnsOf, suggestCropColumn, suggestNameColumn } from './columns';
+import { readGeoJson } from './geojson';
+import { readKml } from './kml';
+import { toField } from './mend';
+import { readPartfields } from './partfields';
 
-async function readFeatures(bytes: Buffer, fileName: string): Promise<Feature[]> {
-  try {
-    const read = /\.zip$/i.test(fileName)
-      ? await shp(bytes)
-      : (JSON.parse(new TextDecoder().decode(bytes)) as FeatureCollection | Feature);
-    return [read].flat().flatMap((item) => (item.type === 'Feature' ? [item] : [...item.features]));
-  } catch {
-    throw new Refusal('boundaries_unreadable', 'This is not a zipped shapefile or a GeoJSON file.');
+/** KML and GeoJSON are known by their content, since downloads and mail programs change names. */
+function readText({ bytes }: NamedFile): PolygonFeature[][] {
+  const decoder = new TextDecoder();
+  const start = decoder.decode(bytes.subarray(0, 4096)).trimStart();
+  if (start.startsWith('<') && /<(kml:)?kml\b/.test(start)) return [readKml(decoder.decode(bytes))];
+  const isGeoJson = /^[[{]/.test(start) && (bytes.includes('"coordinates"') || bytes.includes('"Feature'));
+  return isGeoJson ? [readGeoJson(decoder.decode(bytes))] : [];
+}
+
+function readFeatures(bytes: Uint8Array, fileName: string): PolygonFeature[] {
+  if (!bytes.length) throw new Refusal('boundaries_empty', 'The file is empty.');
+  if (/\.(shp|shx|dbf|prj)$/i.test(fileName) && !isZip(bytes)) {
+    throw new Refusal(
+      'shapefile_not_zipped',
+      'A shapefile is several files. Zip the .shp, .dbf and .prj together, and choose the zip.',
+    );
   }
+  const files = filesIn(bytes, fileName);
+  const sources = [
+    ...shapefilesIn(files).map(readPolygons),
+    ...taskDataIn(files).map(readPartfields),
+    ...files.flatMap(readText),
+  ];
+  if (!sources.length) {
+    throw new Refusal(
+      'boundaries_unreadable',
+      'This is not a zipped shapefile, nor a KML, KMZ, GeoJSON or ISOXML file in UTF-8.',
+    );
+  }
+  return sources.flat();
 }
 
-function nameOf({ properties }: Feature, index: number): string {
-  const entries = Object.entries(properties ?? {});
-  const named = entries.find(([key]) => /name|field|paddock/i.test(key)) ?? entries[0];
-  return String(named?.[1] ?? '').trim() || String(index + 1);
-}
+/** The fields in a file, and the shapes in it that cannot be fields. */
+export function readBoundaries(bytes: Uint8Array, fileName: string): BoundaryPreview {
+  const features = readFeatures(bytes, fileName);
+  const max = limits.importedFields;
+  if (!features.some((feature) => feature.boundary)) {
+    throw new Refusal(
+      'boundaries_none',
+      'The file has no coordinates of field outlines. Points and lines cannot be fields.',
+    );
+  }
+  if (features.length > max) {
+    throw new Refusal('boundaries_too_many', `The file is too large: it holds more than ${max} shapes.`, { max }, 413);
+  }
 
-export async function readBoundaries(bytes: Buffer, fileName: string): Promise<BoundaryPreview> {
-  const preview: BoundaryPreview = { fields: [], skipped: [] };
-  for (const [index, feature] of (await readFeatures(bytes, fileName)).entries()) {
-    const name = nameOf(feature, index);
-    const { geometry } = feature;
-    if (geometry?.type !== 'Polygon' && geometry?.type !== 'MultiPolygon') {
-      preview.skipped.push({ name, code: 'not_a_polygon', reason: 'This shape is not a polygon.' });
-      continue;
-    }
-    const boundary: unknown = { type: geometry.type, coordinates: geometry.coordinates };
-    if (!Check(Boundary, boundary)) {
-      throw new Refusal(
-        'not_degrees',
-        'The coordinates are not in degrees, and there is no .prj file to say what they are.',
-      );
-    }
+  const columns = columnsOf(features);
+  const names = suggestNameColumn(columns);
+  const preview: BoundaryPreview = {
+    fields: [],
+    skipped: [],
+    columns: columns.map((column) => column.name),
+    nameColumn: names?.name ?? null,
+    cropColumn: suggestCropColumn(columns)?.name ?? null,
+  };
+  features.forEach(({ boundary }, index) => {
+    const name = names?.values[index] || nameFromFile(fileName, index, features.length);
     try {
-      preview.fields.push({ name, ...measureField(boundary) });
+      if (!boundary) throw new Refusal('boundary_missing', 'It has no outline.');
+      preview.fields.push({ name, ...toField(boundary), values: columns.map(({ values }) => values[index] ?? '') });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      preview.skipped.push({ name, code: error.code, reason: error.message });
+      preview.skipped.push({ name, code: error.code, reason: error.message, params: error.params });
     }
-  }
+  });
   return preview;
 }

@@ -2,7 +2,10 @@ import { buffer } from 'node:stream/consumers';
 import { requireMember } from '../farms/repository';
 import { IdParams, type Routes } from '../http/context';
 import { receiveFile, wholeStream } from '../http/uploads';
-import { readBoundaries } from './read';
+import { workerTasks } from '../workers/pool';
+import type { BoundaryTasks } from './boundaries.worker';
+
+const run = workerTasks<BoundaryTasks>(import.meta.url, 'boundaries');
 
 export const boundaryRoutes: Routes = async (app, { pool, settings }) => {
   app.get(
@@ -17,10 +20,11 @@ export const boundaryRoutes: Routes = async (app, { pool, settings }) => {
   app.post(
     '/farms/:id/imports/boundaries',
     { schema: { summary: 'Preview the fields in a file', params: IdParams, consumes: ['multipart/form-data'] } },
-    async (request) => {
+    async (request, reply) => {
       await requireMember(pool, request.user, request.params.id);
       const upload = await receiveFile(request);
-      return readBoundaries(await buffer(wholeStream(upload)), upload.filename);
+      const preview = await run('preview', await buffer(wholeStream(upload)), upload.filename ?? '');
+      return reply.type('application/json').send(preview);
     },
   );
 };

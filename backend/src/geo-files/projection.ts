@@ -1,6 +1,7 @@
 import proj4 from 'proj4';
 import type { Position } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
+import { spelledOut } from './datums';
 import { orRefuse } from './unzip';
 
 export type ToDegrees = (x: number, y: number) => Position;
@@ -21,6 +22,16 @@ const wrongProjection = () =>
 
 const alreadyWgs84 = /^GEOGCS\["(GCS_WGS_1984|WGS[ _]?84)"/i;
 
+const LONGEST_PRJ = 20_000;
+
+function converterFrom(prj: string) {
+  const source = new proj4.Proj(spelledOut(prj.slice(0, LONGEST_PRJ)));
+  // An older datum, on another ellipsoid, would put every field in the wrong place unless its shift is known.
+  const olderDatum = /SPHEROID\["[^"]*",\s*(?!\s|6378137\b)/.test(prj);
+  if (olderDatum && !('datum_params' in source.datum)) throw unknownProjection();
+  return proj4(source, 'WGS84');
+}
+
 /** Turns a file's coordinates into WGS84 degrees, given the text of its .prj if it has one. */
 export function projectionOf(prj: string | undefined): ToDegrees {
   const definition = prj?.trim();
@@ -30,7 +41,7 @@ export function projectionOf(prj: string | undefined): ToDegrees {
       return [x, y];
     };
   }
-  const converter = orRefuse(() => proj4(definition, 'WGS84'), unknownProjection);
+  const converter = orRefuse(() => converterFrom(definition), unknownProjection);
   return (x, y) => {
     const [longitude = NaN, latitude = NaN] = orRefuse(() => converter.forward([x, y]), wrongProjection);
     if (!inDegrees(longitude, latitude)) throw wrongProjection();

@@ -1,35 +1,43 @@
-import { closed, contains, extentOf, diagonalOf, within } from '../../../domain/geometry/boundary';
+import { closed, contains, extentOf, overlaps } from '../../../domain/geometry/boundary';
 import { signedArea } from '../../../domain/geometry/plane';
 import type { Boundary, Position } from '../../../domain/records/parts';
+import { Refusal } from '../../../domain/refusal';
 
-const PROBES = 8;
+const PROBES = 16;
+const MOST_RINGS = 20_000;
 
-function encloses(outer: Boundary, inner: Boundary, ring: Position[]) {
-  if (!diagonalOf(extentOf(inner)).every((corner) => within(extentOf(outer), corner))) return false;
-  const stride = Math.ceil(ring.length / PROBES);
-  return ring.every((corner, index) => index % stride !== 0 || contains(outer, corner));
+function describe(ring: Position[]) {
+  const shape: Boundary = { type: 'Polygon', coordinates: [ring] };
+  const probes = ring.slice(1).filter((_, index) => index % Math.ceil(ring.length / PROBES) === 0);
+  return { ring, shape, probes, extent: extentOf(shape), area: signedArea(ring) };
+}
+type Ring = ReturnType<typeof describe>;
+
+/** A ring that is wound as a hole is still one where it strays over the edge, as a waterway does. */
+function liesIn(inner: Ring, outer: Ring) {
+  if (!overlaps(inner.extent, outer.extent)) return false;
+  const share = inner.probes.filter((corner) => contains(outer.shape, corner)).length / inner.probes.length;
+  return share >= (inner.area * outer.area < 0 ? 0.5 : 1);
 }
 
 /** Sorts loose rings into parts and their holes by where they lie, since many writers wind them the wrong way. */
 export function nestRings(rings: Position[][]): Position[][][] {
   if (rings.length === 1) return [rings.map(closed)];
-  const largestFirst = rings
-    .map((ring) => ({ ring: closed(ring), area: signedArea(ring) }))
-    .filter(({ ring }) => ring.length >= 4)
-    .sort((a, b) => Math.abs(b.area) - Math.abs(a.area));
-  const parts: Position[][][] = [];
-  const placed: { shape: Boundary; area: number; part?: Position[][] }[] = [];
-  for (const { ring, area } of largestFirst) {
-    const shape: Boundary = { type: 'Polygon', coordinates: [ring] };
-    // A ring wound as a hole is still one where it strays a little over its part's edge.
-    const mostlyIn = (outer: Boundary) => ring.filter((corner) => contains(outer, corner)).length > ring.length * 0.6;
-    const around = placed.findLast(
-      (other) => encloses(other.shape, shape, ring) || (other.part && other.area * area < 0 && mostlyIn(other.shape)),
-    );
-    const part = around?.part ? undefined : [ring];
-    if (part) parts.push(part);
-    else around?.part?.push(ring);
-    placed.push({ shape, area, part });
+  if (rings.length > MOST_RINGS) {
+    throw new Refusal('shape_too_complex', 'A shape in the file has too many separate parts.', undefined, 413);
   }
-  return parts;
+  const largestFirst = rings
+    .map(closed)
+    .filter((ring) => ring.length >= 4)
+    .map(describe)
+    .sort((a, b) => Math.abs(b.area) - Math.abs(a.area));
+  const parts = new Map<Ring | undefined, Position[][]>();
+  const placed: Ring[] = [];
+  for (const next of largestFirst) {
+    const part = parts.get(placed.findLast((other) => liesIn(next, other)));
+    if (part) part.push(next.ring);
+    else parts.set(next, [next.ring]);
+    placed.push(next);
+  }
+  return [...parts.values()];
 }

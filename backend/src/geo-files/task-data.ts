@@ -56,7 +56,7 @@ function rootOf(bytes: Buffer, name: string): IsoElement {
 export function taskDataIn(files: readonly NamedFile[]): TaskData[] {
   const byPath = new Map(files.map((file) => [path.posix.normalize(file.path).toLowerCase(), file.bytes]));
   return files
-    .filter((main) => /\.xml$/i.test(main.path) && main.bytes.subarray(0, 4096).includes('<ISO11783_TaskData'))
+    .filter((main) => main.bytes.subarray(0, 4096).includes('<ISO11783_TaskData'))
     .map((main) => {
       const { dir, base } = path.posix.parse(main.path);
       const file = (name: string) => byPath.get(path.posix.join(dir, name).toLowerCase());

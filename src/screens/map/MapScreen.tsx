@@ -1,27 +1,87 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank } from '../../components/Blank';
-import { FloatingButton } from '../../components/Button';
+import { extentOf } from '../../../domain/geometry/boundary';
+import { grown } from '../../../domain/geometry/viewport';
+import type { Field } from '../../../domain/records';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { TabPage } from '../../navigation/TabPage';
-import { FieldsMap } from './FieldsMap';
+import { FieldPanels } from '../fields/FieldPanels';
+import type { MapHandle } from './FieldsMap';
+import { ChosenField } from './home/ChosenField';
+import { ComparisonHead } from './home/ComparisonHead';
+import { FieldRanking } from './home/FieldRanking';
+import { HomeMap } from './home/HomeMap';
+import { MapWithSheet, SheetScroller, type SheetHandle } from './home/MapWithSheet';
+import { metricsFor, type Basis, type Metric } from './home/metrics';
+import { NoFields } from './home/NoFields';
+import { useComparison } from './home/useComparison';
+import { useShownLayers, type Toggle } from './home/useShownLayers';
 
 export function MapScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { can } = useFarm();
-  const fields = useTable('field').all();
+  const fields = useTable('field');
+  const map = useRef<MapHandle>(null);
+  const sheet = useRef<SheetHandle>(null);
+  const [wanted, setMetric] = useState<Metric>('crop');
+  const [basis, setBasis] = useState<Basis>('perArea');
+  const [toggles, setToggles] = useState<Toggle[]>(['jobs', 'observations']);
+  const [chosenId, setChosenId] = useState<string>();
+  const metric = metricsFor(can('seeMoney')).includes(wanted) ? wanted : 'crop';
+  const comparison = useComparison(metric, basis, toggles.includes('archived'));
+  const layers = useShownLayers(toggles, comparison.rows);
+  const chosen = comparison.rows.find(({ id }) => id === chosenId);
+  const empty = !fields.all().length;
+
+  function showField({ id, boundary }: Field) {
+    setChosenId(id);
+    sheet.current?.lower();
+    map.current?.show(grown(extentOf(boundary), 0.4));
+  }
+
+  const head = chosen ? (
+    <ChosenField row={chosen} metric={metric} onClose={() => setChosenId(undefined)} />
+  ) : (
+    <ComparisonHead
+      comparison={comparison}
+      layerLegend={layers.legend}
+      onChange={(next) => {
+        setMetric(next);
+        setToggles(toggles.filter((toggle) => toggle !== 'yield' && toggle !== 'sampling'));
+      }}
+    />
+  );
+  const body = chosen ? (
+    <SheetScroller key={chosen.id}>
+      <FieldPanels field={chosen.field} />
+    </SheetScroller>
+  ) : (
+    <FieldRanking
+      comparison={comparison}
+      basis={basis}
+      onChangeBasis={setBasis}
+      onSearch={() => sheet.current?.raise()}
+      onPressField={showField}
+    />
+  );
+
   return (
-    <TabPage
-      title={t('common.tabs.map')}
-      body="full"
-      floating={
-        can('editFields') && (
-          <FloatingButton label={t('map.import')} onPress={() => navigation.navigate('ImportFields')} />
-        )
-      }
-    >
-      {fields.length ? <FieldsMap fields={fields} /> : <Blank icon="map-outline" title={t('map.empty')} />}
+    <TabPage title={t('common.tabs.map')} body="full">
+      <MapWithSheet ref={sheet} head={empty ? <NoFields /> : head} body={empty ? null : body}>
+        {(tucked) => (
+          <HomeMap
+            ref={map}
+            tucked={tucked}
+            rows={comparison.rows}
+            images={layers.images}
+            dots={layers.dots}
+            chosenId={chosen?.id}
+            onChoose={setChosenId}
+            toggles={toggles}
+            onToggle={setToggles}
+          />
+        )}
+      </MapWithSheet>
     </TabPage>
   );
 }

@@ -3,6 +3,7 @@ import { colours, tones } from '../../theme';
 /** Chosen to read both on plain ground and on satellite pictures. */
 export const mapColours = {
   field: '#A9D18E',
+  neighbour: '#DDE5CF',
   chosenField: '#4FA64A',
   outline: '#3F6238',
   chosenOutline: colours.card,
@@ -23,3 +24,17 @@ export const faded = (colour: string, opacity: number) =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
+
+/** A crop's name is always written beside its colour. */
+export const cropPalette = [
+  '#EBC85F',
+  '#8CC063',
+  '#E9975B',
+  '#7FAEDC',
+  '#5DB8A0',
+  '#D99AB9',
+  '#AE9BDB',
+  '#B09468',
+  '#C9D94F',
+  '#8FD8E8',
+] as const;

@@ -1,6 +1,22 @@
 import type { ScreensOf } from '../../navigation/types';
-import { ImportFieldsScreen } from './ImportFieldsScreen';
+import { DrawFieldScreen, type DrawFieldParams } from '../fields/draw/DrawFieldScreen';
+import { MapFieldScreen } from '../fields/drive/MapFieldScreen';
+import { FieldDetailScreen } from '../fields/FieldDetailScreen';
+import { FieldEditorScreen } from '../fields/FieldEditorScreen';
+import { ImportFieldsScreen } from '../fields/files/ImportFieldsScreen';
 
-export type MapRoutes = { ImportFields: undefined };
+export type MapRoutes = {
+  FieldDetail: { fieldId: string };
+  FieldEditor: { fieldId: string };
+  MapField: undefined;
+  DrawField: DrawFieldParams;
+  ImportFields: undefined;
+};
 
-export const mapScreens: ScreensOf<MapRoutes> = { ImportFields: ImportFieldsScreen };
+export const mapScreens: ScreensOf<MapRoutes> = {
+  FieldDetail: FieldDetailScreen,
+  FieldEditor: FieldEditorScreen,
+  MapField: MapFieldScreen,
+  DrawField: DrawFieldScreen,
+  ImportFields: ImportFieldsScreen,
+};

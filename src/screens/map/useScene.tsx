@@ -47,6 +47,7 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
     return highlightShapes(picked, hollow);
   }, [fields, chosen, hollow]);
   const groupsIn = useMemo(() => clusterPins(pins), [pins]);
+  const groups = useMemo(() => groupsIn(viewport), [groupsIn, viewport]);
 
   const drawnShapes = useMemo(() => {
     const visible = [...plain, ...highlights].filter(({ boundary }) => !isSpeck(boundary, viewport.zoom));
@@ -59,12 +60,12 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
   const circles = useMemo(() => (self ? [...spots, haloOf(self)] : spots), [spots, self]);
   const labels = useMemo(
     () =>
-      labelsInView(fields, chosen, viewport).map(({ field: { id, name, warning }, position, caption }) => ({
+      labelsInView(fields, chosen, groups, viewport).map(({ field: { id, name, warning }, position, caption }) => ({
         id: [id, name, caption, warning].join('/'),
         position,
         view: <FieldLabel name={name} caption={caption} warning={warning} />,
       })),
-    [fields, chosen, viewport],
+    [fields, chosen, groups, viewport],
   );
 
   function toMarker({ id, position, count, pins: members }: PinGroup): MapMarker {
@@ -80,7 +81,7 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
   const markers: MapMarker[] = [
     ...labels,
     ...(self ? [{ id: 'self', position: self.position, view: <SpotMark colour={mapColours.self} size={18} /> }] : []),
-    ...groupsIn(viewport).map(toMarker),
+    ...groups.map(toMarker),
     ...(content.markersIn?.(viewport) ?? []),
   ];
   return { images, shapes: drawnShapes, lines, circles, markers };

@@ -1,17 +1,20 @@
-import { extentOf, overlaps, pointInside, type Bounds } from '../../../../domain/geometry/boundary';
-import { toScreen, type Viewport } from '../../../../domain/geometry/viewport';
+import { contains, extentOf, overlaps, pointInside, type Bounds } from '../../../../domain/geometry/boundary';
+import { fromScreen, toScreen, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Position } from '../../../../domain/records/parts';
 import { sizeOnScreen } from './shapes';
 import type { MapField } from './types';
 
 /** Each label is a native marker, and phones slow down with many. */
 const MOST_LABELS = 60;
-const SMALLEST_LABELLED = 28;
+const SMALLEST_LABELLED = 44;
 const LETTER_WIDTH = 6.6;
 const LINE_HEIGHT = 15;
+const PIN_RADIUS = 13;
+/** How far down or up, in points, a label may move to get out of the way. */
+const NUDGES = [0, 10, 20, -16];
 export const WIDEST_LABEL = 132;
 
-export interface PlacedLabel {
+interface PlacedLabel {
   field: MapField;
   position: Position;
   /** Left out where only the name fits. */
@@ -24,29 +27,44 @@ function boxAround([x, y]: Position, lines: string[]): Bounds {
   return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
 }
 
-/** The names that fit without touching: chosen fields first, then the largest. */
-export function labelsInView(fields: readonly MapField[], chosen: ReadonlySet<string>, { region, zoom }: Viewport) {
+function place(field: MapField, zoom: number, taken: Bounds[]): PlacedLabel | undefined {
+  const [x, y] = toScreen(pointInside(field.boundary), zoom);
+  for (const caption of new Set([field.caption, undefined])) {
+    for (const nudge of NUDGES) {
+      const box = boxAround([x, y + nudge], [field.name ?? '', ...(caption ? [caption] : [])]);
+      const position = fromScreen([x, y + nudge], zoom);
+      if (taken.some((other) => overlaps(box, other)) || (nudge && !contains(field.boundary, position))) continue;
+      taken.push(box);
+      return { field, position, caption };
+    }
+  }
+  return undefined;
+}
+
+/** The names that fit without touching a pin or each other: chosen fields first, then the largest. */
+export function labelsInView(
+  fields: readonly MapField[],
+  chosen: ReadonlySet<string>,
+  pins: readonly { position: Position }[],
+  { region, zoom }: Viewport,
+): PlacedLabel[] {
   const candidates = fields
     .filter(({ name, boundary }) => name && overlaps(region, extentOf(boundary)))
     .map((field) => {
       const { width, height } = sizeOnScreen(field.boundary, zoom);
       return { field, size: Math.sqrt(width * height), first: Number(chosen.has(field.id)) };
     })
-    .filter(({ size, first }) => first || size >= SMALLEST_LABELLED)
+    .filter(({ size, first }) => (first && chosen.size === 1) || size >= SMALLEST_LABELLED)
     .sort((a, b) => b.first - a.first || b.size - a.size);
 
+  const taken = pins.map(({ position }): Bounds => {
+    const [x, y] = toScreen(position, zoom);
+    return [x - PIN_RADIUS, y - PIN_RADIUS, x + PIN_RADIUS, y + PIN_RADIUS];
+  });
   const labels: PlacedLabel[] = [];
-  const taken: Bounds[] = [];
   for (const { field } of candidates) {
-    if (labels.length === MOST_LABELS) break;
-    const position = pointInside(field.boundary);
-    for (const caption of new Set([field.caption, undefined])) {
-      const box = boxAround(toScreen(position, zoom), [field.name ?? '', ...(caption ? [caption] : [])]);
-      if (taken.some((other) => overlaps(box, other))) continue;
-      taken.push(box);
-      labels.push({ field, position, caption });
-      break;
-    }
+    const label = place(field, zoom, taken);
+    if (label && labels.push(label) === MOST_LABELS) break;
   }
   return labels;
 }

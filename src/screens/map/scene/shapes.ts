@@ -31,15 +31,19 @@ export function middleOf(boundary: Boundary): Position {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-/** Fields as shapes. `hollow` lets a layer beneath them show. */
+const looksOf = perBoundary(() => new Map<string, MapShape>());
+
+/** Fields as shapes. `hollow` lets a layer beneath them show. One that looks as before is not drawn again. */
 export const fieldShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>
-  fields.map(({ id, boundary, colour = mapColours.field, warning }) => ({
-    id,
-    boundary,
-    fill: hollow ? mapColours.clear : faded(colour, 0.78),
-    stroke: warning ? colours.error : mapColours.outline,
-    strokeWidth: warning ? 2.5 : 1.2,
-  }));
+  fields.map(({ id, boundary, colour = mapColours.field, warning }) => {
+    const fill = hollow ? mapColours.clear : faded(colour, 0.78);
+    const stroke = warning ? colours.error : mapColours.outline;
+    const before = looksOf(boundary).get(id);
+    if (before?.fill === fill && before.stroke === stroke) return before;
+    const shape = { id, boundary, fill, stroke, strokeWidth: warning ? 2.5 : 1.2 };
+    looksOf(boundary).set(id, shape);
+    return shape;
+  });
 
 /** What goes over a chosen field: a stronger fill, and a white outline with a dark casing. */
 export const highlightShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+// Inside the sheet, Android gives sideways drags only to this library's own scroll view.
+import { ScrollView } from 'react-native-gesture-handler';
+import { fold } from '../../../../domain/search';
+import { Chip } from '../../../components/Chip';
+import { Row, Stack } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useFarm } from '../../../hooks/useFarm';
+import { useFormat } from '../../../hooks/useFormat';
+import { useWide } from '../../../hooks/useWide';
+import { space } from '../../../theme';
+import { Legend, Swatch } from '../Legend';
+import { metricsFor, type Metric } from './metrics';
+import type { ComparedField, Comparison } from './useComparison';
+
+interface Props {
+  comparison: Comparison;
+  /** Takes the place of the metric's legend while layers are drawn. */
+  layerLegend: ReactNode;
+  onChange(metric: Metric): void;
+}
+
+const MOST_SWATCHES = 8;
+
+export function ComparisonHead({ comparison: { metric, rows, scale }, layerLegend, onChange }: Props) {
+  const { t } = useTranslation();
+  const { can } = useFarm();
+  const format = useFormat();
+  const wide = useWide();
+  const chips = metricsFor(can('seeMoney')).map((each) => (
+    <Chip
+      key={each}
+      role="radio"
+      label={t(`map.metrics.${each}`)}
+      chosen={each === metric && !layerLegend}
+      onPress={() => onChange(each)}
+    />
+  ));
+  const metricLegend =
+    metric === 'crop' ? (
+      <CropKey rows={rows} />
+    ) : (
+      <Legend low={scale?.low} high={scale?.high} noData={rows.some(({ value }) => value === null)} />
+    );
+
+  return (
+    <Stack gap="none">
+      <Row wrap style={styles.gutter}>
+        <Text kind="heading" role="heading" aria-level={2}>
+          {t('map.fieldCount', { count: rows.length })}
+        </Text>
+        <Text colour="soft">{format.area(rows.reduce((sum, { field }) => sum + field.areaHa, 0))}</Text>
+      </Row>
+      <View role="radiogroup" aria-label={t('map.colourBy')}>
+        {wide ? (
+          <Row wrap gap="none" style={styles.chips}>
+            {chips}
+          </Row>
+        ) : (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+            {chips}
+          </ScrollView>
+        )}
+      </View>
+      <Stack gap="sm" style={[styles.gutter, styles.legend]}>
+        {layerLegend ?? metricLegend}
+      </Stack>
+    </Stack>
+  );
+}
+
+function CropKey({ rows }: { rows: ComparedField[] }) {
+  const { t } = useTranslation();
+  const crops = [...new Map(rows.map((row) => [fold(row.crop ?? ''), row])).values()];
+  return (
+    <Row wrap role="group" aria-label={t('map.legend')} gap="xs" style={styles.swatches}>
+      {crops.slice(0, MOST_SWATCHES).map(({ id, crop, colour }) => (
+        <Swatch key={id} colour={colour} label={crop ?? t('fields.noCrop')} />
+      ))}
+      {crops.length > MOST_SWATCHES && <Text kind="tiny" colour="soft">{`+${crops.length - MOST_SWATCHES}`}</Text>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.lg },
+  chips: { columnGap: space.sm, paddingHorizontal: space.lg },
+  legend: { paddingTop: space.xs, paddingBottom: space.md },
+  swatches: { columnGap: space.sm },
+});

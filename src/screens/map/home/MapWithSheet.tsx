@@ -1,0 +1,138 @@
+import BottomSheet, { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
+import { Row, Stack } from '../../../components/Layout';
+import { Tappable } from '../../../components/Tappable';
+import { useWide } from '../../../hooks/useWide';
+import { colours, radii, space } from '../../../theme';
+
+export interface SheetHandle {
+  raise(): void;
+  lower(): void;
+}
+
+interface Props {
+  /** Always in view. */
+  head: ReactNode;
+  /** A SheetList or SheetScroller, seen when the sheet is pulled up. */
+  body: ReactNode;
+  /** The map, given how much of its foot is covered. */
+  children(tucked: number): ReactNode;
+  ref: Ref<SheetHandle>;
+}
+
+const PANEL_WIDTH = 360;
+const HANDLE_HEIGHT = 24;
+/** The map ends this far above the foot of the screen, which the sheet covers even at its lowest. */
+const MAP_FOOT = 96;
+const USUAL_HEAD = 132;
+
+/** A map under a sheet with three heights, or from 720 points wide beside a panel. */
+export function MapWithSheet(props: Props) {
+  if (!useWide()) return <Stacked {...props} />;
+  return (
+    <Row fill gap="none" align="stretch">
+      <View style={styles.panel}>
+        <View style={styles.panelHead}>{props.head}</View>
+        {props.body}
+      </View>
+      <View style={styles.fill}>{props.children(0)}</View>
+    </Row>
+  );
+}
+
+function Stacked({ head, body, children, ref }: Props) {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheet>(null);
+  const [room, setRoom] = useState(0);
+  const [lowest, setLowest] = useState(USUAL_HEAD);
+  const [level, setLevel] = useState(0);
+  const movable = !!body;
+  const heights = useMemo(() => {
+    const highest = Math.max(room - space.sm, lowest + 2);
+    return movable ? [lowest, (lowest + highest) / 2, highest] : [lowest];
+  }, [room, lowest, movable]);
+  const atTop = level >= heights.length - 1;
+  useImperativeHandle(ref, () => ({
+    raise: () => sheet.current?.expand(),
+    lower() {
+      Keyboard.dismiss();
+      sheet.current?.collapse();
+    },
+  }));
+
+  // A screen behind another measures zero, which must not move the sheet.
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout.height)}>
+      <View style={styles.map}>{children(Math.max(lowest - MAP_FOOT, 0))}</View>
+      {room > 0 && (
+        <BottomSheet
+          ref={sheet}
+          snapPoints={heights}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={Background}
+          onChange={setLevel}
+        >
+          <View onLayout={({ nativeEvent: { layout } }) => layout.height && setLowest(layout.height)}>
+            {movable && (
+              <Tappable
+                aria-label={t(atTop ? 'map.lowerSheet' : 'map.raiseSheet')}
+                hitSlop={space.md}
+                onPress={() => sheet.current?.snapToIndex(atTop ? 0 : level + 1)}
+                style={styles.handle}
+              >
+                <View style={styles.grip} />
+              </Tappable>
+            )}
+            {head}
+          </View>
+          <View aria-hidden={level < 1} style={styles.fill}>
+            {body}
+          </View>
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
+
+function Background() {
+  return <View style={[StyleSheet.absoluteFill, styles.sheet]} />;
+}
+
+export function SheetList<T>(props: FlatListProps<T>) {
+  const List = useWide() ? FlatList : (BottomSheetFlatList as unknown as typeof FlatList);
+  return <List keyboardShouldPersistTaps="handled" windowSize={5} style={styles.body} {...props} />;
+}
+
+export function SheetScroller({ children }: { children: ReactNode }) {
+  const Scroller = useWide() ? ScrollView : BottomSheetScrollView;
+  return (
+    <Scroller style={[styles.body, styles.page]}>
+      <Stack style={styles.padded}>{children}</Stack>
+    </Scroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  map: { flex: 1, marginBottom: MAP_FOOT },
+  panel: { width: PANEL_WIDTH, borderRightWidth: 1, borderColor: colours.border, backgroundColor: colours.card },
+  panelHead: { paddingTop: space.lg },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colours.card,
+    boxShadow: `0 -2px 12px ${colours.text}22`,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 40, height: 5, borderRadius: radii.round, backgroundColor: colours.borderStrong },
+  body: { borderTopWidth: 1, borderColor: colours.border },
+  page: { backgroundColor: colours.page },
+  padded: { padding: space.md },
+});

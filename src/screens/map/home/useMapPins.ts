@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { innerCircle, perBoundary } from '../../../../domain/geometry/boundary';
+import { planeAround } from '../../../../domain/geometry/plane';
+import { openFieldIds } from '../../../../domain/jobs/chain';
+import { openWork } from '../../../../domain/jobs/todo';
+import type { Job } from '../../../../domain/records';
+import { chainTag } from '../../../../domain/rules/job-tags';
+import { useSeason, useTable } from '../../../hooks/useFarm';
+import { tones } from '../../../theme';
+import { jobTitle, stageLooks } from '../../jobs/JobCard';
+import type { MapPin } from '../scene/types';
+import type { Toggle } from './useShownLayers';
+
+const LABEL_LENGTH = 80;
+
+/** Inside the field, above where its name is written. */
+const aboveName = perBoundary((boundary) => {
+  const { centre, radiusM } = innerCircle(boundary);
+  return planeAround(centre).toPosition([0, radiusM * 0.6]);
+});
+
+/** Pins for the work still to do, the season's observations and dropped pins, and the way to open each. */
+export function useMapPins(toggles: readonly Toggle[]) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [jobs, dropped, fields] = [useTable('job'), useTable('pin'), useTable('field')];
+  const seasonId = useSeason().season?.id;
+  const [withJobs, withObservations] = [toggles.includes('jobs'), toggles.includes('observations')];
+
+  const pins = useMemo(() => {
+    function placeOf(job: Job) {
+      if (job.location) return job.location.coordinates;
+      const left = job.stage === 'observation' ? [] : openFieldIds(job, jobs.tagged(chainTag(job.chainId ?? job.id)));
+      const field = fields.get(left[0] ?? job.fieldIds[0]);
+      return field && aboveName(field.boundary);
+    }
+    const inSeason = jobs.all().filter((job) => job.seasonId === seasonId && job.stage !== 'actual');
+    const work = withJobs ? openWork(inSeason.filter(({ stage }) => stage !== 'observation')) : [];
+    const seen = inSeason.filter(
+      ({ stage, status }) => stage === 'observation' && (status === 'todo' || status === 'done'),
+    );
+
+    const jobPins = [...work, ...(withObservations ? seen : [])].flatMap((job): MapPin[] => {
+      const [position, { icon, tone }] = [placeOf(job), stageLooks[job.stage]];
+      const label = `${t(`common.stages.${job.stage}`)}: ${jobTitle(t, job)}`;
+      return position ? [{ id: job.id, position, icon, label, colour: tones[tone].ink }] : [];
+    });
+    const notePins = (withObservations ? dropped.all() : []).map(({ id, point, note }): MapPin => ({
+      id,
+      position: point.coordinates,
+      colour: tones.soil.ink,
+      label: note.slice(0, LABEL_LENGTH) || t('map.pin'),
+    }));
+    return [...jobPins, ...notePins];
+  }, [jobs, dropped, fields, seasonId, withJobs, withObservations, t]);
+
+  const openPin = (id: string) => jobs.get(id) && navigation.navigate('JobDetail', { jobId: id });
+  return { pins, openPin };
+}
