@@ -15,6 +15,8 @@ export const productColumns = [
   'rateRange',
   'price',
   'priceUnit',
+  'packSize',
+  'currency',
   'seedsPerBag',
   'registrationNumber',
   'modeOfAction',

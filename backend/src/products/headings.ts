@@ -20,7 +20,6 @@ const only = (...lists: string[]) => new RegExp(`^(?:(?:${lists.join('|')})(?: (
 const headings: [ProductColumn | null, RegExp][] = [
   [null, has('water|agua|calda|caldo|carrier|date|fecha|data|stock|estoque|temp|temperature|wind')],
   [null, has(PRICE, 'ha|hectare|hectarea|ac|acre|total')],
-  ['seedsPerBag', has('seeds?|semillas|sementes|kernels', 'bag|unit|bolsa|saco|saca|sc')],
   ['reentryHours', has('re ?entry|rei|restricted entry|reingreso|reentrada')],
   [
     'withholdingDays',
@@ -37,6 +36,9 @@ const headings: [ProductColumn | null, RegExp][] = [
     new RegExp(`^(?:(?:${PRICE}) (?:${UNIT}|per|por)|(?:unidad|unidade|unit) (?:of|de|del|do) (?:${PRICE}))$`),
   ],
   ['price', has(PRICE)],
+  ['seedsPerBag', has('seeds?|semillas|sementes|kernels', 'bag|unit|bolsa|saco|saca|sc')],
+  ['packSize', only('pack|package|container|size|envase|presentacion|embalagem|tamano|tamanho')],
+  ['currency', only('currency|moneda|moeda')],
   [
     'unit',
     new RegExp(`^(?:(?:label )?(?:${RATE}) |label )?(?:${UNIT})(?: (?:of|de|da|la))*(?: (?:${RATE}|measure|medida))?$`),

@@ -24,7 +24,9 @@ function unitAround(cells: Cells, column: ProductColumn, fallback: RateUnit | un
       second,
     });
   }
-  const last = readUnit(fallback ?? '');
+  // "Min" and "Max (L/ha)" stand side by side and share the unit.
+  const partner = unitInHeading(cells.heading(column === 'maxRate' ? 'minRate' : 'maxRate'));
+  const last = partner?.amount ? partner : readUnit(fallback ?? '');
   return { amount: above.amount ?? beside.amount ?? last?.amount, per: beside.per ?? above.per ?? last?.per };
 }
 

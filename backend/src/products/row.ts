@@ -45,7 +45,7 @@ function readCount(cells: Cells, column: 'seedsPerBag' | 'maxUses'): number | nu
 export function readRow(cells: Cells, name: string, fallbackUnit: RateUnit | undefined) {
   const seedsPerBag = readCount(cells, 'seedsPerBag');
   const { unit, minRate, maxRate, seasonMax } = readLimits(cells, fallbackUnit, seedsPerBag);
-  const { price, currency } = readPrice(cells);
+  const { price, currency } = readPrice(cells, unit);
   const perCrop = {
     seasonMax,
     maxUses: readCount(cells, 'maxUses'),

@@ -15,6 +15,9 @@ import { useServices } from '../../../hooks/useServices';
 import { ImportPreview } from './ImportPreview';
 import { useProductFile } from './useProductFile';
 
+/** Other ways to say what the blank sheet already has columns for. */
+const alternatives = ['rateRange', 'packSize', 'currency'];
+
 export function ImportProductsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,7 +44,7 @@ export function ImportProductsScreen() {
 
   function shareBlankFile() {
     const headings = productColumns
-      .filter((column) => column !== 'rateRange')
+      .filter((column) => !alternatives.includes(column))
       .map((column) => t(`catalogue.columns.${column}`));
     // The byte order mark is what makes Excel read the file as UTF-8.
     return files.share(`${t('catalogue.products')}.csv`, strToU8(`\ufeff${headings.join()}\r\n`), 'text/csv');
