@@ -8,6 +8,7 @@ export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 15;
 export const INVITATION_DAYS = 30;
 export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PHONE_LENGTH = 40;
 
 export const locales = ['en', 'es', 'pt-BR'] as const;
 export type Locale = (typeof locales)[number];
@@ -26,7 +27,7 @@ export const PlainName = Type.String({ maxLength: limits.nameLength, pattern: '^
 
 export const UserDetails = Type.Object({
   displayName: PlainName,
-  phone: Type.Optional(Type.String({ maxLength: 40, pattern: phonePattern })),
+  phone: Type.Optional(Type.String({ maxLength: MAX_PHONE_LENGTH, pattern: phonePattern })),
   unitSystem: Type.Optional(Type.Enum(unitSystems)),
   locale: Type.Optional(Type.Enum(locales)),
 });

@@ -19,6 +19,8 @@ const abilities = {
   linkMachinery: allButStaff,
   /** The farm sees these members' own catalogues. Everyone else writes to the farm's. */
   bringCatalogue: ['consultant', 'precision'],
+  /** These members' farms are their clients, each with an overview. */
+  adviseClients: ['consultant', 'precision'],
   editProducts: allButStaff,
   editTemplates: advisers,
   observe: roles,

@@ -53,3 +53,10 @@ export function withCrop(field: Cropping, seasonId: string, crop: string | null)
     otherCrops: crop ? [...otherCrops, { seasonId, crop }] : otherCrops,
   };
 }
+
+/** The edits that give each field in use, in one season, the crop that it had in another. */
+export const carriedCrops = (fields: readonly Field[], fromId: string, toId: string) =>
+  fields.flatMap((field) => {
+    const crop = field.status === 'active' && cropIn(field, fromId);
+    return crop ? [{ id: field.id, ...withCrop(field, toId, crop) }] : [];
+  });
