@@ -154,6 +154,11 @@ describe('reading a product file', () => {
     assert.deepEqual(codes(warnings), ['7 product_no_crop']);
   });
 
+  it('takes units from a row beneath the headings', async () => {
+    const [product] = (await read('Name,Max rate,Price,Re-entry\n,(mL/ha),$/L,days\nWeedaway,700,21,2')).products;
+    assert.deepEqual([...rates(product), product.costUnit, product.reentryHours], [null, 700, 'mL/ha', 'L', 48]);
+  });
+
   it('follows the user’s own matching and unit', async () => {
     const { products } = await read('Stuff,Most\nWeedaway,2', { columns: ['name', 'maxRate'], unit: 'pt/ac' });
     assert.deepEqual([products[0].name, ...rates(products[0])], ['Weedaway', null, 2, 'pt/ac']);

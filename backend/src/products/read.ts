@@ -17,6 +17,18 @@ import { readRow } from './row';
 
 const decimalColumns: ProductColumn[] = ['minRate', 'maxRate', 'rateRange', 'seasonMax', 'price'];
 
+/** A row of units beneath the headings, which has no name and no number, is read as part of them. */
+function withUnitsRow(table: Table): Table {
+  const units = (table.rows[0] ?? []).map((cell) => textOf(cell).replace(/^[([]|[)\]]$/g, ''));
+  if (units[matchColumns(table.header).indexOf('name')] !== '' || units.some((unit) => /^\W*\d/.test(unit)))
+    return table;
+  return {
+    header: table.header.map((heading, index) => (units[index] ? `${heading} (${units[index]})` : heading)),
+    rows: table.rows.slice(1),
+    rowNumbers: table.rowNumbers.slice(1),
+  };
+}
+
 function checkLetters({ header, rows }: Table) {
   if ([header, ...rows].some((row) => row.some((cell) => typeof cell === 'string' && cell.includes('\ufffd')))) {
     throw new Refusal(
@@ -60,7 +72,7 @@ function describeColumns({ header, rows }: Table, chosen: ProductImportOptions['
 }
 
 export async function readProducts(bytes: Uint8Array, options: ProductImportOptions = {}): Promise<ProductPreview> {
-  const table = await readTable(bytes, (heading) => columnOf(heading) !== null, productImportLimits);
+  const table = withUnitsRow(await readTable(bytes, (heading) => columnOf(heading) !== null, productImportLimits));
   const { header, rows, rowNumbers } = table;
   checkLetters(table);
   const columns = describeColumns(table, options.columns);
