@@ -71,6 +71,12 @@ function breachesOf(job: JobContent, parent: Job | undefined, context: Context):
   return breachesIn(checks, [stored, parent]);
 }
 
+/** Refusing work that has been done, or the plan that it followed, would keep it off the record. */
+const hasHappened = (job: JobContent, { pushedWith }: Context) =>
+  [job, ...(pushedWith?.() ?? [])].some(
+    (other) => other.stage === 'actual' && isLive(other) && other.chainId === job.chainId,
+  );
+
 function settleLimits(job: JobContent, signature: Signature, context: Context) {
   const { find, stored } = context;
   const parent = find('job', job.parentJobId ?? '');
@@ -78,7 +84,7 @@ function settleLimits(job: JobContent, signature: Signature, context: Context) {
   const limitReason = job.limitReason.trim() || inheritedReason(breaches, parent);
   const [first] = breaches;
   if (!first) return { limitReason, overLimit: null };
-  if (!limitReason && !sameUsage(job, stored) && isPlan(job)) {
+  if (!limitReason && !sameUsage(job, stored) && !hasHappened(job, context)) {
     const name = find('product', first.productId)?.name ?? '';
     const field = find('field', first.fieldId)?.name ?? '';
     const message = `${name} would pass its seasonal limit on ${field}. Give a reason to submit it.`;

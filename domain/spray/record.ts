@@ -2,8 +2,10 @@ import { isSeed, labelFactsOf } from '../labels/facts';
 import { limits } from '../limits';
 import type { Actor } from '../permissions';
 import type { Job } from '../records';
+import type { JobLine } from '../records/job';
 import type { SprayRecord } from '../records/spray-record';
 import type { Lookup } from '../rules/types';
+import { goesInTank } from '../tank-mix/plan';
 import { perHectare } from '../units';
 
 export const blankSprayRecord: SprayRecord = {
@@ -42,10 +44,18 @@ export type RecordFact = keyof SprayRecord | 'treatedAreaHa' | 'total' | 'regist
 
 export const sprayFacts = Object.keys(blankSprayRecord) as (keyof SprayRecord)[];
 
-/** What an auditor would ask for that an actual does not hold. */
-export function missingFacts(actual: Job, lookup: Pick<Lookup, 'find'>): RecordFact[] {
+/** Fertiliser is spread, and has no label. Whatever is sprayed or registered needs the full record. */
+function needsFullRecord(line: JobLine, actual: Job, lookup: Pick<Lookup, 'find'>) {
+  if (isSeed(line)) return false;
+  const { registrationNumber, modeOfAction } = labelFactsOf(line, actual, lookup);
+  return !!(registrationNumber || modeOfAction) || goesInTank(line, lookup.find('product', line.productId));
+}
+
+/** What an auditor would ask for that an actual does not hold. Null for work that needs no spray record. */
+export function missingFacts(actual: Job, lookup: Pick<Lookup, 'find'>): RecordFact[] | null {
   const spray = actual.spray ?? blankSprayRecord;
-  const lines = actual.lines.filter((line) => !isSeed(line));
+  const lines = actual.lines.filter((line) => needsFullRecord(line, actual, lookup));
+  if (!lines.length || actual.status === 'cancelled') return null;
   const missing: RecordFact[] = sprayFacts.filter(
     // Still air has no direction.
     (fact) => (spray[fact] ?? '') === '' && !(fact === 'windDirection' && spray.windSpeedKmh === 0),

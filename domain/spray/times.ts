@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import { daysAfter } from '../dates';
 
@@ -28,4 +28,17 @@ export function endOfDay(date: string, timeZone: string): number {
   const end = dayEnds.get(key) ?? Date.parse(instantAt(date, '24:00', timeZone));
   dayEnds.set(key, end);
   return end;
+}
+
+const QUARTER_HOUR_MS = 900_000;
+
+/** Writes instants as `YYYY-MM-DD HH:mm` on a farm's clock. Clocks change on a quarter hour, so offsets are kept by it. */
+export function wallClock(timeZone: string): (instant: number) => string {
+  const offsets = new Map<number, number>();
+  return (instant) => {
+    const quarter = Math.floor(instant / QUARTER_HOUR_MS);
+    const minutes = offsets.get(quarter) ?? tzOffset(timeZone, new Date(instant));
+    offsets.set(quarter, minutes);
+    return new Date(instant + minutes * 60_000).toISOString().slice(0, 16).replace('T', ' ');
+  };
 }

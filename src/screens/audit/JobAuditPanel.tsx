@@ -1,6 +1,7 @@
 import type { Job } from '../../../domain/records';
 import { isApplication } from '../../../domain/spray/record';
 import { CorrectionsPanel } from './CorrectionsPanel';
+import { JobPaperPanel } from './JobPaperPanel';
 import { OverLimitNotice } from './OverLimitNotice';
 import { SprayRecordPanel } from './SprayRecordPanel';
 
@@ -11,6 +12,7 @@ export function JobAuditPanel({ job }: { job: Job }) {
       <OverLimitNotice job={job} />
       {isApplication(job) && <SprayRecordPanel actual={job} />}
       {job.revisions.length > 0 && <CorrectionsPanel actual={job} />}
+      {job.stage !== 'observation' && <JobPaperPanel job={job} />}
     </>
   );
 }

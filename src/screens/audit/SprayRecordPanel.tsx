@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { isLive } from '../../../domain/jobs/chain';
 import type { Job } from '../../../domain/records';
 import { blankSprayRecord, missingFacts, sprayFacts } from '../../../domain/spray/record';
 import { Fact } from '../../components/Fact';
@@ -18,13 +17,12 @@ export function SprayRecordPanel({ actual }: { actual: Job }) {
   const facts = sprayFacts
     .map((fact) => ({ fact, value: sprayFactText(actual.spray ?? blankSprayRecord, fact, { t, format }) }))
     .filter(({ value }) => value);
+  if (!missing && !facts.length) return null;
   return (
     <Panel
       title={t('audit.record.title')}
       icon="clipboard-outline"
-      aside={
-        isLive(actual) && !missing.length && <Pill tone="success" icon="checkmark" label={t('audit.record.complete')} />
-      }
+      aside={missing?.length === 0 && <Pill tone="success" icon="checkmark" label={t('audit.record.complete')} />}
     >
       {facts.length > 0 && (
         <Row wrap gap="md">
@@ -33,7 +31,7 @@ export function SprayRecordPanel({ actual }: { actual: Job }) {
           ))}
         </Row>
       )}
-      {missing.length > 0 && actual.status !== 'cancelled' && (
+      {!!missing?.length && (
         <Notice
           tone="warning"
           title={t('audit.record.missing', { count: missing.length })}

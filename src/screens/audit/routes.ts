@@ -1,5 +1,7 @@
 import type { ScreensOf } from '../../navigation/types';
+import { RegisterScreen } from './RegisterScreen';
+import { ReportsScreen } from './ReportsScreen';
 
-export type AuditRoutes = Record<never, never>;
+export type AuditRoutes = { Reports: undefined; SprayRegister: undefined };
 
-export const auditScreens: ScreensOf<AuditRoutes> = {};
+export const auditScreens: ScreensOf<AuditRoutes> = { Reports: ReportsScreen, SprayRegister: RegisterScreen };
