@@ -7,3 +7,6 @@ export const setpoints = [
 export type Setpoint = (typeof setpoints)[number];
 
 export const rateOfSteps = (raw: number, { steps }: Setpoint) => (steps < 1 ? Math.round(raw / steps) : raw / steps);
+
+/** Values are signed 32-bit integers. */
+export const MAX_STEPS = 2 ** 31 - 1;

@@ -5,12 +5,12 @@ import type { Field } from '../records';
 import type { Boundary } from '../records/parts';
 import { Refusal } from '../refusal';
 import { convertRate, type RateUnit } from '../units';
-import { setpoints } from './ddi';
-import { frameOver, rasterise } from './raster';
+import { MAX_STEPS, setpoints } from './ddi';
+import { cellsOver, rasterise } from './raster';
 import { boundsOfZones, type RateMap } from './rate-map';
 
 /** Everything that goes into a machine's file. */
-export interface Prescription {
+interface Prescription {
   name: string;
   farmName: string;
   field: Pick<Field, 'name' | 'boundary' | 'areaHa'> | undefined;
@@ -20,7 +20,6 @@ export interface Prescription {
 
 const FINEST_CELL_METRES = 2;
 const MAX_CELLS = 100_000;
-const MAX_STEPS = 2 ** 31 - 1;
 const ROUNDING_ALLOWED = 0.01;
 const zoneCodes = { grid: 0, fallback: 1, positionLost: 2, outOfField: 3 };
 
@@ -59,7 +58,7 @@ const polygonsOf = (boundary: Boundary) =>
 /** The files of a TASKDATA folder: one planned task with a grid of type 2. */
 export function writeIsoxml({ name, farmName, field, map, columns }: Prescription, version: 3 | 4) {
   const meters = columns.map(meterFor);
-  const grid = 'grid' in map ? map.grid : rasterise(map, frameOver(boundsOfZones(map), FINEST_CELL_METRES, MAX_CELLS));
+  const grid = 'grid' in map ? map.grid : rasterise(map, cellsOver(boundsOfZones(map), FINEST_CELL_METRES, MAX_CELLS));
   const steps = map.rates.map((zone) => meters.map((meter, column) => meter.stepsOf(zone[column] ?? 0)));
   const cells = new DataView(new ArrayBuffer(grid.cells.length * meters.length * 4));
   grid.cells.forEach((zone, cell) =>

@@ -1,29 +1,26 @@
 import { partsOf, type Bounds } from '../geometry/boundary';
+import { frameOver } from '../layers/grid';
 import type { Boundary, Position } from '../records/parts';
 import { NO_ZONE, type Frame, type ZoneGrid, type Zones } from './rate-map';
 
-const METRES_PER_DEGREE = 111_320;
+// prettier-ignore
+export const rectangle = ([west, south, east, north]: Bounds): Boundary => ({
+  type: 'Polygon',
+  coordinates: [[[west, south], [east, south], [east, north], [west, north], [west, south]]],
+});
 
-/** Square cells over some bounds: as fine as `finestMetres`, or as coarse as it takes to need about `maxCells`. */
-export function frameOver([west, south, east, north]: Bounds, finestMetres: number, maxCells: number): Frame {
-  const squeeze = Math.cos((((south + north) / 2) * Math.PI) / 180);
-  const [width, height] = [(east - west) * squeeze, north - south];
-  const cellHeight = Math.max(
-    finestMetres / METRES_PER_DEGREE,
-    Math.sqrt((width * height) / maxCells),
-    Math.max(width, height) / maxCells,
-  );
-  const [columns, rows] = [Math.ceil(width / cellHeight) || 1, Math.ceil(height / cellHeight) || 1];
-  // Trimmed to end on the bounds, so that a rectangular field's edges are cell edges.
-  return {
-    west,
-    south,
-    columns,
-    rows,
-    cellWidth: (east - west) / columns || cellHeight,
-    cellHeight: height / rows || cellHeight,
-  };
+/** Cells over some bounds: as fine as `finestMetres`, or as coarse as it takes to need about `maxCells`. */
+export function cellsOver(bounds: Bounds, finestMetres: number, maxCells: number): Frame {
+  const [west, south, east, north] = bounds;
+  const { columns, rows } = frameOver(rectangle(bounds), finestMetres, maxCells);
+  return { west, south, columns, rows, cellWidth: (east - west) / columns, cellHeight: (north - south) / rows };
 }
+
+/** The position this many cells east and north of a frame's corner. */
+export const positionIn = (frame: Frame, column: number, row: number): Position => [
+  frame.west + column * frame.cellWidth,
+  frame.south + row * frame.cellHeight,
+];
 
 /** Gives `zone` to each cell whose centre is inside a polygon. */
 function paint(
@@ -69,17 +66,17 @@ export function rasterise(zones: Zones, frame: Frame): ZoneGrid {
   return grid;
 }
 
-export interface Patch {
+interface Patch {
   zone: number;
   boundary: Boundary;
 }
 
-/** Zones as polygons. A grid gives rectangles: runs of like cells, merged with the same runs in the rows above. */
+/** Zones as polygons, or null if that takes more than `limit`. A grid gives rectangles of like cells. */
 export function patchesOf(zones: Zones, limit = Infinity): Patch[] | null {
   if ('boundaries' in zones)
     return zones.boundaries.length > limit ? null : zones.boundaries.map((boundary, zone) => ({ zone, boundary }));
 
-  const { west, south, cellWidth, cellHeight, columns, rows, cells } = zones.grid;
+  const { columns, rows, cells } = zones.grid;
   const blocks: { zone: number; left: number; right: number; bottom: number; top: number }[] = [];
   const latestFrom = new Map<number, (typeof blocks)[number]>();
   for (let row = 0; row < rows; row++) {
@@ -95,12 +92,8 @@ export function patchesOf(zones: Zones, limit = Infinity): Patch[] | null {
       }
     }
   }
-  const at = (column: number, row: number): Position => [west + column * cellWidth, south + row * cellHeight];
   return blocks.map(({ zone, left, right, bottom, top }) => ({
     zone,
-    boundary: {
-      type: 'Polygon',
-      coordinates: [[at(left, bottom), at(right, bottom), at(right, top), at(left, top), at(left, bottom)]],
-    },
+    boundary: rectangle([...positionIn(zones.grid, left, bottom), ...positionIn(zones.grid, right, top)]),
   }));
 }

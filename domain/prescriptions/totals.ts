@@ -1,7 +1,7 @@
-import { areaHaOf, ringAreaHa } from '../geometry/boundary';
+import { areaHaOf } from '../geometry/boundary';
 import type { Field } from '../records';
-import { frameOver, rasterise } from './raster';
-import { boundsOfZones, NO_ZONE, rangeOf, type ZoneGrid, type Zones } from './rate-map';
+import { cellsOver, rasterise, rectangle } from './raster';
+import { boundsOfZones, NO_ZONE, rangeOf, type Zones } from './rate-map';
 
 const SAMPLES = 250_000;
 
@@ -19,18 +19,12 @@ function areasOfCells(cells: number[], areaHa: number) {
   return new Map([...counts].map(([zone, count]) => [zone, (count / cells.length) * areaHa]));
 }
 
-function areaOfGrid(grid: ZoneGrid) {
-  const [west, south, east, north] = boundsOfZones({ grid });
-  // prettier-ignore
-  return ringAreaHa([[west, south], [east, south], [east, north], [west, north]]);
-}
-
 const sumOf = (areas: Map<number, number>) => [...areas.values()].reduce((sum, area) => sum + area, 0);
 
 /** How much of a field each zone takes. Ground beyond the boundary is not treated, so it is not counted. */
 export function spreadOver(zones: Zones, field: Pick<Field, 'boundary' | 'areaHa'>): Spread {
   const outline = { boundaries: [field.boundary] };
-  const frame = frameOver(boundsOfZones(outline), 0.1, SAMPLES);
+  const frame = cellsOver(boundsOfZones(outline), 0.1, SAMPLES);
   const inField = rasterise(outline, frame).cells;
   const sampled = rasterise(zones, frame).cells.filter((_, cell) => inField[cell] !== NO_ZONE);
   const onField = areasOfCells(sampled, field.areaHa);
@@ -39,7 +33,7 @@ export function spreadOver(zones: Zones, field: Pick<Field, 'boundary' | 'areaHa
 
   const zoneAreas =
     'grid' in zones
-      ? areasOfCells(zones.grid.cells, areaOfGrid(zones.grid))
+      ? areasOfCells(zones.grid.cells, areaHaOf(rectangle(boundsOfZones(zones))))
       : new Map(zones.boundaries.map((boundary, zone) => [zone, areaHaOf(boundary)]));
   return { zoneAreas, areaHa: sumOf(zoneAreas), coverage: 0 };
 }

@@ -1,0 +1,4 @@
+import { workerTasks } from '../workers/pool';
+import type { PrescriptionTasks } from './prescriptions.worker';
+
+export const offThread = workerTasks<PrescriptionTasks>(import.meta.url, 'prescriptions');
