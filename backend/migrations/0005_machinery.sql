@@ -25,6 +25,7 @@ CREATE TABLE machine_uploads (
   file_id uuid NOT NULL,
   content_key uuid NOT NULL,
   organisation_id text NOT NULL,
+  sender_id uuid NOT NULL,
   attempts integer NOT NULL DEFAULT 1,
   remote_id text,
   uploaded boolean NOT NULL DEFAULT false,

@@ -5,7 +5,7 @@ import { boundsOfZones, NO_ZONE, rangeOf, type Zones } from './rate-map';
 
 const SAMPLES = 250_000;
 
-export interface Spread {
+interface Spread {
   /** The hectares of each zone that count in a total. */
   zoneAreas: Map<number, number>;
   /** The field's area; or the zones' own, if they lie wholly outside it. */
@@ -39,7 +39,7 @@ export function spreadOver(zones: Zones, field: Pick<Field, 'boundary' | 'areaHa
 }
 
 /** A column's lowest, highest and average rate. Ground with no zone counts as zero in the average. */
-export function summarise(rates: number[][], column: number, { zoneAreas, areaHa }: Spread) {
+export function summarise(rates: number[][], column: number, { zoneAreas, areaHa }: Omit<Spread, 'coverage'>) {
   let total = 0;
   for (const [zone, area] of zoneAreas) total += area * (rates[zone]?.[column] ?? 0);
   return { ...rangeOf({ rates }, column), mean: areaHa && total / areaHa };

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../domain/refusal';
 
-/** Every reason that a file is not sent. None is a 401, which would mean the user's own session. */
+/** Why a file is not sent. None is a 401, which would mean the user's own session. */
 // prettier-ignore
 export const problems = {
   off: () => new Refusal('machinery_off', 'This server is not set up to send to machines. Use a flash drive, or ask its administrator.', undefined, 409),
@@ -13,5 +13,4 @@ export const problems = {
   unknownMachine: () => new Refusal('machine_unknown', 'Choose one of the linked account’s machines.'),
   rejected: () => new Refusal('machine_rejected', 'The file was turned down on the machine’s display.', undefined, 409),
   cancelledJob: () => new Refusal('send_job_cancelled', 'This job is cancelled, so its files are not sent.', undefined, 409),
-  notUploaded: () => new Refusal('send_not_uploaded', 'The file has not reached the server yet. Try again once it has synced.', undefined, 409),
 };

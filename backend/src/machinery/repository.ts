@@ -4,11 +4,12 @@ import { onlyRow, type Queryable } from '../database/pool';
 import { writeAsServer } from '../sync/server-writes';
 import type { Progress } from './platform';
 
-/** One version of a controller file's contents. */
+/** One version of a controller file's contents, and who is sending it. */
 export interface Subject {
   farmId: string;
   fileId: string;
   contentKey: string;
+  senderId: string;
 }
 
 export const contentKeyOf = (file: ControllerFile) => file.mapKey ?? file.fileKey;
@@ -28,11 +29,11 @@ export async function findControllerFile(db: Queryable, userId: string, fileId: 
 /** Changes the transfer shown on a file's record, unless the file has gone or has other contents by now. */
 export function showTransfer(
   tx: Queryable,
-  { farmId, fileId, contentKey }: Subject,
+  { farmId, fileId, contentKey, senderId }: Subject,
   change: (shown: Transfer | null) => Transfer | null,
 ) {
-  // An existing record keeps its author and editor, so the actor is never written.
-  const actor = { userId: '', name: '', orgId: '', role: 'staff' } as const;
+  // An existing record keeps its author, so only the actor's id is written.
+  const actor = { userId: senderId, name: '', orgId: '', role: 'staff' } as const;
   return writeAsServer(tx, { farmId, entity: 'controllerFile', id: fileId, actor }, (file) => {
     if (!file || contentKeyOf(file) !== contentKey) return file ?? null;
     const transfer = change(file.transfer);
@@ -50,12 +51,13 @@ export interface Upload {
 /** Takes the sole right to work on an upload for a while. Undefined if another send has it. */
 export async function claimUpload(db: Queryable, subject: Subject, organisationId: string, seconds: number) {
   const { rows } = await db.query<Upload>(
-    `INSERT INTO machine_uploads AS u (farm_id, file_id, content_key, organisation_id, claimed_until)
-     VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5))
+    `INSERT INTO machine_uploads AS u (farm_id, file_id, content_key, organisation_id, claimed_until, sender_id)
+     VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5), $6)
      ON CONFLICT (farm_id, file_id, content_key, organisation_id)
-     DO UPDATE SET claimed_until = excluded.claimed_until, attempts = u.attempts + 1 WHERE u.claimed_until < now()
+     DO UPDATE SET claimed_until = excluded.claimed_until, sender_id = $6, attempts = u.attempts + 1
+     WHERE u.claimed_until < now()
      RETURNING id, attempts, remote_id AS "remoteId", uploaded`,
-    [subject.farmId, subject.fileId, subject.contentKey, organisationId, seconds],
+    [subject.farmId, subject.fileId, subject.contentKey, organisationId, seconds, subject.senderId],
   );
   return rows[0];
 }
@@ -98,7 +100,7 @@ export async function takeDueTransfers(db: Queryable) {
     `UPDATE machine_transfers t
      SET next_check_at = CASE WHEN sent_at > now() - interval '30 days' THEN now() + (now() - sent_at) / 10 END
      FROM machine_uploads u WHERE u.id = t.upload_id AND t.next_check_at < now() AND u.claimed_until < now()
-     RETURNING u.farm_id AS "farmId", u.file_id AS "fileId", u.content_key AS "contentKey",
+     RETURNING u.farm_id AS "farmId", u.file_id AS "fileId", u.content_key AS "contentKey", u.sender_id AS "senderId",
                u.id AS "uploadId", t.machine_id AS "machineId", t.remote_id AS "remoteId"`,
   );
   return rows;

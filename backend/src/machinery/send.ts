@@ -1,7 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import type pg from 'pg';
 import type { User } from '../../../domain/account';
-import type { Machine } from '../../../domain/prescriptions/machinery';
+import { afterFailure, type Machine } from '../../../domain/prescriptions/machinery';
 import type { ControllerFile } from '../../../domain/records';
 import type { Transfer } from '../../../domain/records/controller-file';
 import { Refusal } from '../../../domain/refusal';
@@ -57,7 +57,7 @@ interface Order {
 /** Sends a file to a machine, once however often it is asked. The outcome, good or bad, goes on the file's record. */
 export async function sendToMachine(parts: Parts, links: Links | null, { user, farmId, file, machineId }: Order) {
   const { pool } = parts;
-  const subject = { farmId, fileId: file.id, contentKey: repository.contentKeyOf(file) };
+  const subject = { farmId, fileId: file.id, contentKey: repository.contentKeyOf(file), senderId: user.id };
   const show = (change: (shown: Transfer | null) => Transfer) =>
     inTransaction(pool, (tx) => repository.showTransfer(tx, subject, change));
   let machineName = '';
@@ -82,9 +82,7 @@ export async function sendToMachine(parts: Parts, links: Links | null, { user, f
     if (!(error instanceof Refusal)) throw error;
     const problem = { code: error.code, message: error.message };
     const failure: Transfer = { status: 'failed', machineId, machineName, at: new Date().toISOString(), problem };
-    // A repeat that fails does not take back the copy that the machine already has.
-    const stands = (shown: Transfer) => shown.status !== 'failed' && (!machineId || shown.machineId === machineId);
-    await show((shown) => (shown && stands(shown) ? shown : failure));
+    await show((shown) => afterFailure(shown, failure));
     throw error;
   }
 }

@@ -42,7 +42,7 @@ export async function writeToDrive(
   mayReplace: (obstacle: Obstacle) => Promise<boolean>,
 ): Promise<DriveResult> {
   if (folder.some((name) => sameName(name, drive.name))) return { outcome: 'insideFolder' };
-  let writable = false;
+  let isDetected = false;
   try {
     let target = drive;
     for (const name of folder) target = await target.folder((await nameIn(target, name)) ?? name);
@@ -53,25 +53,23 @@ export async function writeToDrive(
       ({ name }) => isTaskData || Object.keys(files).some((ours) => sameName(ours, name)),
     );
     if (inTheWay.length && !(await mayReplace(isTaskData ? 'taskData' : 'sameName'))) return { outcome: 'declined' };
+    isDetected = inTheWay.length > 0;
     const backup = isTaskData && inTheWay.length ? await backUp(drive, target) : undefined;
 
-    for (const { name } of inTheWay) {
-      await target.remove(name);
-      writable = true;
-    }
+    for (const { name } of inTheWay) await target.remove(name);
     try {
       for (const [name, bytes] of Object.entries(files)) await writeAndCheck(target, name, bytes);
     } catch (error) {
       // A display must not find part of a set, or a damaged one.
       for (const { name } of await target.list()) {
         if (!Object.hasOwn(files, name)) continue;
-        writable = true;
+        isDetected = true;
         await target.remove(name);
       }
       throw error;
     }
     return { outcome: 'written', backup };
   } catch {
-    return { outcome: writable ? 'failed' : 'noDrive' };
+    return { outcome: isDetected ? 'failed' : 'noDrive' };
   }
 }

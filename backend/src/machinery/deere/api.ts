@@ -61,7 +61,7 @@ export function deereApi({ settings, token, signal }: Access) {
 
   /** Makes something and gives its id. Deere takes no idempotency key, so after a doubtful attempt `find` goes first. */
   async function create(link: string, content: object, maybeMade: boolean, find: () => Promise<string | undefined>) {
-    const made = await withBackoff<string>(
+    const made = await withBackoff(
       signal,
       async (inDoubt) => (maybeMade || inDoubt ? await find() : undefined) ?? once('POST', link, content),
     );

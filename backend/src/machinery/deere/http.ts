@@ -37,14 +37,15 @@ function waitAfter(reply: Reply | null, attempt: number) {
  * Repeats a request after a 429, a 5xx or no answer, waiting longer each time.
  * `inDoubt` tells the next attempt that an earlier one may have been carried out all the same.
  */
-export async function withBackoff<Found extends string = never>(
+export async function withBackoff<Answer extends Reply | string>(
   signal: AbortSignal,
-  send: (inDoubt: boolean) => Promise<Reply | Found | null>,
-): Promise<Reply | Found> {
+  send: (inDoubt: boolean) => Promise<Answer | null>,
+): Promise<Answer> {
   let inDoubt = false;
   for (let attempt = 0; !signal.aborted; attempt++) {
-    const reply = await send(inDoubt);
-    if (typeof reply === 'string' || (reply && reply.status !== 429 && reply.status < 500)) return reply;
+    const answer = await send(inDoubt);
+    const reply = typeof answer === 'string' ? null : (answer as Reply | null);
+    if (answer && (!reply || (reply.status !== 429 && reply.status < 500))) return answer;
     if (reply?.status !== 429) inDoubt = true;
     const pause = waitAfter(reply, attempt);
     if (attempt + 1 === ATTEMPTS || pause > LONGEST_WAIT_MS) break;

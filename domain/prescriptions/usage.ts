@@ -1,0 +1,29 @@
+import { lineCost, lineTotal } from '../money/cost';
+import type { Job, Product } from '../records';
+import type { FileRate } from '../records/controller-file';
+import { noPrice, priceOf } from '../rules/prices';
+import { checkHighest, dosesAt } from './doses';
+
+/** For each product that a column meters: its label check, and how much of it the file uses at what cost. */
+export function usageOf(
+  column: FileRate,
+  areaHa: number,
+  job: Pick<Job, 'lines' | 'waterRateLha'>,
+  crop: string | null,
+  productOf: (id: string) => Product | undefined,
+) {
+  const averages = dosesAt(column, column.mean, job);
+  return checkHighest(column, job, crop, productOf).map(({ dose: highest, product, check }, index) => {
+    const average = averages[index] ?? highest;
+    const line = job.lines.find(({ productId }) => productId === highest.productId);
+    const facts = product ?? line?.product;
+    const price = priceOf(line) ?? priceOf(product) ?? noPrice;
+    return {
+      name: facts?.name ?? column.name,
+      highest,
+      check,
+      total: lineTotal(average, areaHa, average.waterRateLha),
+      cost: lineCost({ ...average, ...price, product: facts }, areaHa, average.waterRateLha),
+    };
+  });
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Blank } from '../../components/Blank';
+import { Page } from '../../components/Page';
+
+export function GonePage({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return (
+    <Page title={title}>
+      <Blank icon="help-outline" tone="neutral" title={t('common.gone')} />
+    </Page>
+  );
+}
