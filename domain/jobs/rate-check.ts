@@ -1,13 +1,12 @@
 import type { Payload } from '../records';
 import type { RateCheck } from '../records/job';
+import { fold } from '../search';
 import { convertRate, exceeds, isConcentration, type Rate } from '../units';
 
 type Label = Pick<Payload<'product'>, 'unit' | 'labelMinRate' | 'labelMaxRate' | 'seedsPerBag' | 'cropLabels'>;
 
-const cropKey = (crop: string) => crop.trim().toLowerCase();
-
 export const cropLabelFor = (product: Pick<Label, 'cropLabels'>, crop: string | null) =>
-  crop ? product.cropLabels.find((label) => cropKey(label.crop) === cropKey(crop)) : undefined;
+  crop ? product.cropLabels.find((label) => fold(label.crop) === fold(crop)) : undefined;
 
 /** The label's range for a crop, in the product's unit. The general range fills what the crop lacks. */
 export function labelRange(product: Label, crop: string | null) {

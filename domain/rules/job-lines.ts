@@ -8,7 +8,7 @@ import { cropIn } from '../seasons';
 import { noPrice, priceOf, seesMoney } from './prices';
 import type { WriteContext } from './types';
 
-const factsOf = (product: Product, crop: string | null): ProductFacts => ({
+export const factsOf = (product: Product, crop: string | null): ProductFacts => ({
   name: product.name,
   activeIngredient: product.activeIngredient,
   seedsPerBag: product.seedsPerBag,

@@ -4,6 +4,8 @@ import { can, ownsOr, type Ability, type Actor } from '../permissions';
 import type { Job, Payload } from '../records';
 import { stages, type Stage } from '../records/job';
 import { Refusal } from '../refusal';
+import { seasonTag } from '../seasons';
+import { auditNeeds, auditTags, revisionsWithoutPrices, settleAudit } from './audit';
 import { settleLines } from './job-lines';
 import { actualsTag, chainTag } from './job-tags';
 import { noPrice, seesMoney } from './prices';
@@ -72,7 +74,11 @@ export const jobRules: RecordRules<'job'> = {
   mayWrite: (actor, next, stored) =>
     (!next || can(actor.role, abilityToWrite[next.stage])) && (!stored || mayEditJob(actor, stored)),
   seesAll: seesMoney,
-  reveal: (job) => ({ ...job, lines: job.lines.map((line) => ({ ...line, ...noPrice })) }),
+  reveal: (job) => ({
+    ...job,
+    lines: job.lines.map((line) => ({ ...line, ...noPrice })),
+    revisions: revisionsWithoutPrices(job),
+  }),
   references: (job) => [
     ['season', job.seasonId],
     ['job', job.parentJobId],
@@ -87,9 +93,12 @@ export const jobRules: RecordRules<'job'> = {
   files: (job) => job.photoKeys,
   tags: (job) => [
     chainTag(job.chainId ?? job.id),
+    seasonTag(job.seasonId),
+    ...auditTags(job),
     ...(job.stage === 'actual' && job.status !== 'draft' ? job.fieldIds.map(actualsTag) : []),
   ],
-  needs: (id, job, lookup) => (job ? [chainTag(chainIdOf(id, parentOf(job, lookup)))] : []),
+  needs: (id, job, lookup) =>
+    job ? [chainTag(chainIdOf(id, parentOf(job, lookup))), ...auditNeeds(id, job, lookup)] : [],
   isDraft: (job) => job.status === 'draft',
 
   settle(given, context) {
@@ -100,7 +109,7 @@ export const jobRules: RecordRules<'job'> = {
     const chain = restOfChain(job, context);
     const status = statusIn(job, chain);
     const history = stored?.history ?? [];
-    return {
+    const settled = {
       ...withActualDefaults(job, chain, context),
       status,
       replacedBy: status === 'cancelled' ? (stored?.replacedBy ?? null) : null,
@@ -110,6 +119,7 @@ export const jobRules: RecordRules<'job'> = {
       history:
         status === stored?.status ? history : [...history, { status, userId: actor.userId, name: actor.name, at: now }],
     };
+    return settleAudit(settled, context);
   },
 
   checkDelete(job) {

@@ -1,5 +1,5 @@
 import { button, expect, goOffline, goOnline, group, openTab, restart, test, text, textbox } from '../support/browser';
-import { convertNextField, jobCard, startRecommendation } from '../support/job-steps';
+import { convertNextField, jobCard, startRecommendation, submitJob } from '../support/job-steps';
 
 test('acceptance 2: an offline draft is pending, then syncs to a second device', async ({ device, farm }) => {
   const [phone, tablet] = [await device(farm.users.consultant), await device(farm.users.consultant)];
@@ -17,6 +17,7 @@ test('acceptance 2: an offline draft is pending, then syncs to a second device',
   await openTab(tablet, 'Jobs');
   await openTab(tablet, 'Draft');
   await expect(jobCard(tablet, 'Weedaway')).toContainText('North, South');
+  expect(await farm.stored('job')).toMatchObject([{ status: 'draft', createdOffline: true }]);
 });
 
 test('acceptance 3: a rate above the label shows as above, and submit asks for a reason', async ({ device, farm }) => {
@@ -31,7 +32,7 @@ test('acceptance 3: a rate above the label shows as above, and submit asks for a
   await button(page, 'Submit').click();
   await expect
     .poll(async () => (await farm.stored('job'))[0]?.lines[0])
-    .toMatchObject({ rateCheck: 'above', overrideReason: 'Permit 1234' });
+    .toMatchObject({ rateCheck: 'above', overrideReason: 'Permit 1234', overriddenBy: { name: 'Cal Consultant' } });
 });
 
 test('acceptance 7: a recommendation is done once each field has its actual', async ({ device, farm }) => {
@@ -73,7 +74,7 @@ test('acceptance 10: the second of two offline edits gets the conflict choice', 
     await jobCard(page, 'Weedaway').click();
     await button(page, 'Edit').click();
     await textbox(page, 'Rate').fill(rate);
-    await button(page, 'Submit').click();
+    await submitJob(page);
   }
   await goOnline(first);
   await expect.poll(storedRate).toBe(1.5);
@@ -85,4 +86,22 @@ test('acceptance 10: the second of two offline edits gets the conflict choice', 
   await button(second, 'Keep mine').click();
   await expect.poll(storedRate).toBe(1.8);
   await expect(text(first, /1\.8 L\/ha/)).toBeVisible();
+});
+
+test('acceptance 12: "spr" in the asset picker lists the sprayer', async ({ device, farm }) => {
+  const assetId = await farm.add('manager', 'asset', { name: 'Big boom', kind: 'sprayer' });
+  await farm.add('manager', 'asset', { name: 'Spot sprayer', kind: 'other' });
+  await farm.add('manager', 'asset', { name: 'Header', kind: 'harvester' });
+  const page = await device(farm.users.consultant);
+  await startRecommendation(page, ['North'], '1.5');
+  await group(page, 'Assets').click();
+  const picker = page.getByRole('dialog');
+  await expect(picker.getByRole('option')).toHaveCount(3);
+  await picker.getByRole('textbox').fill('spr');
+  await expect(picker.getByRole('option')).toContainText(['Big boom', 'Spot sprayer']);
+  await expect(picker.getByText('Header')).toBeHidden();
+
+  await picker.getByText('Big boom').click();
+  await submitJob(page);
+  await expect.poll(() => farm.stored('job')).toMatchObject([{ assignments: [{ assetId }], createdOffline: false }]);
 });

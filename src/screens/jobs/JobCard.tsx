@@ -1,39 +1,52 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { finishedFieldIds, isPlan } from '../../../domain/jobs/chain';
 import type { Job } from '../../../domain/records';
 import { IconFact } from '../../components/Fact';
 import { ListCard } from '../../components/ListCard';
-import { Pill, SyncPill } from '../../components/Pill';
 import { useTable } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
+import { chainOf } from './chainOf';
+import { JobPills } from './JobPills';
+import { stageLooks } from './looks';
+import { useOpenJob } from './useOpenJob';
 
-export const stageLooks = {
-  observation: { icon: 'eye-outline', tone: 'orange' },
-  recommendation: { icon: 'bulb-outline', tone: 'violet' },
-  work_order: { icon: 'clipboard-outline', tone: 'teal' },
-  actual: { icon: 'checkmark-done-outline', tone: 'success' },
-} as const;
+export { stageLooks };
+
+const FIELDS_NAMED = 3;
 
 export const jobTitle = (t: TFunction, job: Job) =>
-  job.title || job.lines.map((line) => line.product?.name).join(' + ') || t(`common.stages.${job.stage}`);
+  job.title ||
+  job.lines.flatMap((line) => line.product?.name ?? []).join(' + ') ||
+  job.notes.trim().split('\n', 1)[0]?.slice(0, 80) ||
+  t(`common.stages.${job.stage}`);
 
-export function JobCard({ job }: { job: Job }) {
+export function JobCard({ job, aside }: { job: Job; aside?: ReactNode }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openJob = useOpenJob();
   const format = useFormat();
-  const fields = useTable('field').pick(job.fieldIds);
-  const syncState = useTable('job').syncState(job.id);
+  const jobs = useTable('job');
+  const names = useTable('field')
+    .pick(job.fieldIds.slice(0, FIELDS_NAMED))
+    .map((field) => field.name)
+    .join(', ');
+  const total = job.fieldIds.length;
+  const finished = isPlan(job) && job.status === 'todo' ? finishedFieldIds(chainOf(jobs, job)) : undefined;
+  const done = finished?.size ? job.fieldIds.filter((id) => finished.has(id)).length : 0;
+  const date = job.appliedOn ?? job.dueDate;
+
   return (
     <ListCard
       {...stageLooks[job.stage]}
       title={jobTitle(t, job)}
-      subtitle={fields.map((field) => field.name).join(', ')}
-      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+      subtitle={total > FIELDS_NAMED ? t('jobs.andMore', { names, count: total - FIELDS_NAMED }) : names}
+      aside={aside}
+      onPress={() => openJob(job.id)}
     >
-      <Pill label={t(`common.stages.${job.stage}`)} tone={stageLooks[job.stage].tone} />
-      <SyncPill state={syncState} />
-      {!!job.dueDate && <IconFact icon="calendar-outline" text={format.date(job.dueDate)} />}
+      <JobPills job={job} />
+      {!!date && <IconFact icon="calendar-outline" text={format.date(date)} />}
+      {done > 0 && <IconFact icon="checkmark-circle-outline" text={t('jobs.progress', { done, count: total })} />}
     </ListCard>
   );
 }

@@ -1,91 +1,92 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { finishedFieldIds, isPlan, liveWorkOrder } from '../../../domain/jobs/chain';
-import { actualFrom, workOrderFrom } from '../../../domain/jobs/steps';
-import { mayEditJob } from '../../../domain/rules/job';
-import { chainTag } from '../../../domain/rules/job-tags';
-import { Blank } from '../../components/Blank';
+import { actionsOn } from '../../../domain/jobs/actions';
+import { openFieldIds } from '../../../domain/jobs/chain';
+import type { Job } from '../../../domain/records';
 import { Button, IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListCard';
 import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { Pill, SyncPill } from '../../components/Pill';
-import { Text } from '../../components/Text';
 import { useFarm, useTable } from '../../hooks/useFarm';
-import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
+import { JobAuditPanel } from '../audit/JobAuditPanel';
+import { RestrictionNotice } from '../audit/RestrictionNotice';
+import { DocumentsPanel } from '../documents/DocumentsPanel';
+import { JobThreadPanel } from '../messages/JobThreadPanel';
 import { SyncNotice } from '../sync/SyncNotice';
-import { jobTitle, stageLooks } from './JobCard';
+import { JobSheets } from './actions/JobSheets';
+import { useJobActions, type JobSheet } from './actions/useJobActions';
+import { chainOf } from './chainOf';
+import { FieldsPanel } from './detail/FieldsPanel';
+import { HistoryPanel } from './detail/HistoryPanel';
+import { ProductsPanel } from './detail/ProductsPanel';
+import { Outcome, SummaryPanel } from './detail/SummaryPanel';
+import { GonePage } from './GonePage';
+import { jobTitle } from './JobCard';
+import { JobPills } from './JobPills';
 
 export function JobDetailScreen({ route }: ScreenProps<{ jobId: string }>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
-  const { actor, can, save } = useFarm();
-  const jobs = useTable('job');
-  const fields = useTable('field');
-  const job = jobs.get(route.params.jobId);
-  if (!job) {
-    return (
-      <Page title={t('sync.entities.job')}>
-        <Blank icon="help-outline" tone="neutral" title={t('common.gone')} />
-      </Page>
-    );
-  }
+  const job = useTable('job').get(route.params.jobId);
+  return job ? <JobDetail key={job.id} job={job} /> : <GonePage title={t('sync.entities.job')} />;
+}
 
-  const chain = jobs.tagged(chainTag(job.chainId ?? job.id));
-  const open = isPlan(job) && job.status === 'todo' && (liveWorkOrder(chain) ?? job).id === job.id;
-  const approve = async () =>
-    navigation.dispatch(StackActions.replace('JobDetail', { jobId: (await save('job', workOrderFrom(job))).id }));
+function JobDetail({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actor } = useFarm();
+  const jobs = useTable('job');
+  const [sheet, setSheet] = useState<JobSheet | null>(null);
+  const chain = useMemo(() => chainOf(jobs, job), [jobs, job]);
+  const may = actionsOn(job, chain, actor);
+  const actions = useJobActions(job, setSheet);
+  const [main, second] = actions.filter((action) => action.kind === 'next');
+  const jobId = job.id;
 
   return (
     <Page
       title={jobTitle(t, job)}
       actions={
-        mayEditJob(actor, job) && (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
-          />
-        )
+        <>
+          {may.edit && (
+            <IconButton
+              icon="create-outline"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('JobEditor', { jobId })}
+            />
+          )}
+          {actions.some((action) => action.kind !== 'next') && (
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('jobs.actions.more')}
+              onPress={() => setSheet({ kind: 'menu', jobId })}
+            />
+          )}
+        </>
       }
       footer={
-        open &&
-        job.stage === 'recommendation' &&
-        can('issueWorkOrders') && <Button fill label={t('jobs.approve')} onPress={approve} />
+        main && (
+          <>
+            {second && <Button fill look="pale" label={second.label} onPress={second.run} />}
+            <Button fill label={main.label} onPress={main.run} />
+          </>
+        )
       }
     >
       <Row wrap>
-        <Pill label={t(`common.stages.${job.stage}`)} {...stageLooks[job.stage]} />
-        <Pill label={t(`common.statuses.${job.status}`)} />
-        <SyncPill state={jobs.syncState(job.id)} />
+        <JobPills withStatus job={job} />
       </Row>
-      <SyncNotice recordId={job.id} />
-      <Panel icon="map-outline" title={t('jobs.fields')}>
-        {fields.pick(job.fieldIds).map((field) => (
-          <ListRow key={field.id} title={field.name} subtitle={format.area(field.areaHa)}>
-            {open && !finishedFieldIds(chain).has(field.id) && (
-              <Button look="pale" label={t('jobs.convert')} onPress={() => save('job', actualFrom(job, field.id))} />
-            )}
-          </ListRow>
-        ))}
-      </Panel>
-      <Panel icon="flask-outline" title={t('jobs.products')}>
-        {job.lines.map((line) => (
-          <ListRow
-            key={line.id}
-            title={line.product?.name ?? ''}
-            subtitle={`${format.rate(line)} · ${t(`jobs.checks.${line.rateCheck}`)}`}
-          />
-        ))}
-      </Panel>
-      {!!job.notes && (
-        <Panel icon="document-text-outline" title={t('jobs.notes')}>
-          <Text>{job.notes}</Text>
-        </Panel>
-      )}
+      <SyncNotice recordId={jobId} />
+      <Outcome job={job} chain={chain} />
+      <RestrictionNotice fieldIds={openFieldIds(job, chain)} />
+      <SummaryPanel job={job} />
+      <ProductsPanel job={job} />
+      <FieldsPanel job={job} chain={chain} mayRecord={may.record} />
+      <JobAuditPanel job={job} />
+      <JobThreadPanel job={job} />
+      <DocumentsPanel jobId={jobId} />
+      <HistoryPanel job={job} chain={chain} />
+      <JobSheets sheet={sheet} onChange={setSheet} />
     </Page>
   );
 }

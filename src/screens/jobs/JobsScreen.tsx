@@ -1,33 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stages, type Stage } from '../../../domain/records/job';
+import { listTabs, type ListTab } from '../../../domain/jobs/list';
+import type { Stage } from '../../../domain/records/job';
 import { Blank } from '../../components/Blank';
-import { FloatingButton } from '../../components/Button';
+import { Button, FloatingButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { TabStrip } from '../../components/TabStrip';
+import { SearchBox } from '../../components/TextBox';
 import { toggled } from '../../components/Tick';
-import { useTable } from '../../hooks/useFarm';
 import { TabPage } from '../../navigation/TabPage';
-import { JobCard } from './JobCard';
+import { JobSheets } from './actions/JobSheets';
+import type { JobSheet } from './actions/useJobActions';
+import { SwipeJobCard } from './list/SwipeJobCard';
+import { useJobList } from './list/useJobList';
+import { UnfinishedCard } from './unfinished/UnfinishedCard';
 
-const tabs = ['todo', 'done', 'draft'] as const;
+const chips: Stage[] = ['recommendation', 'work_order', 'actual', 'observation'];
 
 export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const table = useTable('job');
-  const [tab, setTab] = useState<(typeof tabs)[number]>('todo');
-  const [chosen, setChosen] = useState<Stage[]>([]);
-  const jobs = useMemo(
-    () =>
-      table
-        .all()
-        .filter((job) => job.status === tab && (!chosen.length || chosen.includes(job.stage)))
-        .sort((a, b) => b.createdAt.localeCompare(a.createdAt)),
-    [table, tab, chosen],
-  );
+  const [tab, setTab] = useState<ListTab>('todo');
+  const [stages, setStages] = useState<Stage[]>([]);
+  const [query, setQuery] = useState('');
+  const [sheet, setSheet] = useState<JobSheet | null>(null);
+  const { byTab, stageCounts } = useJobList(tab, stages, useDeferredValue(query));
+
+  function showAll() {
+    setStages([]);
+    setQuery('');
+  }
 
   return (
     <TabPage
@@ -38,28 +42,48 @@ export function JobsScreen() {
       <CardList
         controls={
           <>
+            <UnfinishedCard />
+            <SearchBox label={t('jobs.list.search')} value={query} onChange={setQuery} />
             <TabStrip
-              tabs={tabs.map((value) => ({ value, label: t(`common.statuses.${value}`) }))}
+              tabs={listTabs.map((value) => ({
+                value,
+                label: t(`common.statuses.${value}`),
+                count: byTab[value].length,
+              }))}
               value={tab}
               onChange={setTab}
             />
             <ChipStrip>
-              {stages.map((stage) => (
+              {chips.map((stage) => (
                 <Chip
                   key={stage}
                   label={t(`common.stages.${stage}`)}
-                  chosen={chosen.includes(stage)}
-                  onPress={() => setChosen(toggled(chosen, stage))}
+                  count={stageCounts[stage]}
+                  chosen={stages.includes(stage)}
+                  onPress={() => setStages(toggled(stages, stage))}
                 />
               ))}
             </ChipStrip>
           </>
         }
-        items={jobs}
+        items={byTab[tab]}
         keyOf={(job) => job.id}
-        render={(job) => <JobCard job={job} />}
-        empty={<Blank icon="clipboard-outline" title={t('jobs.empty')} text={t('jobs.emptyText')} />}
+        render={(job) => <SwipeJobCard job={job} openSheet={setSheet} />}
+        empty={
+          stages.length || query ? (
+            <Blank icon="search-outline" tone="neutral" title={t('common.noMatches')} text={t('jobs.list.noMatches')}>
+              <Button look="pale" label={t('jobs.list.showAll')} onPress={showAll} />
+            </Blank>
+          ) : (
+            <Blank
+              icon="clipboard-outline"
+              title={t(`jobs.list.empty.${tab}`)}
+              text={t(`jobs.list.emptyText.${tab}`)}
+            />
+          )
+        }
       />
+      <JobSheets sheet={sheet} onChange={setSheet} />
     </TabPage>
   );
 }
