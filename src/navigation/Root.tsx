@@ -7,6 +7,7 @@ import { useGate } from '../hooks/useServices';
 import { SessionContext, useProfile, useUser } from '../hooks/useSession';
 import { useSyncSchedule } from '../hooks/useSyncSchedule';
 import { i18n, localeFor } from '../i18n';
+import { useInvitationLink } from '../screens/account/invitation-link';
 import { useOfflineCopies } from '../screens/library/useOfflineCopies';
 import { useNotifications } from '../screens/notifications/useNotifications';
 import { FarmRoot } from './FarmRoot';
@@ -37,6 +38,7 @@ function SignedIn() {
   useLayoutEffect(() => void i18n.changeLanguage(localeFor(locale, languageTag)), [locale, languageTag]);
   useSyncSchedule();
   useNotifications();
+  useInvitationLink();
   useOfflineCopies();
   return farmId ? <FarmRoot key={farmId} farmId={farmId} /> : <Navigator screens={accountScreens} first="Farms" />;
 }

@@ -24,7 +24,12 @@ async function copyMedia(from: string, to: string) {
 export async function backUp({ DATABASE_URL, MEDIA_DIR }: Places, folder: string) {
   if (!(await mkdir(folder, { recursive: true, mode: 0o700 })))
     throw new Error(`${folder} exists already. Name a new folder.`);
-  await run('pg_dump', ['--format=custom', `--file=${path.join(folder, 'database.dump')}`, `--dbname=${DATABASE_URL}`]);
+  await run('pg_dump', [
+    '--format=custom',
+    '--exclude-table-data=mail_queue',
+    `--file=${path.join(folder, 'database.dump')}`,
+    `--dbname=${DATABASE_URL}`,
+  ]);
   await copyMedia(MEDIA_DIR, path.join(folder, 'media'));
 }
 
