@@ -1,6 +1,7 @@
 import { pointInside } from '../../../../domain/geometry/boundary';
 import { isLive } from '../../../../domain/jobs/chain';
-import { cropTreated } from '../../../../domain/labels/facts';
+import { cropTreated, isSeed, labelFactsOf } from '../../../../domain/labels/facts';
+import type { Job } from '../../../../domain/records';
 import type { SprayRecord } from '../../../../domain/records/spray-record';
 import type { CsvValue } from '../../../../domain/reports/csv';
 import type { RegisterRow } from '../../../../domain/reports/register';
@@ -16,6 +17,9 @@ import { registerWords } from './register-words';
 
 type Column = [title: string, value: (row: RegisterRow, spray: SprayRecord) => CsvValue];
 
+/** Six digits, or more where a large amount needs them for its hundredths. */
+const significant = (value: number) => Number(value < 10_000 ? value.toPrecision(6) : value.toFixed(2));
+
 /** One flat table. Totals share a unit within their kind, and a voided row has no area or total, so columns add up. */
 export function registerCsv(rows: RegisterRow[], desk: Desk): CsvValue[][] {
   const { t, format, farm, lookup } = desk;
@@ -23,10 +27,22 @@ export function registerCsv(rows: RegisterRow[], desk: Desk): CsvValue[][] {
   const degrees = thermometer(format);
   const clock = wallClock(farm.timeZone);
   const time = (instant: string | number | null) => (instant === null ? null : clock(+new Date(instant)));
-  const waitEnd = (kind: WaitKind) => (row: RegisterRow) =>
-    isLive(row.actual) ? time(waitEnds(row.actual, row.facts, farm.timeZone)[kind]) : null;
+  const unknown = t('audit.unknown');
+  const waitsOf = remembered((actual: Job) =>
+    actual.lines
+      .filter((line) => !isSeed(line))
+      .map((line) => waitEnds(actual, labelFactsOf(line, actual, lookup), farm.timeZone)),
+  );
+  /** A wait is the whole mix's, so a row read on its own cannot mislead. */
+  const waitEnd =
+    (kind: WaitKind) =>
+    ({ actual }: RegisterRow) => {
+      if (!isLive(actual)) return null;
+      const end = Math.max(...waitsOf(actual).map((ends) => ends[kind] ?? Infinity));
+      return end === Infinity ? unknown : time(end);
+    };
   const inUnit = (title: string, measure: Measure) => `${title} (${format.unitOf(measure)})`;
-  const shown = (measure: Measure, metric: number | null) => rounded(metric && format.shown(measure, metric), 4);
+  const shown = (measure: Measure, metric: number | null) => metric && significant(format.shown(measure, metric));
   const measureOf = (dimension: Dimension) => (dimension === 'mass' ? 'mass' : 'volume');
   const compass = remembered((from: SprayRecord['windDirection']) => from && t(`audit.compass.${from}`));
   const [applied, voided] = [t('audit.register.applied'), t('audit.register.voided')];
