@@ -42,8 +42,11 @@ function kindOf(before: Job | undefined, after: Job, { userId, role, operatorIds
   const isMine = (job: Job) => operatorsOf(job).some((id) => operatorIds.has(id));
   const open = after.status === 'todo';
 
-  if (!before || before.status === 'draft')
-    return open && after.authorId !== userId && (role === 'grower' || isMine(after)) ? after.stage : undefined;
+  if (!before || before.status === 'draft') {
+    // A device may not have read its closed jobs, so one that a voided actual reopens can come with no `before`.
+    const isNew = open && !after.history.some(({ status }) => status === 'done');
+    return isNew && after.authorId !== userId && (role === 'grower' || isMine(after)) ? after.stage : undefined;
+  }
   if (open && isMine(after) && !isMine(before)) return 'assigned';
 
   const concernsMe = (job: Job) => isMine(job) || (role === 'grower' && operatorsOf(job).length > 0);

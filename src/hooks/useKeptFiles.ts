@@ -6,7 +6,8 @@ import { useSession } from './useSession';
 
 /**
  * Fetches files ahead for every farm kept on the device, with retries, and shields them from "free up space".
- * `select` runs again whenever records of these kinds change. Mount it once, above the open farm.
+ * `select` runs again whenever records of these kinds change, and may not be shown closed chains of jobs.
+ * Mount it once, above the open farm.
  */
 export function useKeptFiles(entities: readonly Entity[], select: (view: FarmView) => readonly string[]) {
   const { workspace, media } = useSession();

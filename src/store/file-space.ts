@@ -28,13 +28,16 @@ const filesNamedOn = (view: FarmView) =>
       .flatMap((record) => fileKeysOf(entity, record)),
   );
 
+const filesInOutbox = ({ workspace }: Parts) =>
+  workspace.outbox.entries.flatMap(({ item }) => fileKeysOf(item.entity, item.payload));
+
 const keptViews = ({ workspace }: Parts) =>
-  Promise.all(workspace.keptFarms.map(({ farmId }) => workspace.load(farmId)));
+  Promise.all(workspace.keptFarms.map(({ farmId }) => workspace.loadCurrent(farmId)));
 
 export async function surveyFiles(parts: Parts): Promise<FileSpace> {
   const { workspace, media } = parts;
   const [views, inForms] = await Promise.all([keptViews(parts), idsInForms(workspace.shelf), media.listed]);
-  const inOutbox = new Set(workspace.outbox.entries.flatMap(({ item }) => fileKeysOf(item.entity, item.payload)));
+  const inOutbox = new Set(filesInOutbox(parts));
   const named = new Set([...inForms, ...views.flatMap(filesNamedOn)]);
   const downloads = new Set(views.flatMap(papersOn).map((paper) => media.copies.bestFile(paper)));
   const wanted = new Set(media.ahead.wanted);
@@ -61,7 +64,15 @@ export async function freeSpareFiles(parts: Parts) {
   for (const fileKey of (await surveyFiles(parts)).spare.fileKeys) await parts.media.remove(fileKey);
 }
 
-/** Frees spare files whenever a farm is switched off or lost, until the returned function is called. */
+/** Removes the files that no kept farm names, even if their download is still being asked for. */
+async function freeUnnamedFiles(parts: Parts) {
+  const { spare, work } = await surveyFiles(parts);
+  const named = new Set([...(await keptViews(parts)).flatMap(filesNamedOn), ...filesInOutbox(parts)]);
+  for (const fileKey of [...spare.fileKeys, ...work.fileKeys])
+    if (!named.has(fileKey)) await parts.media.remove(fileKey);
+}
+
+/** Frees a farm's files when it is switched off or lost, until the returned function is called. */
 export function freeFilesOfDepartedFarms(parts: Parts): () => void {
   const { workspace } = parts;
   let before = workspace.keptFarms;
@@ -69,7 +80,7 @@ export function freeFilesOfDepartedFarms(parts: Parts): () => void {
     if (profile === previous.profile) return;
     const kept = new Set(workspace.keptFarms.map(({ farmId }) => farmId));
     // Whatever this fails to remove can still be freed from Settings.
-    if (before.some(({ farmId }) => !kept.has(farmId))) freeSpareFiles(parts).catch(() => {});
+    if (before.some(({ farmId }) => !kept.has(farmId))) freeUnnamedFiles(parts).catch(() => {});
     before = workspace.keptFarms;
   });
 }

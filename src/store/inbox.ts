@@ -47,8 +47,9 @@ export class Inbox {
 
   /** Marks one job's alerts as read or, with no job, all of them. */
   markRead(jobId?: string) {
+    const due = (alert: InboxAlert) => !alert.read && (!jobId || alert.jobId === jobId);
     return this.change((listed) =>
-      listed.map((alert) => (!jobId || alert.jobId === jobId ? { ...alert, read: true } : alert)),
+      listed.some(due) ? listed.map((alert) => (due(alert) ? { ...alert, read: true } : alert)) : listed,
     );
   }
 

@@ -17,7 +17,9 @@ export class KeptValue<T> {
   /** Screens follow at once. The result says whether the value could also be stored. */
   async change(next: (value: T) => T): Promise<void> {
     const loaded = await this.loaded;
-    const value = next(this.state.getState() ?? loaded);
+    const before = this.state.getState() ?? loaded;
+    const value = next(before);
+    if (value === before) return;
     this.state.setState(value, true);
     await this.shelf.keep(this.name, value);
   }

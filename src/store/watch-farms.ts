@@ -15,7 +15,7 @@ export function watchFarms(workspace: Workspace, entities: readonly Entity[], li
     const farmIds = workspace.keptFarms.map(({ farmId }) => farmId);
     const unread = farmIds.find((farmId) => !workspace.view(farmId));
     // One farm at a time, since each load comes back here. Sync reports a farm that cannot be read.
-    if (unread) workspace.load(unread).catch(() => {});
+    if (unread) workspace.loadCurrent(unread).catch(() => {});
 
     const views = farmIds.flatMap((farmId) => workspace.view(farmId) ?? []).filter((view) => view.replica.whole);
     const tables = views.flatMap((view) => entities.map((entity) => view.table(entity)));

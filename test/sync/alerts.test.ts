@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { inTransaction } from '../../backend/src/database/pool';
 import { setMember } from '../../backend/src/farms/members';
+import { alertFor } from '../../domain/notifications/alerts';
 import { roles } from '../../domain/permissions';
 import { Inbox } from '../../src/store/inbox';
 import { startTestBackend } from '../support/backend';
@@ -96,7 +97,10 @@ test('finishing a work order, or voiding its actual, tells nobody', async () => 
   assert.deepEqual([actual.told, devices.grower.table('job').get(id).status], [{}, 'done']);
 
   const voided = await save('manager', { id: actual.id, status: 'cancelled', cancelReason: 'Wrong field' });
-  assert.deepEqual([voided.told, devices.grower.table('job').get(id).status], [{}, 'todo']);
+  const reopened = devices.grower.table('job').get(id);
+  assert.deepEqual([voided.told, reopened.status], [{}, 'todo']);
+  const grower = { userId: farm.users.grower.id, role: 'grower', operatorIds: new Set() };
+  assert.equal(alertFor(undefined, reopened, grower), undefined);
 });
 
 test('an alert and its read mark survive a restart, and the same change is never announced again', async () => {

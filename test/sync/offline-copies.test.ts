@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, test } from 'node:test';
@@ -18,7 +19,7 @@ import { pin } from '../support/http';
 const backend = await startTestBackend();
 after(() => backend.stop());
 
-const addFile = (device, text: string) =>
+const addFile = (device, text: string | Buffer) =>
   device.session.media.add({ name: 'a.pdf', mimeType: 'application/pdf', bytes: Buffer.from(text) });
 
 async function setUp() {
@@ -81,6 +82,24 @@ test('a download that is cut short, shortened or not from our server is never ke
   await media.fetch('whole');
   assert.deepEqual([...services.blobs.keys()], ['me/whole']);
   assert.equal(media.state.getState().progress.size, 0);
+});
+
+test('a large file comes in pieces and an empty one at once, both unchanged', async () => {
+  const { consultant, grower } = await setUp();
+  const { media } = grower.session;
+  const contents = [randomBytes(20_000_001), Buffer.alloc(0)];
+  const photoKeys = await Promise.all(contents.map((bytes) => addFile(consultant, bytes)));
+  await consultant.save('pin', pin('Drone survey', { photoKeys }));
+  await consultant.sync();
+  const progress = [];
+  media.state.subscribe((state) => progress.push(...state.progress.values()));
+
+  assert.equal(Buffer.compare(await media.bytes(photoKeys[0]), contents[0]), 0);
+  assert.deepEqual(
+    progress,
+    progress.toSorted((a, b) => a - b),
+  );
+  assert.equal((await media.bytes(photoKeys[1])).length, 0);
 });
 
 test('freeing space spares unsent work, half-typed forms and what is kept offline', async () => {

@@ -29,6 +29,13 @@ async function storeUpload({ pool, settings }: Parts, user: User, upload: Multip
   return { fileKey };
 }
 
+/** One range from a given offset. HTTP lets a server answer any other kind with the whole file. */
+function rangeIn(header: string | undefined, size: number) {
+  const [, from, to] = /^bytes=(\d+)-(\d*)$/.exec(header ?? '') ?? [];
+  const range = { start: Number(from), end: Math.min(size - 1, Number(to || Infinity)) };
+  return range.start <= range.end ? range : undefined;
+}
+
 export const mediaRoutes: Routes = async (app, parts) => {
   const { pool, settings } = parts;
   await sweepPartials(settings.MEDIA_DIR);
@@ -53,14 +60,22 @@ export const mediaRoutes: Routes = async (app, parts) => {
   app.get(
     '/media/:fileKey',
     { compress: false, schema: { summary: 'Download a file', params: Type.Object({ fileKey: Id }) } },
-    async ({ user, params, log }, reply) => {
+    async ({ user, params, headers, log }, reply) => {
       const file = await requireMedia(pool, user, params.fileKey);
       const handle = await open(pathOf(settings.MEDIA_DIR, file.sha256)).catch((error: NodeJS.ErrnoException) => {
         if (error.code !== 'ENOENT') throw error;
         log.warn({ fileKey: file.fileKey }, 'a stored file is missing from MEDIA_DIR');
         throw notFound();
       });
-      return reply.headers(downloadHeaders(file)).send(handle.createReadStream());
+      const range = rangeIn(headers.range, file.size);
+      reply.headers(downloadHeaders(file));
+      if (range) {
+        reply.status(206).headers({
+          'content-range': `bytes ${range.start}-${range.end}/${file.size}`,
+          'content-length': range.end - range.start + 1,
+        });
+      }
+      return reply.send(handle.createReadStream(range));
     },
   );
 };

@@ -20,11 +20,14 @@ async function ensureChannel() {
 }
 
 async function permission(): Promise<NotificationPermission> {
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return granted ? 'granted' : status === 'denied' ? 'denied' : 'undecided';
+  const { status } = await Notifications.getPermissionsAsync();
+  return status === 'undetermined' ? 'undecided' : status;
 }
 
 async function askPermission() {
+  // From version 13, Android reports `denied` before it has ever asked, so the status cannot decide this.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return;
   // Android shows its question only to an app that has a channel.
   await ensureChannel();
   await Notifications.requestPermissionsAsync();
@@ -56,10 +59,8 @@ export function notificationServices(): NotificationServices {
   return {
     notifications: {
       register(link) {
-        // If the question cannot be put now, the list of notifications offers it.
-        permission()
-          .then((answer) => (answer === 'undecided' ? askPermission() : undefined))
-          .catch(() => {});
+        // If the question cannot be put now, the list of notifications says what to do.
+        askPermission().catch(() => {});
         return register(link);
       },
       onMessage,

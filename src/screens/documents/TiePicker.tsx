@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { FarmDocument } from '../../../domain/records';
 import { byName } from '../../../domain/search';
 import { Chip } from '../../components/Chip';
@@ -8,7 +7,6 @@ import { Choice, type Option } from '../../components/Choice';
 import { Row } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { useSeason, useTable } from '../../hooks/useFarm';
-import { space } from '../../theme';
 import { jobTitle } from '../jobs/JobCard';
 
 const kinds = ['farm', 'field', 'season', 'job'] as const;
@@ -62,7 +60,7 @@ export function TiePicker({ value, error, onChange }: { value: Tie; error?: stri
 
   return (
     <Panel title={t('library.documents.tiedTo')} icon="link-outline">
-      <Row wrap gap="none" role="radiogroup" aria-label={t('library.documents.tiedTo')} style={styles.kinds}>
+      <Row wrap role="radiogroup" aria-label={t('library.documents.tiedTo')}>
         {kinds.map((other) => (
           <Chip
             key={other}
@@ -86,5 +84,3 @@ export function TiePicker({ value, error, onChange }: { value: Tie; error?: stri
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ kinds: { columnGap: space.sm } });

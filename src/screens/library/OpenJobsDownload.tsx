@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { IconFact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useTable } from '../../hooks/useFarm';
+import { useOpenChains, useTable } from '../../hooks/useFarm';
 import { useSession } from '../../hooks/useSession';
 import { colours, radii, space } from '../../theme';
 import { CopyPill } from './CopyPill';
@@ -17,7 +17,7 @@ import { useCopy } from './useCopy';
 export function OpenJobsDownload() {
   const { t } = useTranslation();
   const { copies } = useSession().media;
-  const jobs = useTable('job');
+  const jobs = useOpenChains();
   const products = useTable('product');
   const papers = useMemo(() => {
     const lines = jobs.all().flatMap((job) => (job.status === 'todo' ? job.lines : []));

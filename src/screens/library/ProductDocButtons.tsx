@@ -18,7 +18,7 @@ export function ProductDocButtons({ productId }: { productId: string }) {
   const product = useTable('product').get(productId);
   if (!product || !sheetsOf(product).length) return null;
   return (
-    <Row wrap gap="none" style={styles.row}>
+    <Row wrap style={styles.row}>
       {sheetKinds.map((kind) => (
         <SheetButton key={kind} product={product} kind={kind} />
       ))}
@@ -52,7 +52,7 @@ function SheetButton({ product, kind }: { product: Product; kind: SheetKind }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, columnGap: space.sm },
+  row: { flexShrink: 1 },
   target: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
   button: {
     paddingHorizontal: space.md,

@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sheetsOf } from '../../../domain/library';
 import type { Product } from '../../../domain/records';
-import { rulesFor } from '../../../domain/rules';
+import { mayEditProduct } from '../../../domain/rules/catalogue';
 import { byName, matcher } from '../../../domain/search';
 import { Blank } from '../../components/Blank';
-import { IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { Row, Stack } from '../../components/Layout';
 import { ListRow } from '../../components/ListCard';
@@ -26,6 +27,8 @@ const lacksSheets = (product: Product) => Number(!product.labelDocKey && !produc
 /** Every product's label and safety data sheet. */
 export function SheetList({ tabs }: { tabs: ReactNode }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { can } = useFarm();
   const table = useTable('product');
   const [query, setQuery] = useState('');
   const [attaching, setAttaching] = useState<Product>();
@@ -55,7 +58,15 @@ export function SheetList({ tabs }: { tabs: ReactNode }) {
           sorted.length ? (
             <Blank icon="search-outline" tone="neutral" title={t('common.noMatches')} text={t('library.noMatches')} />
           ) : (
-            <Blank icon="library-outline" title={t('library.emptyTitle')} text={t('library.emptyText')} />
+            <Blank icon="library-outline" title={t('library.emptyTitle')} text={t('library.emptyText')}>
+              {can('editProducts') && (
+                <Button
+                  icon="add"
+                  label={t('library.addProduct')}
+                  onPress={() => navigation.navigate('ProductEditor', {})}
+                />
+              )}
+            </Blank>
           )
         }
       />
@@ -79,7 +90,7 @@ function SheetCard({ product, onAttach }: { product: Product; onAttach(product: 
         subtitle={[product.activeIngredient, !papers.length && t('library.noSheets')].filter(Boolean).join('\n')}
         aside={
           <>
-            {rulesFor('product').mayWrite(actor, product, product, farm) && (
+            {mayEditProduct(actor, product, farm) && (
               <IconButton
                 icon="attach-outline"
                 label={t('library.attach.named', { name })}

@@ -16,7 +16,7 @@ function marksOf(shelf: Shelf, view: FarmView) {
   const marks = new KeptValue(shelf, `farm/${view.farmId}/read-marks`, firstMarks(new Date()));
   marksByFarm.set(view, marks);
   // Stored at once, or each start would move the first marks on past messages that were never read.
-  change(marks, (same) => same);
+  change(marks, (first) => ({ ...first }));
   return marks;
 }
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Blank, Busy } from '../../components/Blank';
@@ -78,8 +79,12 @@ export function NotificationsScreen() {
 function AlertCard({ alert }: { alert: InboxAlert }) {
   const { t } = useTranslation();
   const { workspace } = useSession();
-  // The alert's farm may not be the open one, and may still be on its way from the disk.
-  useStore(workspace.state, () => workspace.view(alert.farmId)?.table('job'));
+  const { farmId, jobId } = alert;
+  const inMemory = useStore(workspace.state, () => !!workspace.view(farmId)?.table('job').get(jobId));
+  useEffect(() => {
+    // If its farm cannot be read, the card only lacks the job's title.
+    if (!inMemory) workspace.load(farmId).catch(() => {});
+  }, [workspace, farmId, inMemory]);
   const [open] = useAction(() => openTarget(workspace, alert));
   const { title, job, farm, person } = wordsFor(t, workspace, alert);
   return (

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useGate, useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { navigationRef, openFarm } from '../../navigation/open-farm';
+import { openFarm } from '../../navigation/open-farm';
 import type { NotificationTarget } from '../../services/notifications';
-import type { Inbox } from '../../store/inbox';
 import type { Workspace } from '../../store/workspace';
-import { useInbox } from './useInbox';
+import { announcerOf } from './announcer';
 
 export async function openTarget(workspace: Workspace, { farmId, jobId }: NotificationTarget) {
   if (!workspace.profile.memberships.some((membership) => membership.farmId === farmId)) return;
@@ -16,24 +15,17 @@ export async function openTarget(workspace: Workspace, { farmId, jobId }: Notifi
   );
 }
 
-/** However the user reaches a job, they have now seen what it had to tell them. */
-function markShownJobRead(inbox: Inbox) {
-  const route: { name: string; params?: { jobId?: string } } | undefined = navigationRef.getCurrentRoute();
-  const jobId = route?.name === 'JobDetail' && route.params?.jobId;
-  if (jobId && inbox.listed.some((alert) => alert.jobId === jobId && !alert.read)) void inbox.markRead(jobId);
-}
-
-/** Pulls whenever the NotificationService hears that something changed, and follows taps on notifications. */
+/** Pulls whenever the NotificationService hears that something changed, announces the news, and follows taps. */
 export function useNotifications() {
   const { notifications, serverUrl } = useServices();
   const gate = useGate();
-  const { api, workspace, sync } = useSession();
-  const inbox = useInbox();
+  const session = useSession();
   useEffect(() => {
+    const { api, workspace, sync } = session;
+    announcerOf(session, notifications);
     const stops = [
       notifications.onMessage(({ farmId }) => void (farmId ? sync.syncFarms([farmId]) : sync.syncAll())),
       notifications.onOpen((target) => void openTarget(workspace, target)),
-      navigationRef.addListener('state', () => markShownJobRead(inbox)),
       notifications.register({
         serverUrl,
         accessToken: () => api.accessToken,
@@ -47,5 +39,5 @@ export function useNotifications() {
       // The next person on a shared tablet must not find this one's notifications.
       if (!gate.session) void Promise.allSettled([notifications.dismissAll(), notifications.setBadgeCount(0)]);
     };
-  }, [notifications, serverUrl, gate, api, workspace, sync, inbox]);
+  }, [notifications, serverUrl, gate, session]);
 }
