@@ -29,7 +29,8 @@ export async function callServer<T>(serverUrl: string, config: AxiosRequestConfi
     return (await http.request<T>({ baseURL: serverUrl, ...config })).data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    if (!error.response)
+    // A reply that was cut off still has its status.
+    if (!error.response || error.response.status < 300)
       throw new Refusal('unreachable', 'The server cannot be reached. Check your connection.', undefined, 0);
     const { code, message, params } = problemIn(error.response);
     throw new Refusal(code, message, params, error.response.status);

@@ -10,6 +10,8 @@ import { i18n, localeFor } from '../i18n';
 import { useInvitationLink } from '../screens/account/invitation-link';
 import { useOfflineCopies } from '../screens/library/useOfflineCopies';
 import { useNotifications } from '../screens/notifications/useNotifications';
+import { useControllerFilesOffline } from '../screens/precision/useControllerFilesOffline';
+import { usePhotosOffline } from '../screens/scouting/usePhotosOffline';
 import { FarmRoot } from './FarmRoot';
 import { Navigator } from './Navigator';
 import { accountScreens, signedOutScreens } from './screens';
@@ -40,5 +42,7 @@ function SignedIn() {
   useNotifications();
   useInvitationLink();
   useOfflineCopies();
+  useControllerFilesOffline();
+  usePhotosOffline();
   return farmId ? <FarmRoot key={farmId} farmId={farmId} /> : <Navigator screens={accountScreens} first="Farms" />;
 }

@@ -10,5 +10,9 @@ export interface SyncParts {
   newId(): string;
 }
 
-export const toProblem = (error: unknown): Problem =>
-  (error instanceof Refusal ? error : new Refusal('unexpected', 'Something went wrong. Try again.')).toProblem();
+/** A fault gets a plain sentence for the user, and its cause goes to the log. */
+export function toProblem(error: unknown): Problem {
+  if (error instanceof Refusal) return error.toProblem();
+  console.error(error);
+  return new Refusal('unexpected', 'Something went wrong. Try again.').toProblem();
+}

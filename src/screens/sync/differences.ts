@@ -21,7 +21,7 @@ const derived = new Set([
   'areaHa',
   'chainId',
   'createdOffline',
-  'history',
+  'history', 'overriddenBy', 'sentToMachineAt', 'transfer', 'mimeType', 'fileSize',
   'overLimit',
   'parentJobId',
   'replacedBy',

@@ -8,6 +8,7 @@ export function placeToMend({ entity, entityId: id, payload }: OutboxItem): Dest
     return { name: 'FieldBudget', params: { fieldId: payload.fieldId, seasonId: payload.seasonId } };
   const editors: Partial<Record<Entity, Destination>> = {
     job: { name: 'JobEditor', params: { jobId: id } },
+    pin: { name: 'PinEditor', params: { pinId: id } },
     field: { name: 'FieldEditor', params: { fieldId: id } },
     product: { name: 'ProductEditor', params: { productId: id } },
     template: { name: 'TemplateEditor', params: { templateId: id } },
