@@ -5,7 +5,7 @@ import { finishedFieldIds, isPlan } from '../../../domain/jobs/chain';
 import type { Job } from '../../../domain/records';
 import { IconFact } from '../../components/Fact';
 import { ListCard } from '../../components/ListCard';
-import { useTable } from '../../hooks/useFarm';
+import { useOpenChains, useTable } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import { chainOf } from './chainOf';
 import { JobPills } from './JobPills';
@@ -26,7 +26,7 @@ export function JobCard({ job, aside }: { job: Job; aside?: ReactNode }) {
   const { t } = useTranslation();
   const openJob = useOpenJob();
   const format = useFormat();
-  const jobs = useTable('job');
+  const jobs = useOpenChains();
   const names = useTable('field')
     .pick(job.fieldIds.slice(0, FIELDS_NAMED))
     .map((field) => field.name)

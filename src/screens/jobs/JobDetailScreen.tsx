@@ -13,6 +13,7 @@ import { JobAuditPanel } from '../audit/JobAuditPanel';
 import { RestrictionNotice } from '../audit/RestrictionNotice';
 import { DocumentsPanel } from '../documents/DocumentsPanel';
 import { JobThreadPanel } from '../messages/JobThreadPanel';
+import { JobPrecisionPanel } from '../precision/JobPrecisionPanel';
 import { SyncNotice } from '../sync/SyncNotice';
 import { JobSheets } from './actions/JobSheets';
 import { useJobActions, type JobSheet } from './actions/useJobActions';
@@ -82,6 +83,7 @@ function JobDetail({ job }: { job: Job }) {
       <SummaryPanel job={job} />
       <ProductsPanel job={job} />
       <FieldsPanel job={job} chain={chain} mayRecord={may.record} />
+      <JobPrecisionPanel job={job} />
       <JobAuditPanel job={job} />
       <JobThreadPanel job={job} />
       <DocumentsPanel jobId={jobId} />

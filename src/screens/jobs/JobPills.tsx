@@ -4,7 +4,7 @@ import { isAssignedTo } from '../../../domain/jobs/list';
 import { isOverdue } from '../../../domain/jobs/todo';
 import type { Job } from '../../../domain/records';
 import { Pill, SyncPill } from '../../components/Pill';
-import { useTable, useToday } from '../../hooks/useFarm';
+import { useOpenChains, useToday } from '../../hooks/useFarm';
 import { RateCheckPill } from '../catalogue/RateCheckPill';
 import { stageLooks, statusTones } from './looks';
 import { useOwnOperatorIds } from './useOwnOperatorIds';
@@ -16,7 +16,7 @@ const statusName = (t: TFunction, { stage, status }: Pick<Job, 'stage' | 'status
 export function JobPills({ job, withStatus }: { job: Job; withStatus?: boolean }) {
   const { t } = useTranslation();
   const today = useToday();
-  const syncState = useTable('job').syncState(job.id);
+  const syncState = useOpenChains().syncState(job.id);
   const assigned = isAssignedTo(job, useOwnOperatorIds());
   return (
     <>

@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTabs, type ListTab } from '../../../domain/jobs/list';
 import type { Stage } from '../../../domain/records/job';
-import { Blank } from '../../components/Blank';
+import { Blank, Busy } from '../../components/Blank';
 import { Button, FloatingButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { Chip, ChipStrip } from '../../components/Chip';
@@ -48,7 +48,7 @@ export function JobsScreen() {
               tabs={listTabs.map((value) => ({
                 value,
                 label: t(`common.statuses.${value}`),
-                count: byTab[value].length,
+                count: byTab[value]?.length,
               }))}
               value={tab}
               onChange={setTab}
@@ -58,7 +58,7 @@ export function JobsScreen() {
                 <Chip
                   key={stage}
                   label={t(`common.stages.${stage}`)}
-                  count={stageCounts[stage]}
+                  count={byTab[tab] && stageCounts[stage]}
                   chosen={stages.includes(stage)}
                   onPress={() => setStages(toggled(stages, stage))}
                 />
@@ -66,11 +66,13 @@ export function JobsScreen() {
             </ChipStrip>
           </>
         }
-        items={byTab[tab]}
+        items={byTab[tab] ?? []}
         keyOf={(job) => job.id}
         render={(job) => <SwipeJobCard job={job} openSheet={setSheet} />}
         empty={
-          stages.length || query ? (
+          !byTab[tab] ? (
+            <Busy />
+          ) : stages.length || query ? (
             <Blank icon="search-outline" tone="neutral" title={t('common.noMatches')} text={t('jobs.list.noMatches')}>
               <Button look="pale" label={t('jobs.list.showAll')} onPress={showAll} />
             </Blank>

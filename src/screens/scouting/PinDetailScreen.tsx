@@ -14,6 +14,7 @@ import { useFarm, useTable } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { GonePage } from '../jobs/GonePage';
+import { useNavigateTo } from '../map/useNavigateTo';
 import { SyncNotice } from '../sync/SyncNotice';
 import { fieldUnder } from './fieldUnder';
 import { PhotoGrid } from './PhotoGrid';
@@ -30,12 +31,14 @@ export function PinDetailScreen({
   const { actor, can, remove } = useFarm();
   const pins = useTable('pin');
   const fields = useTable('field');
+  const navigateTo = useNavigateTo();
   const pin = pins.get(pinId);
   if (!pin) return <GonePage title={t('scouting.pin')} />;
 
   const field = fieldUnder(fields, pin.point);
+  const fieldIds = field ? [field.id] : [];
   const [longitude, latitude] = pin.point.coordinates;
-  const recommend = () => navigation.navigate('JobEditor', { start: recommendationAt(pin, field ? [field.id] : []) });
+  const recommend = () => navigation.navigate('JobEditor', { start: recommendationAt(pin, fieldIds) });
   async function deletePin() {
     const question = { title: t('scouting.deleteTitle'), text: t('scouting.deleteText') };
     if (!(await ask({ ...question, confirm: t('common.delete'), destructive: true }))) return;
@@ -75,6 +78,12 @@ export function PinDetailScreen({
       </Panel>
       <Panel icon="location-outline" title={t('scouting.position')}>
         <PointMap point={pin.point} around={pin.point} />
+        <Button
+          look="pale"
+          icon="navigate-outline"
+          label={t('jobs.navigate')}
+          onPress={() => navigateTo({ location: pin.point, fieldIds })}
+        />
         <Fact label={t('scouting.coordinates')} value={`${latitude.toFixed(5)}, ${longitude.toFixed(5)}`} />
       </Panel>
     </Page>

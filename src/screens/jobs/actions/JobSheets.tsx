@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { TextBox } from '../../../components/TextBox';
 import { useAction } from '../../../hooks/useAction';
-import { useFarm, useTable } from '../../../hooks/useFarm';
+import { useFarm, useOpenChains } from '../../../hooks/useFarm';
 import { useForm } from '../../../hooks/useForm';
 import { jobTitle } from '../JobCard';
 import { useJobActions, type JobAction, type JobSheet } from './useJobActions';
@@ -23,7 +23,7 @@ const actionTones = { next: 'primary', other: 'neutral', danger: 'error' } as co
 /** A job's menu, or the question of why it is cancelled. Both use one Sheet, as iOS cannot swap one for another. */
 export function JobSheets({ sheet, onChange }: { sheet: JobSheet | null; onChange: Props['onChange'] }) {
   const { t } = useTranslation();
-  const job = useTable('job').get(sheet?.jobId);
+  const job = useOpenChains().get(sheet?.jobId);
   if (!sheet || !job) return null;
   const Content = sheet.kind === 'menu' ? Menu : Cancellation;
   return (

@@ -6,7 +6,7 @@ import { actualFrom, copyOf, recommendationFrom, workOrderFrom, type JobStart } 
 import type { Job } from '../../../../domain/records';
 import type { IconName } from '../../../components/Icon';
 import { ask, flash } from '../../../components/prompts';
-import { useFarm, useTable } from '../../../hooks/useFarm';
+import { useFarm, useOpenChains } from '../../../hooks/useFarm';
 import type strings from '../../../i18n/en/jobs.json';
 import { chainOf } from '../chainOf';
 import { useSaveJob } from '../useSaveJob';
@@ -31,7 +31,7 @@ export function useJobActions(job: Job, openSheet: (sheet: JobSheet) => void): J
   const onDetail = useRoute().name === 'JobDetail';
   const { actor, can, remove } = useFarm();
   const save = useSaveJob();
-  const chain = chainOf(useTable('job'), job);
+  const chain = chainOf(useOpenChains(), job);
   const may = actionsOn(job, chain, actor);
   const jobId = job.id;
   const edit = () => navigation.navigate('JobEditor', { jobId });

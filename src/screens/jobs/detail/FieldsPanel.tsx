@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   actualsOn,
@@ -20,6 +20,7 @@ import { useTable } from '../../../hooks/useFarm';
 import { useFormat } from '../../../hooks/useFormat';
 import { ProgressBar } from '../../library/ProgressBar';
 import { FieldsMap } from '../../map/FieldsMap';
+import { useNavigateTo } from '../../map/useNavigateTo';
 import { MAP_HEIGHT, usePinsAt } from '../../scouting/PointMap';
 import { Abridged } from '../Abridged';
 import { fieldSummary } from '../fieldSummary';
@@ -38,17 +39,39 @@ export function FieldsPanel({ job, chain, mayRecord }: Props) {
   const table = useTable('field');
   const fields = useMemo(() => table.pick(job.fieldIds), [table, job.fieldIds]);
   const pins = usePinsAt(job.location);
+  const navigateTo = useNavigateTo();
+  const [tapped, setTapped] = useState<string[]>();
   if (!job.fieldIds.length && !job.location) return null;
 
   const finished = finishedFieldIds(isPlan(job) ? chain : []);
   const done = job.fieldIds.filter((id) => finished.has(id));
+  const ordered = [...job.fieldIds.filter((id) => !finished.has(id)), ...done];
+  const [destination] = job.location && !tapped ? [] : table.pick(tapped ?? ordered);
   const open = new Set(mayRecord ? openFieldIds(job, chain) : []);
   const areaHa = fields.reduce((sum, field) => sum + field.areaHa, 0);
   const progress = t('jobs.progress', { done: done.length, count: job.fieldIds.length });
 
   return (
     <Panel icon="map-outline" title={t('jobs.fields')} aside={areaHa > 0 && <Pill label={format.area(areaHa)} />}>
-      {fields.length + pins.length > 0 && <FieldsMap height={MAP_HEIGHT} fields={fields} pins={pins} />}
+      {fields.length + pins.length > 0 && (
+        <>
+          <FieldsMap
+            height={MAP_HEIGHT}
+            fields={fields}
+            pins={pins}
+            chosenIds={tapped}
+            onPressField={(id) => setTapped([id])}
+          />
+          <Button
+            look="pale"
+            icon="navigate-outline"
+            label={
+              destination && fields.length > 1 ? t('jobs.navigateTo', { name: destination.name }) : t('jobs.navigate')
+            }
+            onPress={() => navigateTo(destination ? { location: null, fieldIds: [destination.id] } : job)}
+          />
+        </>
+      )}
       {isPlan(job) && isLive(job) && done.length > 0 && (
         <Stack gap="xs">
           <Text kind="label" colour="soft">
@@ -58,7 +81,7 @@ export function FieldsPanel({ job, chain, mayRecord }: Props) {
         </Stack>
       )}
       <Abridged
-        items={[...job.fieldIds.filter((id) => !finished.has(id)), ...done]}
+        items={ordered}
         render={(id) => <FieldProgress key={id} fieldId={id} job={job} chain={chain} mayRecord={open.has(id)} />}
       />
     </Panel>

@@ -3,7 +3,7 @@ import { arrangeJobs, type ListTab } from '../../../../domain/jobs/list';
 import type { Job } from '../../../../domain/records';
 import type { Stage } from '../../../../domain/records/job';
 import { fold } from '../../../../domain/search';
-import { useTable } from '../../../hooks/useFarm';
+import { useFarm, useOpenChains, useTable } from '../../../hooks/useFarm';
 import type { Table } from '../../../store/table';
 import { useOwnOperatorIds } from '../useOwnOperatorIds';
 
@@ -30,7 +30,8 @@ function searchIndex(fields: Table<'field'>, operators: Table<'operator'>, asset
 
 /** The jobs under a tab, with how many each tab and each stage chip would show. */
 export function useJobList(tab: ListTab, stages: Stage[], query: string) {
-  const jobs = useTable('job');
+  const jobs = useOpenChains();
+  const { hasHistory } = useFarm().view.replica;
   const fields = useTable('field');
   const operators = useTable('operator');
   const assets = useTable('asset');
@@ -53,6 +54,7 @@ export function useJobList(tab: ListTab, stages: Stage[], query: string) {
     const byTab = { todo: found.todo.filter(shown), done: found.done.filter(shown), draft: found.draft.filter(shown) };
     const stageCounts = { observation: 0, recommendation: 0, work_order: 0, actual: 0 };
     for (const job of found[tab]) stageCounts[job.stage] += 1;
-    return { byTab, stageCounts };
-  }, [arranged, found, tab, stages]);
+    // Closed jobs are read a moment after the farm opens, and Done shows nothing rather than part of them.
+    return { byTab: { ...byTab, done: hasHistory ? byTab.done : undefined }, stageCounts };
+  }, [arranged, found, tab, stages, hasHistory]);
 }
