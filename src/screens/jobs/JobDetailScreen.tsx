@@ -13,6 +13,7 @@ import { JobAuditPanel } from '../audit/JobAuditPanel';
 import { RestrictionNotice } from '../audit/RestrictionNotice';
 import { DocumentsPanel } from '../documents/DocumentsPanel';
 import { JobThreadPanel } from '../messages/JobThreadPanel';
+import { useJobSeen } from '../notifications/useInbox';
 import { JobPrecisionPanel } from '../precision/JobPrecisionPanel';
 import { SyncNotice } from '../sync/SyncNotice';
 import { JobSheets } from './actions/JobSheets';
@@ -43,6 +44,7 @@ function JobDetail({ job }: { job: Job }) {
   const actions = useJobActions(job, setSheet);
   const [main, second] = actions.filter((action) => action.kind === 'next');
   const jobId = job.id;
+  useJobSeen(jobId);
 
   return (
     <Page
