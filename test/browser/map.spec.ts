@@ -1,10 +1,113 @@
 import { addFarm } from '../../dev/demo/tools';
-import { expect, test, text } from '../support/browser';
-import { makeUser } from '../support/farm';
+import { contains } from '../../domain/geometry/boundary';
+import { button, expect, group, test, text, textbox } from '../support/browser';
+import { makeUser, square } from '../support/farm';
+import { fieldLabel, openField, tapField } from '../support/field-steps';
+import { addYieldLayer } from '../support/layers';
+
+const desk = { viewport: { width: 1200, height: 800 } };
+const today = () => new Date().toISOString().slice(0, 10);
+const colourBy = (page, name) => page.getByRole('radio', { name }).click();
+const actualOn = (farm, fieldId) =>
+  farm.job({ stage: 'actual', status: 'done', fieldIds: [fieldId], appliedOn: today() });
 
 test('acceptance 1: a new farm’s map asks for its first field', async ({ backend, device, farm }) => {
   const newcomer = await makeUser(backend, 'Nell Newcomer');
   await addFarm(backend.pool, { ...farm, orgId: newcomer.orgId }, [[newcomer, 'manager']]);
   const page = await device(newcomer);
-  await expect(text(page, 'No fields yet – map your first field')).toBeVisible();
+  await expect(text(page, 'No fields yet – map your first field')).toBeInViewport();
+});
+
+test('fields are coloured and ranked by yield, cost and jobs due', async ({ backend, device, farm }) => {
+  const [north, south] = farm.fieldIds;
+  await addYieldLayer(backend, farm, north, () => 4);
+  await farm.add('grower', 'job', actualOn(farm, south));
+  await farm.add('consultant', 'job', farm.job({ fieldIds: [north], dueDate: today() }));
+  const page = await device(farm.users.grower);
+  const rows = page.getByTestId('field-row');
+  await button(page, 'Raise the panel').click();
+
+  await colourBy(page, 'Cost to date');
+  await expect(rows).toHaveText([/^South.*\$15\.00\/ha/, /^North.*\$0\.00\/ha/]);
+  await expect(group(page, 'Legend')).toHaveText('$0.00/ha$15.00/ha');
+  await expect(page.locator('path[fill^="#46327e"], path[fill^="#fde725"]')).toHaveCount(2);
+
+  await colourBy(page, 'Yield');
+  await expect(rows).toHaveText([/^North.*4 t\/ha/, /^South.*No data/]);
+  await expect(group(page, 'Legend')).toContainText('No data');
+
+  await colourBy(page, 'Jobs due');
+  await expect(rows).toHaveText([/^North.*1 due/, /^South.*0 due/]);
+  await expect(fieldLabel(page, 'North')).toContainText('1 due');
+});
+
+test('staff are offered no money, and cannot change an active field', async ({ device, farm }) => {
+  const page = await device(farm.users.staff);
+  await expect(page.getByRole('radiogroup', { name: 'Colour fields by' }).getByRole('radio')).toHaveText([
+    'Crop',
+    'Yield',
+    'Jobs due',
+  ]);
+  await openField(page, 'North');
+  await expect(button(page, 'Navigate')).toBeVisible();
+  await expect(button(page, /^(Edit|Archive field|Delete field)$/)).toHaveCount(0);
+});
+
+test('a field’s name and each season’s crop are edited, and shown on the map as text', async ({ device, farm }) => {
+  const name = '<img src=x> & co';
+  await farm.add('manager', 'season', { name: 'Earlier', startDate: '2020-01-01', endDate: '2020-12-31' });
+  const page = await device(farm.users.manager);
+  await openField(page, 'North');
+  await button(page, 'Edit').first().click();
+  await textbox(page, 'Name').fill(name);
+  await textbox(page, 'Crop in Earlier').fill('Lupins');
+  await button(page, 'Save').click();
+  await expect(group(page, 'Other seasons')).toContainText('Earlier · Lupins');
+
+  await button(page, 'Back').click();
+  await expect(fieldLabel(page, name)).toContainText('Wheat');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await expect(fieldLabel(page, name)).toContainText('Lupins');
+});
+
+test('a field with application records is archived, and one without is deleted', async ({ device, farm }) => {
+  await farm.add('grower', 'job', actualOn(farm, farm.fieldIds[0]));
+  const page = await device(farm.users.consultant);
+  await openField(page, 'South');
+  await button(page, 'Delete field').click();
+  await button(page, 'Delete').click();
+  await expect(fieldLabel(page, 'South')).toBeHidden();
+
+  await openField(page, 'North');
+  await expect(group(page, 'Jobs')).toContainText('Weedaway');
+  await expect(button(page, 'Delete field')).toBeHidden();
+  await button(page, 'Archive field').click();
+  await button(page, 'Archive').click();
+  await expect(button(page, 'Restore')).toBeVisible();
+  await expect.poll(() => farm.stored('field')).toMatchObject([{ name: 'North', status: 'archived' }]);
+});
+
+test('at a desk, a tapped field’s detail opens beside the map, and a job’s pin opens the job', async ({
+  device,
+  farm,
+}) => {
+  await farm.add('consultant', 'job', farm.job({ notes: 'Mind the dam' }));
+  const page = await device(farm.users.grower, desk);
+  await tapField(page, 'South');
+  await expect(group(page, 'Jobs')).toContainText('Weedaway');
+  await button(page, 'Recommendation: Weedaway').click();
+  await expect(text(page, 'Mind the dam')).toBeVisible();
+});
+
+test('Navigate hands over a point inside the field', async ({ device, farm }) => {
+  const page = await device(farm.users.staff);
+  const opened = [];
+  await page.exposeFunction('noteOpened', (url) => opened.push(url));
+  await page.evaluate(() => void (window.open = window.noteOpened));
+  await openField(page, 'South');
+  await button(page, 'Navigate').click();
+
+  await expect.poll(() => opened).toHaveLength(1);
+  const [latitude, longitude] = new URL(opened[0]).searchParams.get('destination').split(',').map(Number);
+  expect(contains(square(450, 300), [longitude, latitude])).toBe(true);
 });

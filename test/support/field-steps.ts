@@ -41,3 +41,13 @@ export async function openField(page: Page, name: string) {
   await tapField(page, name);
   await button(group(page, name), 'Details').click();
 }
+
+/** Moves the device through positions while it records, waiting for each to be counted. */
+export async function driveThrough(page: Page, positions: number[][]) {
+  const points = group(page, 'Points');
+  for (const [longitude, latitude] of positions) {
+    const before = await points.textContent();
+    await page.context().setGeolocation({ longitude, latitude, accuracy: 4 });
+    await expect(points).not.toHaveText(before);
+  }
+}

@@ -5,7 +5,17 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/geometry/viewport';
 import type { MapViewProps } from '../../../src/services/map';
 import { colours } from '../../../src/theme';
 import { BaseTiles } from './BaseTiles';
-import { drawCircle, drawImage, drawLine, drawShape, panes, SquaredPaper, toLatLngBounds, toPosition } from './layers';
+import {
+  drawCircle,
+  drawImage,
+  drawLine,
+  drawShape,
+  panes,
+  SmoothMap,
+  SquaredPaper,
+  toLatLngBounds,
+  toPosition,
+} from './layers';
 import { LeafletMarker } from './LeafletMarker';
 
 /** Leaflet ends a zoom on a timer of 250 ms, which throws if the map has gone by then. */
@@ -47,7 +57,7 @@ export function LeafletMap({ label, region, creditInset, inline, onPress, onMove
     if (!frame.current) return;
     const element = frame.current.appendChild(document.createElement('div'));
     Object.assign(element.style, { height: '100%', background: colours.ground });
-    const created = L.map(element, {
+    const created = new SmoothMap(element, {
       zoomControl: false,
       attributionControl: false,
       trackResize: false,

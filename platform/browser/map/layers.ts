@@ -61,3 +61,10 @@ export class SquaredPaper extends L.GridLayer {
     return tile;
   }
 }
+
+/** Leaflet rounds each corner to a whole pixel, which makes a pivot's circle look hand-cut. */
+export class SmoothMap extends L.Map {
+  override latLngToLayerPoint(at: L.LatLngExpression) {
+    return this.project(at).subtract(this.getPixelOrigin());
+  }
+}

@@ -1,14 +1,16 @@
-import { useRef, useState } from 'react';
+import { Suspense, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { extentOf } from '../../../domain/geometry/boundary';
 import { grown } from '../../../domain/geometry/viewport';
 import type { Field } from '../../../domain/records';
+import { Busy } from '../../components/Blank';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { TabPage } from '../../navigation/TabPage';
 import { FieldPanels } from '../fields/FieldPanels';
 import type { MapHandle } from './FieldsMap';
 import { ChosenField } from './home/ChosenField';
 import { ComparisonHead } from './home/ComparisonHead';
+import { FarmFigures, type Figures } from './home/FarmFigures';
 import { FieldRanking } from './home/FieldRanking';
 import { HomeMap } from './home/HomeMap';
 import { MapWithSheet, SheetScroller, type SheetHandle } from './home/MapWithSheet';
@@ -27,8 +29,9 @@ export function MapScreen() {
   const [basis, setBasis] = useState<Basis>('perArea');
   const [toggles, setToggles] = useState<Toggle[]>(['jobs', 'observations']);
   const [chosenId, setChosenId] = useState<string>();
+  const [figures, setFigures] = useState<Figures>();
   const metric = metricsFor(can('seeMoney')).includes(wanted) ? wanted : 'crop';
-  const comparison = useComparison(metric, basis, toggles.includes('archived'));
+  const comparison = useComparison(figures, metric, basis, toggles.includes('archived'));
   const layers = useShownLayers(toggles, comparison.rows);
   const chosen = comparison.rows.find(({ id }) => id === chosenId);
   const empty = !fields.all().length;
@@ -53,7 +56,9 @@ export function MapScreen() {
   );
   const body = chosen ? (
     <SheetScroller key={chosen.id}>
-      <FieldPanels field={chosen.field} />
+      <Suspense fallback={<Busy />}>
+        <FieldPanels field={chosen.field} />
+      </Suspense>
     </SheetScroller>
   ) : (
     <FieldRanking
@@ -67,6 +72,7 @@ export function MapScreen() {
 
   return (
     <TabPage title={t('common.tabs.map')} body="full">
+      <FarmFigures onChange={setFigures} />
       <MapWithSheet ref={sheet} head={empty ? <NoFields /> : head} body={empty ? null : body}>
         {(tucked) => (
           <HomeMap

@@ -24,7 +24,7 @@ interface Props {
 
 const MOST_SWATCHES = 8;
 
-export function ComparisonHead({ comparison: { metric, rows, scale }, layerLegend, onChange }: Props) {
+export function ComparisonHead({ comparison: { metric, rows, scale, loading }, layerLegend, onChange }: Props) {
   const { t } = useTranslation();
   const { can } = useFarm();
   const format = useFormat();
@@ -41,6 +41,10 @@ export function ComparisonHead({ comparison: { metric, rows, scale }, layerLegen
   const metricLegend =
     metric === 'crop' ? (
       <CropKey rows={rows} />
+    ) : loading ? (
+      <Text kind="tiny" colour="soft">
+        {t('common.loading')}
+      </Text>
     ) : (
       <Legend low={scale?.low} high={scale?.high} noData={rows.some(({ value }) => value === null)} />
     );
@@ -55,9 +59,7 @@ export function ComparisonHead({ comparison: { metric, rows, scale }, layerLegen
       </Row>
       <View role="radiogroup" aria-label={t('map.colourBy')}>
         {wide ? (
-          <Row wrap gap="none" style={styles.chips}>
-            {chips}
-          </Row>
+          <View style={[styles.wrapped, styles.chips]}>{chips}</View>
         ) : (
           <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
             {chips}
@@ -75,12 +77,12 @@ function CropKey({ rows }: { rows: ComparedField[] }) {
   const { t } = useTranslation();
   const crops = [...new Map(rows.map((row) => [fold(row.crop ?? ''), row])).values()];
   return (
-    <Row wrap role="group" aria-label={t('map.legend')} gap="xs" style={styles.swatches}>
+    <View role="group" aria-label={t('map.legend')} style={[styles.wrapped, styles.swatches]}>
       {crops.slice(0, MOST_SWATCHES).map(({ id, crop, colour }) => (
         <Swatch key={id} colour={colour} label={crop ?? t('fields.noCrop')} />
       ))}
       {crops.length > MOST_SWATCHES && <Text kind="tiny" colour="soft">{`+${crops.length - MOST_SWATCHES}`}</Text>}
-    </Row>
+    </View>
   );
 }
 
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },
   chips: { columnGap: space.sm, paddingHorizontal: space.lg },
   legend: { paddingTop: space.xs, paddingBottom: space.md },
-  swatches: { columnGap: space.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  swatches: { columnGap: space.sm, rowGap: space.xs },
 });

@@ -2,6 +2,8 @@ import BottomSheet, { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom
 import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Row, Stack } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { useWide } from '../../../hooks/useWide';
@@ -48,6 +50,14 @@ function Stacked({ head, body, children, ref }: Props) {
   const [room, setRoom] = useState(0);
   const [lowest, setLowest] = useState(USUAL_HEAD);
   const [level, setLevel] = useState(0);
+  const [opened, setOpened] = useState(false);
+  const rise = useSharedValue(0);
+  // Until the sheet starts to rise its body is out of sight, and should neither be drawn nor take the keyboard's focus.
+  useAnimatedReaction(
+    () => rise.get() > 0.01,
+    (risen, before) => risen !== before && scheduleOnRN(setOpened, risen),
+    [rise],
+  );
   const movable = !!body;
   const heights = useMemo(() => {
     const highest = Math.max(room - space.sm, lowest + 2);
@@ -77,6 +87,7 @@ function Stacked({ head, body, children, ref }: Props) {
           accessibilityLabel={null}
           handleComponent={null}
           backgroundComponent={Background}
+          animatedIndex={rise}
           onChange={setLevel}
         >
           <View onLayout={({ nativeEvent: { layout } }) => layout.height && setLowest(layout.height)}>
@@ -92,9 +103,7 @@ function Stacked({ head, body, children, ref }: Props) {
             )}
             {head}
           </View>
-          <View aria-hidden={level < 1} style={styles.fill}>
-            {body}
-          </View>
+          {opened && body}
         </BottomSheet>
       )}
     </View>

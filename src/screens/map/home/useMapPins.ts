@@ -7,7 +7,7 @@ import { openFieldIds } from '../../../../domain/jobs/chain';
 import { openWork } from '../../../../domain/jobs/todo';
 import type { Job } from '../../../../domain/records';
 import { chainTag } from '../../../../domain/rules/job-tags';
-import { useSeason, useTable } from '../../../hooks/useFarm';
+import { useOpenChains, useSeason, useTable } from '../../../hooks/useFarm';
 import { tones } from '../../../theme';
 import { jobTitle, stageLooks } from '../../jobs/JobCard';
 import type { MapPin } from '../scene/types';
@@ -25,7 +25,7 @@ const aboveName = perBoundary((boundary) => {
 export function useMapPins(toggles: readonly Toggle[]) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [jobs, dropped, fields] = [useTable('job'), useTable('pin'), useTable('field')];
+  const [jobs, dropped, fields] = [useOpenChains(), useTable('pin'), useTable('field')];
   const seasonId = useSeason().season?.id;
   const [withJobs, withObservations] = [toggles.includes('jobs'), toggles.includes('observations')];
 

@@ -1,4 +1,12 @@
-import { contains, extentOf, overlaps, pointInside, type Bounds } from '../../../../domain/geometry/boundary';
+import {
+  contains,
+  diagonalOf,
+  extentOf,
+  overlaps,
+  pointInside,
+  within,
+  type Bounds,
+} from '../../../../domain/geometry/boundary';
 import { fromScreen, toScreen, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Position } from '../../../../domain/records/parts';
 import { sizeOnScreen } from './shapes';
@@ -27,12 +35,13 @@ function boxAround([x, y]: Position, lines: string[]): Bounds {
   return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
 }
 
-function place(field: MapField, zoom: number, taken: Bounds[]): PlacedLabel | undefined {
+function place(field: MapField, { region, zoom }: Viewport, taken: Bounds[]): PlacedLabel | undefined {
   const [x, y] = toScreen(pointInside(field.boundary), zoom);
   for (const caption of new Set([field.caption, undefined])) {
     for (const nudge of NUDGES) {
       const box = boxAround([x, y + nudge], [field.name ?? '', ...(caption ? [caption] : [])]);
       const position = fromScreen([x, y + nudge], zoom);
+      if (!diagonalOf(box).every((corner) => within(region, fromScreen(corner, zoom)))) continue;
       if (taken.some((other) => overlaps(box, other)) || (nudge && !contains(field.boundary, position))) continue;
       taken.push(box);
       return { field, position, caption };
@@ -63,7 +72,7 @@ export function labelsInView(
   });
   const labels: PlacedLabel[] = [];
   for (const { field } of candidates) {
-    const label = place(field, zoom, taken);
+    const label = place(field, { region, zoom }, taken);
     if (label && labels.push(label) === MOST_LABELS) break;
   }
   return labels;

@@ -65,7 +65,7 @@ function outlineAt(boundary: Boundary, level: number): Boundary {
   const outline =
     known.get(level) ??
     mapRings(boundary, (ring) => {
-      const fewer = simplified(ring, metresPerPoint(extentOf(boundary)[1], level) / 2);
+      const fewer = simplified(ring, metresPerPoint(extentOf(boundary)[1], level) / 3);
       return fewer.length < 4 ? ring : fewer;
     });
   known.set(level, outline);
