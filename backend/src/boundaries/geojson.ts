@@ -35,26 +35,25 @@ function projectionNamed(crs = ''): ToDegrees {
   return projectionOf(`+proj=utm +zone=${utm.zone + code - utm.first} ${utm.south ? '+south ' : ''}+datum=WGS84`);
 }
 
-function partsIn(geometry: Geometry | null | undefined): LoosePosition[][][] {
-  switch (geometry?.type) {
-    case 'Polygon':
-      return [geometry.coordinates];
-    case 'MultiPolygon':
-      return geometry.coordinates;
-    case 'GeometryCollection':
-      return geometry.geometries.flatMap(partsIn);
-    case 'LineString':
-      // A path that ends where it began is how some people draw a field.
-      return String(geometry.coordinates[0]) === String(geometry.coordinates.at(-1)) ? [[geometry.coordinates]] : [];
-    default:
-      return [];
-  }
+type Content = GeoJSON<Geometry | null>;
+
+/** Some programs write `POLYGON` or `polygon`. */
+const is = <T extends Content['type']>(content: Content | null, type: T): content is Extract<Content, { type: T }> =>
+  String(content?.type).trim().toLowerCase() === type.toLowerCase();
+
+function partsIn(geometry: Geometry | null): LoosePosition[][][] {
+  if (is(geometry, 'Polygon')) return [geometry.coordinates];
+  if (is(geometry, 'MultiPolygon')) return geometry.coordinates;
+  if (is(geometry, 'GeometryCollection')) return geometry.geometries.flatMap(partsIn);
+  if (!is(geometry, 'LineString')) return [];
+  // A path that ends where it began is how some people draw a field.
+  return String(geometry.coordinates[0]) === String(geometry.coordinates.at(-1)) ? [[geometry.coordinates]] : [];
 }
 
-export function featuresIn(content: GeoJSON<Geometry | null>, toDegrees = asDegrees): PolygonFeature[] {
+export function featuresIn(content: Content, toDegrees = asDegrees): PolygonFeature[] {
   if (!content) return [];
-  if (content.type === 'FeatureCollection') return content.features.flatMap((each) => featuresIn(each, toDegrees));
-  const [geometry, properties] = content.type === 'Feature' ? [content.geometry, content.properties] : [content];
+  if (is(content, 'FeatureCollection')) return content.features.flatMap((each) => featuresIn(each, toDegrees));
+  const [geometry, properties] = is(content, 'Feature') ? [content.geometry, content.properties] : [content];
   const parts = partsIn(geometry)
     .filter(([outer]) => outer?.length)
     .map((rings) => rings.map((ring) => closed(ring.map(([x, y]) => toDegrees(Number(x ?? NaN), Number(y ?? NaN))))));

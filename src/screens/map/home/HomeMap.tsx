@@ -41,10 +41,7 @@ export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggle
   const [toggling, setToggling] = useState(false);
   const chosenIds = useMemo(() => (chosenId ? [chosenId] : []), [chosenId]);
   const show = (subject: Bounds | null | undefined) => subject && ref.current?.show(subject);
-  const newPin = {
-    label: t('map.newPin'),
-    onPress: () => navigation.navigate('JobEditor', { start: { stage: 'observation' } }),
-  };
+  const newPin = { label: t('map.newPin'), onPress: () => navigation.navigate('PinEditor', {}) };
 
   return (
     <>

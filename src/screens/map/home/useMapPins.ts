@@ -56,6 +56,7 @@ export function useMapPins(toggles: readonly Toggle[]) {
     return [...jobPins, ...notePins];
   }, [jobs, dropped, fields, seasonId, withJobs, withObservations, t]);
 
-  const openPin = (id: string) => jobs.get(id) && navigation.navigate('JobDetail', { jobId: id });
+  const openPin = (id: string) =>
+    dropped.get(id) ? navigation.navigate('PinDetail', { pinId: id }) : navigation.navigate('JobDetail', { jobId: id });
   return { pins, openPin };
 }
