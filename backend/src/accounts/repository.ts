@@ -21,8 +21,8 @@ export async function insertOrganisation(db: Queryable, name: string): Promise<s
 
 export async function insertUser(db: Queryable, user: Omit<User, 'id'>, passwordHash: string): Promise<User> {
   const result = await db.query<{ user: User }>(
-    `INSERT INTO users AS u (org_id, email, display_name, unit_system, locale, password_hash)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${userJson} AS user`,
+    `INSERT INTO users AS u (org_id, email, display_name, unit_system, locale, password_hash, org_admin)
+     VALUES ($1, $2, $3, $4, $5, $6, NOT EXISTS (SELECT FROM users WHERE org_id = $1)) RETURNING ${userJson} AS user`,
     [user.orgId, normaliseEmail(user.email), user.displayName, user.unitSystem, user.locale, passwordHash],
   );
   return onlyRow(result).user;

@@ -14,7 +14,7 @@ import { RolePill } from '../../farm/roles';
 export function FarmCard({ membership: { farm, role } }: { membership: Membership }) {
   const { t } = useTranslation();
   const { workspace } = useSession();
-  const format = useFormat(farm);
+  const format = useFormat();
   const syncedAt = useProfile((profile) => profile.syncedAt[farm.id]);
   const isOpen = useProfile((profile) => profile.currentFarmId === farm.id);
   const unsent = countRecords(useOutbox().filter(({ item }) => item.farmId === farm.id));

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FarmOptions } from '../../../../domain/account';
 import type { Field } from '../../../../domain/records';
@@ -14,7 +15,14 @@ import type { useFarmForm } from './useFarmForm';
 const including = (value: string | null, options: Option<string>[] = []) =>
   !value || options.some((option) => option.value === value) ? options : [{ value, label: value }, ...options];
 
-export function FarmFields({ form, fields }: { form: ReturnType<typeof useFarmForm>; fields?: readonly Field[] }) {
+interface Props {
+  form: ReturnType<typeof useFarmForm>;
+  fields?: readonly Field[];
+  /** Further inputs, after the name. */
+  children?: ReactNode;
+}
+
+export function FarmFields({ form, fields, children }: Props) {
   const { t, i18n } = useTranslation();
   const options = useFetched<FarmOptions>(`/farm-options?locale=${languageOf(i18n.language)}`);
   return (
@@ -22,6 +30,7 @@ export function FarmFields({ form, fields }: { form: ReturnType<typeof useFarmFo
       {!!options.error && <FetchState of={options} />}
       <Panel icon="home-outline" title={t('farm.details')}>
         <TextBox label={t('farm.name')} autoCapitalize="words" {...form.bind('name')} />
+        {children}
         <Choice
           searchable
           label={t('farm.timeZone')}

@@ -5,7 +5,6 @@ import type { Invitation } from '../../../../domain/account';
 import { normaliseEmail } from '../../../../domain/account-input';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
-import { Panel } from '../../../components/Panel';
 import { flash } from '../../../components/prompts';
 import { Tick } from '../../../components/Tick';
 import { useForm } from '../../../hooks/useForm';
@@ -54,13 +53,12 @@ export function NewFarmScreen() {
 
   return (
     <Page title={t('farm.new')} footer={<Button fill label={t('farm.create')} onPress={create} />}>
-      <FarmFields form={form} />
-      <Panel>
+      <FarmFields form={form}>
         <Tick label={t('farm.client.tick')} detail={t('farm.client.detail')} {...client.bind('handOver')} />
         {client.values.handOver && (
           <EmailBox autoComplete="off" hint={t('farm.client.emailHint')} {...client.bind('email')} />
         )}
-      </Panel>
+      </FarmFields>
     </Page>
   );
 }
