@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, test } from 'node:test';
 import { sheetOf } from '../../domain/library';
+import { Refusal } from '../../domain/refusal';
 import { ApiClient } from '../../src/http/client';
 import { freeFilesOfDepartedFarms, freeSpareFiles, removeDownloads, surveyFiles } from '../../src/store/file-space';
 import { keepPapersFresh } from '../../src/store/kept-papers';
@@ -46,7 +47,9 @@ test('a kept label is refreshed, and its old copy stays until the new one is who
   sync.state.setState({ online: true });
   await eventually(() => assert.equal(media.copies.bestFile(label()), firstKey));
 
-  const stuck = t.mock.method(consultant.session.media, 'upload', () => Promise.reject(new Error('No signal')));
+  const stuck = t.mock.method(consultant.session.media, 'upload', () =>
+    Promise.reject(new Refusal('unreachable', 'No signal', undefined, 0)),
+  );
   const fetches = t.mock.method(media, 'fetch');
   const secondKey = await attachLabel('second label');
   await grower.sync();
