@@ -21,7 +21,11 @@ const tileSource = (template: string) => /^https?:\/\/[^/]+/.exec(template.repla
 export async function createBackend(parts: Parts) {
   const { pool, settings } = parts;
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
+    logger: {
+      level: settings.LOG_LEVEL,
+      // The route's pattern, because an address can hold an invitation or an authorisation code.
+      serializers: { req: ({ method, routeOptions, ip }) => ({ method, url: routeOptions.url, remoteAddress: ip }) },
+    },
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: limits.requestBytes,
     genReqId: () => randomUUID(),

@@ -23,7 +23,10 @@ export async function startBackend(settings: Settings, options: StartOptions = {
     url,
     /** Lets requests under way finish first. */
     async stop() {
+      // A connection that is busy now would otherwise be kept alive for a minute after its reply.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close();
+      clearInterval(sweep);
       await pool.end();
     },
   };
