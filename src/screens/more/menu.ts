@@ -27,6 +27,7 @@ export const menu: { title: ParseKeys; tone: Tone; entries: Entry[] }[] = [
     entries: [
       { route: 'Overview', title: 'farm.overview.title', icon: 'pie-chart-outline' },
       { route: 'Economics', title: 'economics.title', icon: 'cash-outline', needs: 'seeMoney' },
+      { route: 'Reports', title: 'audit.reports', icon: 'document-text-outline' },
     ],
   },
   {
