@@ -3,7 +3,7 @@ import { after, before, describe, it } from 'node:test';
 import { actualFrom } from '../../domain/jobs/steps';
 import { costsToDate, fieldEconomics } from '../../domain/money/economics';
 import { writeCsv } from '../../domain/reports/csv';
-import { writePdf } from '../../domain/reports/pdf';
+import { writePdf } from '../../domain/reports/pdf/write-pdf';
 import { applicationsIn, registerRows } from '../../domain/reports/register';
 import { jobPaper } from '../../src/screens/audit/papers/job-paper';
 import { marginCsv, marginPaper } from '../../src/screens/audit/papers/margin-report';

@@ -35,7 +35,7 @@ export function useDocuments() {
   return {
     async sharePdf(name: string, write: (desk: Desk) => Paper) {
       const [{ writePdf }, regular, bold, logo] = await Promise.all([
-        import('../../../domain/reports/pdf'),
+        import('../../../domain/reports/pdf/write-pdf'),
         bytesOf(fontAssets.Inter_400Regular),
         bytesOf(fontAssets.Inter_600SemiBold),
         bytesOf(letterhead),

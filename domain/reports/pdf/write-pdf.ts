@@ -1,5 +1,6 @@
 import fontkit from '@pdf-lib/fontkit';
-import { PageSizes, PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
+// pdf-lib's ES build reaches tslib 1 through a wrapper that Metro cannot load.
+import { PageSizes, PDFDocument, PDFName, type PDFPage } from 'pdf-lib/cjs/index.js';
 import type { Paper, Stationery } from '../paper';
 import { drawBlocks } from './blocks';
 import { Canvas } from './canvas';
