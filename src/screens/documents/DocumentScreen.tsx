@@ -5,7 +5,7 @@ import { paperOf } from '../../../domain/library';
 import { IconButton } from '../../components/Button';
 import { useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
-import { GonePage } from '../library/GonePage';
+import { GonePage } from '../jobs/GonePage';
 import { PaperPage } from '../library/PaperPage';
 import { DocumentOptions } from './DocumentOptions';
 
@@ -14,7 +14,7 @@ export function DocumentScreen({ route }: ScreenProps<{ documentId: string }>) {
   const navigation = useNavigation();
   const document = useTable('document').get(route.params.documentId);
   const [showOptions, setShowOptions] = useState(false);
-  if (!document) return <GonePage />;
+  if (!document) return <GonePage title={t('common.tabs.library')} />;
   return (
     <>
       <PaperPage

@@ -3,7 +3,7 @@ import { sheetOf, type SheetKind } from '../../../domain/library';
 import { PDF } from '../../../domain/media';
 import { useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
-import { GonePage } from './GonePage';
+import { GonePage } from '../jobs/GonePage';
 import { PaperPage } from './PaperPage';
 
 export function ProductSheetScreen({ route }: ScreenProps<{ productId: string; kind: SheetKind }>) {
@@ -11,7 +11,7 @@ export function ProductSheetScreen({ route }: ScreenProps<{ productId: string; k
   const { productId, kind } = route.params;
   const product = useTable('product').get(productId);
   const paper = product && sheetOf(product, kind);
-  if (!paper) return <GonePage />;
+  if (!paper) return <GonePage title={t('common.tabs.library')} />;
   const subtitle = t(`library.sheets.${kind}`);
   return (
     <PaperPage
