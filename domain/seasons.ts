@@ -58,5 +58,5 @@ export function withCrop(field: Cropping, seasonId: string, crop: string | null)
 export const carriedCrops = (fields: readonly Field[], fromId: string, toId: string) =>
   fields.flatMap((field) => {
     const crop = field.status === 'active' && cropIn(field, fromId);
-    return crop ? [{ id: field.id, ...withCrop(field, toId, crop) }] : [];
+    return crop ? [{ id: field.id, version: field.version, ...withCrop(field, toId, crop) }] : [];
   });

@@ -67,13 +67,15 @@ describe('a farm', () => {
 
   it('takes changes from the roles that the permission table names, and is hidden from outsiders', async () => {
     const farm = await makeFarm(backend);
+    const manager = await as(farm.users.manager);
     for (const role of [...roles, null]) {
+      const waiting = await manager.invite(farm, { email: 'waiting@example.test' }, 'staff');
       const user = await (role ? as(farm.users[role]) : newcomer('Outsider'));
       for (const [ability, method, route, data] of [
         ['manageFarm', 'PATCH', '', { name: 'Renamed' }],
         ['manageMembers', 'GET', '/invitations'],
         ['manageMembers', 'POST', '/invitations', { email: 'new@example.test', role: 'staff' }],
-        ['manageMembers', 'DELETE', `/invitations/${randomUUID()}`],
+        ['manageMembers', 'DELETE', `/invitations/${waiting.id}`],
         ['manageMembers', 'PATCH', `/members/${farm.users.staff.id}`, { role: 'staff' }],
       ]) {
         const expected = !role ? 'not_found' : can(role, ability) ? undefined : 'forbidden';

@@ -5,7 +5,15 @@ import { areaByCrop, summariseWork } from '../../domain/overview';
 import { can, roles } from '../../domain/permissions';
 import { carriedCrops, followingSeason } from '../../domain/seasons';
 
-const field = (id, crop, areaHa, status = 'active') => ({ id, crop, areaHa, status, seasonId: 'now', otherCrops: [] });
+const field = (id, crop, areaHa, status = 'active') => ({
+  id,
+  crop,
+  areaHa,
+  status,
+  version: 3,
+  seasonId: 'now',
+  otherCrops: [],
+});
 
 describe('typed coordinates', () => {
   it('give one place however they are written', () => {
@@ -47,7 +55,7 @@ describe('a new season', () => {
   it('takes crops only from fields in use, and leaves their earlier crop', () => {
     const fields = [field('a', 'Wheat', 1), field('b', null, 1), field('c', 'Oats', 1, 'archived')];
     assert.deepEqual(carriedCrops(fields, 'now', 'next'), [
-      { id: 'a', seasonId: 'now', crop: 'Wheat', otherCrops: [{ seasonId: 'next', crop: 'Wheat' }] },
+      { id: 'a', version: 3, seasonId: 'now', crop: 'Wheat', otherCrops: [{ seasonId: 'next', crop: 'Wheat' }] },
     ]);
   });
 });

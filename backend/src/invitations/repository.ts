@@ -14,6 +14,9 @@ const invitationJson = `json_build_object('id', i.id, 'email', i.email, 'kind', 
 export const invitationList = (condition: string) =>
   `(SELECT coalesce(json_agg(${invitationJson} ORDER BY i.expires_at), '[]') FROM invitations i WHERE ${condition})`;
 
+const invitationGone = () =>
+  new Refusal('invitation_gone', 'This invitation has been answered or revoked, or has expired.', undefined, 404);
+
 export type Offer = Pick<Invitation, 'email' | 'kind' | 'role'> & { spaceId: string };
 
 /** A second invitation to the same address takes the place of the first, and the link in either mail leads to it. */
@@ -43,21 +46,23 @@ export async function requireInvitation(db: Queryable, id: string, email: string
      FROM invitations i WHERE id = $1 AND email = coalesce($2, email) AND expires_at > now()`,
     [id, email],
   );
-  if (row) return row;
-  const message = 'This invitation has been answered, revoked or has expired. Ask for a new one if you still need it.';
-  throw new Refusal('invitation_gone', message, undefined, 404);
+  if (!row) throw invitationGone();
+  return row;
 }
 
 async function drop(db: Queryable, spaceId: string, column: 'id' | 'inviter_id' | 'email', value: string) {
-  const { rows } = await db.query<{ userId: string }>(
+  const { rows } = await db.query<{ userId: string | null }>(
     `WITH gone AS (DELETE FROM invitations WHERE space_id = $1 AND ${column} = $2 RETURNING email)
-     SELECT id AS "userId" FROM users JOIN gone USING (email)`,
+     SELECT id AS "userId" FROM gone LEFT JOIN users USING (email)`,
     [spaceId, value],
   );
-  for (const invited of rows) await announce(db, invited);
+  for (const { userId } of rows) if (userId) await announce(db, { userId });
+  return rows.length;
 }
 
-export const revokeInvitation = (db: Queryable, spaceId: string, id: string) => drop(db, spaceId, 'id', id);
+export async function revokeInvitation(db: Queryable, spaceId: string, id: string) {
+  if (!(await drop(db, spaceId, 'id', id))) throw invitationGone();
+}
 
 export const dropInvitationTo = (db: Queryable, spaceId: string, email: string) => drop(db, spaceId, 'email', email);
 
