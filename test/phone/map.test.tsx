@@ -21,6 +21,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('../../src/hooks/useSession', () => ({ useUser: () => ({ unitSystem: 'metric' }) }));
 beforeEach(() => void jest.useFakeTimers());
 

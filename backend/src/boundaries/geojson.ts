@@ -35,7 +35,7 @@ function projectionNamed(crs = ''): ToDegrees {
   return projectionOf(`+proj=utm +zone=${utm.zone + code - utm.first} ${utm.south ? '+south ' : ''}+datum=WGS84`);
 }
 
-type Content = GeoJSON<Geometry | null>;
+type Content = NonNullable<GeoJSON<Geometry | null>>;
 
 /** Some programs write `POLYGON` or `polygon`. */
 const is = <T extends Content['type']>(content: Content | null, type: T): content is Extract<Content, { type: T }> =>

@@ -18,6 +18,9 @@ async function access(): Promise<LocationAccess> {
   return state === 'granted' ? 'precise' : 'denied';
 }
 
+/** Each running watch's last fix. While one runs, Chromium answers other requests only when the device moves. */
+const watched = new Map<number, Fix>();
+
 export const location: LocationService = {
   access,
   async request() {
@@ -28,14 +31,24 @@ export const location: LocationService = {
       (error: GeolocationPositionError) => (isDenial(error) ? 'denied' : 'precise'),
     );
   },
-  current: () => locate({ enableHighAccuracy: true, maximumAge: 5000 }).then(toFix, () => null),
+  current: async () =>
+    [...watched.values()][0] ?? locate({ enableHighAccuracy: true, maximumAge: 5000 }).then(toFix, () => null),
   watch(_purpose, onFix, onLost) {
     const id = navigator.geolocation.watchPosition(
-      (position) => onFix(toFix(position)),
-      (error) => isDenial(error) && onLost(),
+      (position) => {
+        watched.set(id, toFix(position));
+        onFix(toFix(position));
+      },
+      (error) => {
+        watched.delete(id);
+        if (isDenial(error)) onLost();
+      },
       { enableHighAccuracy: true },
     );
-    return () => navigator.geolocation.clearWatch(id);
+    return () => {
+      watched.delete(id);
+      navigator.geolocation.clearWatch(id);
+    };
   },
   openSettings: null,
 };

@@ -46,14 +46,16 @@ interface Props extends MapContent {
 /** Pins that are still together this close are listed, since zooming in would not part them. */
 const LIST_FROM_ZOOM = 17;
 const MARGINS = { top: space.xl, right: space.xl, bottom: space.xl + space.md, left: space.xl };
+const ROOM_FOR_NAMES = { top: 48, right: 72, bottom: 48, left: 72 };
 
 /** The one map that screens use. */
 export function FieldsMap(props: Props) {
   const { height, focus, insets, tucked = 0, controls, onPress, onPressField, onPressPin, ref, ...content } = props;
   const { t } = useTranslation();
   const wide = useWide();
+  const margins = content.pins?.some((pin) => pin.named) ? ROOM_FOR_NAMES : MARGINS;
   const subject = useSubject(content);
-  const { target, viewport, show, zoomBy, onMoved, onLayout } = useCamera(focus ?? subject, { ...MARGINS, ...insets });
+  const { target, viewport, show, zoomBy, onMoved, onLayout } = useCamera(focus ?? subject, { ...margins, ...insets });
   const [listed, setListed] = useState<MapPin[]>();
   useImperativeHandle(ref, () => ({ show, viewport }));
 

@@ -16,10 +16,10 @@ export function surroundings(position: Position, reachM = SURROUNDINGS_M): Bound
 }
 
 /** The user's position while the screen is in front, if they have allowed it. Only `locate` ever prompts. */
-export function useOwnPosition() {
+export function useOwnPosition(wanted = true) {
   const { t } = useTranslation();
   const { location } = useServices();
-  const focused = useIsFocused();
+  const focused = useIsFocused() && wanted;
   const [allowed, setAllowed] = useState(false);
   const [self, setSelf] = useState<Fix | null>(null);
 
@@ -47,5 +47,5 @@ export function useOwnPosition() {
     return surroundings(fix.position);
   }
 
-  return { self: allowed ? self : null, locate };
+  return { self: allowed && wanted ? self : null, locate };
 }

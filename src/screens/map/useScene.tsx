@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Viewport } from '../../../domain/geometry/viewport';
+import { fromScreen, toScreen, type Viewport } from '../../../domain/geometry/viewport';
 import type { Fix, MapCircle, MapImage, MapLine, MapMarker, MapShape } from '../../services/map';
 import { faded, mapColours } from './map-theme';
 import { ClusterMark, FieldLabel, PinMark, SpotMark } from './Markers';
@@ -26,6 +26,15 @@ export interface MapContent {
 }
 
 const NONE: never[] = [];
+const NAME_BELOW_PIN = 26;
+
+function nameOf({ count, pins }: PinGroup, zoom: number): MapMarker[] {
+  const [pin] = count === 1 ? pins() : [];
+  if (!pin?.named) return [];
+  const [x, y] = toScreen(pin.position, zoom);
+  const position = fromScreen([x, y + NAME_BELOW_PIN], zoom);
+  return [{ id: `${pin.id}/${pin.label}`, position, view: <FieldLabel name={pin.label} /> }];
+}
 
 const haloOf = ({ position, accuracyM }: Fix): MapCircle => ({
   id: 'self',
@@ -81,6 +90,7 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
   const markers: MapMarker[] = [
     ...labels,
     ...(self ? [{ id: 'self', position: self.position, view: <SpotMark colour={mapColours.self} size={18} /> }] : []),
+    ...groups.flatMap((group) => nameOf(group, viewport.zoom)),
     ...groups.map(toMarker),
     ...(content.markersIn?.(viewport) ?? []),
   ];

@@ -29,8 +29,8 @@ export function Drive({ store, kept }: { store: TraceStore; kept: Trace }) {
   const { t } = useTranslation();
   const format = useFormat();
   const neighbours = useNeighbours();
-  const { self } = useOwnPosition();
   const { points, settings, recording, access, unsaved, fix, ...recorder } = useRecorder(store, kept);
+  const { self } = useOwnPosition(!recording);
   const { shape, refusal, gaps, shapes, lines } = useOutline(points, settings);
   const focus = useTraceFocus(points, recording);
   const [typed, setTyped] = useState(format.input(settings.distanceM, 'length'));
@@ -105,12 +105,7 @@ export function Drive({ store, kept }: { store: TraceStore; kept: Trace }) {
         )}
         {begun && !recording && points === kept.points && <Notice text={t('fields.drive.found')} />}
         {begun ? (
-          <Readings
-            areaHa={shape?.areaHa}
-            pointCount={points.length}
-            fix={recording ? fix : self}
-            recording={recording}
-          />
+          <Readings areaHa={shape?.areaHa} pointCount={points.length} fix={fix ?? self} recording={recording} />
         ) : (
           <Text colour="soft">{t('fields.drive.intro')}</Text>
         )}

@@ -13,7 +13,7 @@ export interface PinGroup {
 /** Indexes pins once, and gives a function that lists those in a view, grouped where they would overlap. */
 export function clusterPins(pins: readonly MapPin[]): (viewport: Viewport) => PinGroup[] {
   // Hundreds of pins are gathered more widely, or they would hide the fields.
-  const radius = pins.length > 200 ? 96 : 36;
+  const radius = pins.length > 200 ? 96 : pins.some((pin) => pin.named) ? 64 : 36;
   const index = new Supercluster<{ pin: MapPin }>({ radius, extent: 256, maxZoom: MAX_ZOOM }).load(
     pins.map((pin) => ({
       type: 'Feature',

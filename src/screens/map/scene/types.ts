@@ -18,8 +18,9 @@ export interface MapPin {
   id: string;
   position: Position;
   colour: string;
-  /** For screen readers. */
+  /** For screen readers, and written beneath the pin if it is `named`. */
   label: string;
+  named?: boolean;
   icon?: IconName;
 }
 
