@@ -14,8 +14,6 @@ import { useOpenJob } from './useOpenJob';
 
 export { stageLooks };
 
-const FIELDS_NAMED = 3;
-
 export const jobTitle = (t: TFunction, job: Job) =>
   job.title ||
   job.lines.flatMap((line) => line.product?.name ?? []).join(' + ') ||
@@ -27,11 +25,12 @@ export function JobCard({ job, aside }: { job: Job; aside?: ReactNode }) {
   const openJob = useOpenJob();
   const format = useFormat();
   const jobs = useOpenChains();
+  const total = job.fieldIds.length;
+  const named = total > 3 ? 2 : total;
   const names = useTable('field')
-    .pick(job.fieldIds.slice(0, FIELDS_NAMED))
+    .pick(job.fieldIds.slice(0, named))
     .map((field) => field.name)
     .join(', ');
-  const total = job.fieldIds.length;
   const finished = isPlan(job) && job.status === 'todo' ? finishedFieldIds(chainOf(jobs, job)) : undefined;
   const done = finished?.size ? job.fieldIds.filter((id) => finished.has(id)).length : 0;
   const date = job.appliedOn ?? job.dueDate;
@@ -40,7 +39,7 @@ export function JobCard({ job, aside }: { job: Job; aside?: ReactNode }) {
     <ListCard
       {...stageLooks[job.stage]}
       title={jobTitle(t, job)}
-      subtitle={total > FIELDS_NAMED ? t('jobs.andMore', { names, count: total - FIELDS_NAMED }) : names}
+      subtitle={total > named ? t('jobs.andMore', { names, count: total - named }) : names}
       aside={aside}
       onPress={() => openJob(job.id)}
     >

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { liveWorkOrder } from '../../../domain/jobs/chain';
 import type { JobStart } from '../../../domain/jobs/steps';
+import { Notice } from '../../components/Notice';
 import { useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
+import { chainOf } from './chainOf';
 import { JobForm } from './form/JobForm';
 import { jobTitle } from './JobCard';
 import { NothingToResume, Resumable } from './unfinished/Resumable';
@@ -14,7 +17,9 @@ export type JobEditorParams = { jobId?: string; start?: JobStart; templateId?: s
 export function JobEditorScreen({ route: { params } }: ScreenProps<JobEditorParams>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [job] = useState(useTable('job').get(params.jobId));
+  const jobs = useTable('job');
+  const [job] = useState(jobs.get(params.jobId));
+  const ordered = job?.stage === 'recommendation' && liveWorkOrder(chainOf(jobs, job));
   const correcting = job?.stage === 'actual' && job.status !== 'draft';
   return (
     <Resumable>
@@ -25,6 +30,7 @@ export function JobEditorScreen({ route: { params } }: ScreenProps<JobEditorPara
           title={correcting ? t('jobs.actions.correct') : job ? t('jobs.actions.edit') : t('jobs.new')}
           subtitle={job && jobTitle(t, job)}
           source={job ?? { ...params.start, templateId: params.templateId }}
+          notice={ordered && <Notice tone="warning" text={t('jobs.alreadyOrdered')} />}
           onSaved={navigation.goBack}
         />
       )}

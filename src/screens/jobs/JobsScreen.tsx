@@ -17,7 +17,11 @@ import { SwipeJobCard } from './list/SwipeJobCard';
 import { useJobList } from './list/useJobList';
 import { UnfinishedCard } from './unfinished/UnfinishedCard';
 
-const chips: Stage[] = ['recommendation', 'work_order', 'actual', 'observation'];
+/** The last chip is off a phone's edge, so under To-do it is the one that finds nothing there. */
+const chipsUnder = (tab: ListTab): Stage[] =>
+  tab === 'todo'
+    ? ['recommendation', 'work_order', 'observation', 'actual']
+    : ['recommendation', 'work_order', 'actual', 'observation'];
 
 export function JobsScreen() {
   const { t } = useTranslation();
@@ -54,7 +58,7 @@ export function JobsScreen() {
               onChange={setTab}
             />
             <ChipStrip>
-              {chips.map((stage) => (
+              {chipsUnder(tab).map((stage) => (
                 <Chip
                   key={stage}
                   label={t(`common.stages.${stage}`)}

@@ -8,6 +8,7 @@ import { FieldsMap } from '../map/FieldsMap';
 import { fieldUnder } from './fieldUnder';
 
 export const MAP_HEIGHT = 200;
+const PLACING_HEIGHT = 260;
 
 /** A point as the pins of a FieldsMap. */
 export function usePinsAt(point: GeoPoint | null) {
@@ -35,5 +36,13 @@ export function PointMap({ point, around, onPress }: Props) {
     const field = around && fieldUnder(table, around);
     return field ? extentOf(field.boundary) : around && boundsOf([around.coordinates]);
   }, [table, around]);
-  return <FieldsMap height={MAP_HEIGHT} fields={fields} pins={usePinsAt(point)} focus={focus} onPress={onPress} />;
+  return (
+    <FieldsMap
+      height={onPress ? PLACING_HEIGHT : MAP_HEIGHT}
+      fields={fields}
+      pins={usePinsAt(point)}
+      focus={focus}
+      onPress={onPress}
+    />
+  );
 }

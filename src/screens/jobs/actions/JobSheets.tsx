@@ -1,3 +1,4 @@
+import type { Dispatch, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../../domain/limits';
 import type { Job } from '../../../../domain/records';
@@ -15,7 +16,7 @@ import { useJobActions, type JobAction, type JobSheet } from './useJobActions';
 
 interface Props {
   job: Job;
-  onChange(sheet: JobSheet | null): void;
+  onChange: Dispatch<SetStateAction<JobSheet | null>>;
 }
 
 const actionTones = { next: 'primary', other: 'neutral', danger: 'error' } as const;
@@ -34,9 +35,12 @@ export function JobSheets({ sheet, onChange }: { sheet: JobSheet | null; onChang
 }
 
 function Menu({ job, onChange }: Props) {
-  const [choose] = useAction((action: JobAction) => {
-    onChange(null);
-    return action.run();
+  const [choose] = useAction(async (action: JobAction) => {
+    try {
+      await action.run();
+    } finally {
+      onChange((sheet) => (sheet?.kind === 'menu' ? null : sheet));
+    }
   });
   return useJobActions(job, onChange).map((action) => (
     <ListRow

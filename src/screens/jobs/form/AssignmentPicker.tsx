@@ -25,7 +25,7 @@ export function AssignmentPicker({ entity, value, onChange }: Props) {
       [...table.all()].sort(byName).map((record) => ({
         value: record.id,
         label: record.name,
-        detail: 'kind' in record ? t(`farm.asset.kinds.${record.kind}`, { defaultValue: record.kind }) : undefined,
+        detail: 'kind' in record ? t(`farm.asset.kinds.${record.kind}`) : undefined,
       })),
     [table, t],
   );

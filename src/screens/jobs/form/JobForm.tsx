@@ -16,7 +16,7 @@ import { FieldsSection } from './FieldsSection';
 import { CorrectionSection, NotesSection } from './NotesSection';
 import { PositionSection } from './PositionSection';
 import { ProductsSection } from './ProductsSection';
-import { ScheduleSection } from './ScheduleSection';
+import { DateDoneSection, ScheduleSection } from './ScheduleSection';
 import { TypeSection } from './TypeSection';
 import { useJobForm, type Intent } from './useJobForm';
 import type { JobSource, JobValues } from './values';
@@ -96,6 +96,7 @@ export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved
       {notice}
       {form.recorded && <CorrectionSection form={form} />}
       {!form.submitted && !planFieldIds && <TypeSection form={form} />}
+      {isActual && <DateDoneSection form={form} />}
       {scouting && notes}
       <FieldsSection form={form} among={planFieldIds} />
       {!isActual && <RestrictionNotice fieldIds={fieldIds} />}

@@ -19,13 +19,7 @@ export function ScheduleSection({ form: { date, seasonId, errors, values, isActu
 
   return (
     <Panel icon="calendar-outline" title={t('jobs.schedule')}>
-      <DateBox
-        optional={!isActual}
-        label={isActual ? t('jobs.appliedOn') : t('jobs.due')}
-        value={date}
-        error={errors.date}
-        onChange={(day) => set(isActual ? { appliedOn: day } : { dueDate: day })}
-      />
+      {!isActual && <DateBox optional label={t('jobs.due')} value={date} onChange={(dueDate) => set({ dueDate })} />}
       {seasons.length !== 1 && (
         <Choice
           label={t('jobs.season')}
@@ -40,6 +34,21 @@ export function ScheduleSection({ form: { date, seasonId, errors, values, isActu
       {(values.stage !== 'observation' || values.assignments.some(({ assetId }) => assetId)) && (
         <AssignmentPicker entity="asset" {...assigned} />
       )}
+    </Panel>
+  );
+}
+
+/** An actual's date heads its form, as yesterday's work is so often written up today. */
+export function DateDoneSection({ form: { date, errors, set } }: { form: JobFormState }) {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <DateBox
+        label={t('jobs.appliedOn')}
+        value={date}
+        error={errors.date}
+        onChange={(appliedOn) => set({ appliedOn })}
+      />
     </Panel>
   );
 }

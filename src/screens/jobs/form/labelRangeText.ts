@@ -8,7 +8,7 @@ const DIGITS = 4;
 
 /** Limits are rounded towards the inside of the range, so that typing one as it is shown stays within the label. */
 function rounded(value: number, round: (value: number) => number) {
-  const scale = 10 ** Math.max(0, DIGITS - Math.ceil(Math.log10(value)));
+  const scale = 10 ** (DIGITS - Math.ceil(Math.log10(value)));
   return round(Number((value * scale).toPrecision(12))) / scale;
 }
 
@@ -27,5 +27,7 @@ export function labelRangeText(
   const min = least > 0 && least < most ? rounded(least, Math.ceil) : null;
   if (most === Infinity) return min ? t('jobs.label.from', { rate: shown(min) }) : product.activeIngredient;
   const rate = shown(rounded(most, Math.floor));
-  return min ? t('jobs.label.range', { min: format.number(min, DIGITS), rate }) : t('jobs.label.upTo', { rate });
+  return min
+    ? t('jobs.label.range', { min: min.toLocaleString(format.locale, { maximumSignificantDigits: 8 }), rate })
+    : t('jobs.label.upTo', { rate });
 }
