@@ -37,6 +37,10 @@ const Header = Type.Union([
   }),
 ]);
 
+/** A yield as it will read back from a file. */
+export const asStored = (value: number) =>
+  Math.min(NO_VALUE - 1, Math.round(value * STEPS_PER_TONNE)) / STEPS_PER_TONNE;
+
 export function encodeLayer(data: LayerData): Uint8Array {
   const { values, ...about } = data.kind === 'yield' ? data.grid : { ...data.samples, values: new Float32Array() };
   const header = strToU8(`${JSON.stringify({ format: 1, kind: data.kind, ...about })}\n`);
@@ -44,7 +48,7 @@ export function encodeLayer(data: LayerData): Uint8Array {
   bytes.set(header);
   const cells = new DataView(bytes.buffer, header.length);
   values.forEach((value, cell) => {
-    const steps = Math.min(NO_VALUE - 1, Math.round(value * STEPS_PER_TONNE));
+    const steps = Math.round(asStored(value) * STEPS_PER_TONNE);
     cells.setUint16(cell * 2, Number.isNaN(value) ? NO_VALUE : steps, true);
   });
   return gzipSync(bytes, { level: 1, mtime: 0 });

@@ -19,3 +19,10 @@ export function nearestSample({ positions }: Samples, to: Position): number {
   const distances = positions.map((position) => Math.hypot(...spanInMetres([...position, ...to])));
   return distances.indexOf(Math.min(...distances));
 }
+
+export const filledValues = ({ values }: SampleMeasure) => values.filter((value) => value !== null);
+
+export function meanOf(measure: SampleMeasure): number {
+  const filled = filledValues(measure);
+  return filled.reduce((sum, value) => sum + value, 0) / filled.length;
+}

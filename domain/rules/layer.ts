@@ -1,4 +1,5 @@
 import { can } from '../permissions';
+import { seasonTag } from '../seasons';
 import type { RecordRules } from './types';
 
 export const layerRules: RecordRules<'layer'> = {
@@ -7,5 +8,6 @@ export const layerRules: RecordRules<'layer'> = {
     ['field', layer.fieldId],
     ['season', layer.seasonId],
   ],
+  tags: (layer) => (layer.seasonId ? [seasonTag(layer.seasonId)] : []),
   files: (layer) => [layer.fileKey, layer.imageKey],
 };

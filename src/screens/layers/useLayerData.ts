@@ -10,11 +10,14 @@ interface LayerFiles {
   imageUri: string | null;
 }
 
-export type OpenLayer = LayerFiles & { layer: Layer };
+/** A saved layer, or one that an import has made and the user has yet to accept. */
+export type DrawnLayer = Pick<Layer, 'fileKey' | 'imageKey' | 'crop'>;
+
+export type OpenLayer = LayerFiles & { layer: DrawnLayer };
 
 type Loads = Map<string, PromiseSettledResult<LayerFiles> | undefined>;
 
-const keyOf = (layer: Layer) => `${layer.fileKey}/${layer.imageKey ?? ''}`;
+const keyOf = (layer: DrawnLayer) => `${layer.fileKey}/${layer.imageKey ?? ''}`;
 
 async function load(media: MediaStore, key: string): Promise<LayerFiles> {
   const [fileKey = '', imageKey] = key.split('/');
@@ -23,7 +26,7 @@ async function load(media: MediaStore, key: string): Promise<LayerFiles> {
 }
 
 /** Opens layers' files from the device, downloading any that are missing. It tries again when the signal returns. */
-export function useOpenLayers(layers: readonly Layer[]) {
+export function useOpenLayers(layers: readonly DrawnLayer[]) {
   const { media } = useSession();
   const online = useOnline();
   const [loads, setLoads] = useState<Loads>(new Map());
@@ -61,6 +64,6 @@ export function useOpenLayers(layers: readonly Layer[]) {
 
 /** One layer's grid or samples. `data` is undefined while it loads and after an `error`. */
 export function useLayerData(layer: Layer | undefined) {
-  const { open, ...state } = useOpenLayers(useMemo(() => (layer ? [layer] : []), [layer]));
-  return { ...state, data: open[0]?.data };
+  const state = useOpenLayers(useMemo(() => (layer ? [layer] : []), [layer]));
+  return { ...state, data: state.open[0]?.data };
 }
