@@ -59,10 +59,15 @@ export interface Paper {
 export type Weight = 'regular' | 'bold';
 export type Ink = 'text' | 'soft' | 'brand' | 'tint' | 'fill' | 'rule' | 'ground' | 'white' | 'alert' | 'alertTint';
 
+/** SVG paths with round ends, in a square. */
+export interface Drawing {
+  size: number;
+  paths: { d: string; fill?: string; stroke?: string; strokeWidth?: number }[];
+}
+
 export interface Stationery {
   fonts: Record<Weight, Uint8Array>;
-  /** A square PNG. */
-  logo: Uint8Array;
+  logo: Drawing;
   /** As `#rrggbb`. */
   inks: Record<Ink, string>;
 }

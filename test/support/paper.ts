@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { logo } from '../../src/assets/logo';
 import { inks } from '../../src/screens/audit/papers/inks';
 
 // pdfjs-dist needs this, and Node has it only from version 22.
@@ -16,7 +17,7 @@ const font = (weight: string) => bundled(`node_modules/@expo-google-fonts/inter/
 
 export const stationery = () => ({
   fonts: { regular: font('400Regular'), bold: font('600SemiBold') },
-  logo: bundled('src/assets/letterhead.png'),
+  logo,
   inks,
 });
 

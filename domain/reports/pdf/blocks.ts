@@ -1,11 +1,12 @@
 import type { Block } from '../paper';
 import type { Flow } from './flow';
-import { drawMap, MAP_HEIGHT } from './map';
+import { drawMap } from './map';
 import { styles } from './styles';
 import { drawTable } from './table';
 
 const GAP = 8;
 const FACTS_ACROSS = 4;
+const SHORT_TABLE = 12;
 const WRITING_ROOM = 18;
 
 function drawFacts(flow: Flow, facts: { label: string; value: string }[]) {
@@ -27,14 +28,20 @@ function drawFacts(flow: Flow, facts: { label: string; value: string }[]) {
   }
 }
 
+/** A heading stays with the start of what it heads, and with all of a short table: half a tank recipe is dangerous. */
+function roomToStart(block: Block | undefined): number {
+  if (block?.kind === 'text') return 45;
+  const rows = block?.kind === 'table' && Array.isArray(block.rows) ? block.rows.length : Infinity;
+  return rows <= SHORT_TABLE ? 65 + 23 * Math.max(rows, 2) : 135;
+}
+
 async function drawBlock(flow: Flow, block: Block, next: Block | undefined) {
   const { canvas } = flow;
   const { x, width } = flow.area;
   switch (block.kind) {
     case 'heading':
       flow.y += GAP / 2;
-      // A heading stays with the start of what it heads.
-      flow.reserve(40 + (next?.kind === 'map' ? MAP_HEIGHT : 75));
+      flow.reserve(roomToStart(next));
       return flow.band([
         {
           x,

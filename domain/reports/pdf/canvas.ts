@@ -32,7 +32,9 @@ interface Paint {
 const LEADING = 1.35;
 
 const n = (value: number) => Math.round(value * 100) / 100;
-const rgb = (hex: string) => [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
+
+export const channelsOf = (hex: string) =>
+  [1, 3, 5].map((at) => Number((parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3))) as [number, number, number];
 
 /**
  * Draws in points from a page's top left. It writes a page's instructions as text, because
@@ -48,7 +50,7 @@ export class Canvas {
     inks: Stationery['inks'],
     private readonly pageHeight: number,
   ) {
-    this.colours = Object.fromEntries(Object.entries(inks).map(([ink, hex]) => [ink, rgb(hex)]));
+    this.colours = Object.fromEntries(Object.entries(inks).map(([ink, hex]) => [ink, channelsOf(hex).join(' ')]));
   }
 
   /** Text wrapped to a width. A register says the same few names over and over, so each is worked out once. */
@@ -92,10 +94,6 @@ export class Canvas {
     const steps = (ring: Point[]) =>
       ring.map(([x, y], index) => `${n(x)} ${n(this.pageHeight - y)} ${index ? 'l' : 'm'}`);
     this.paint(rings.map((ring) => `${steps(ring).join(' ')} h`).join(' '), paint);
-  }
-
-  logo({ x, y, width, height }: Box) {
-    this.instructions.push(`q ${width} 0 0 ${height} ${n(x)} ${n(this.pageHeight - y - height)} cm /logo Do Q`);
   }
 
   clipped(box: Box, draw: () => void) {

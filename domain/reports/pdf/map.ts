@@ -7,8 +7,8 @@ import { heightOf, type Box, type Canvas, type TextStyle } from './canvas';
 import type { Flow } from './flow';
 import { styles } from './styles';
 
-export const MAP_HEIGHT = 220;
-const INSET = 26;
+const HEIGHT = 190;
+const INSET = 18;
 
 /** The largest of 1, 2 or 5 times a power of ten that is within `limit`. */
 function roundLength(limit: number) {
@@ -42,19 +42,19 @@ function drawScaleAndNorth(canvas: Canvas, frame: Box, pointsPerMetre: number, s
 export function drawMap(flow: Flow, { fields, neighbours, scale }: MapBlock) {
   const bounds = boundsAround(fields);
   if (!bounds) return;
-  flow.reserve(MAP_HEIGHT);
+  flow.reserve(HEIGHT);
   const { canvas } = flow;
-  const frame = { ...flow.area, y: flow.y, height: MAP_HEIGHT };
+  const frame = { ...flow.area, y: flow.y, height: HEIGHT };
   const plane = planeAround([(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2]);
   const [east, north] = plane.toMetres([bounds[2], bounds[3]]);
-  const zoom = Math.min((frame.width / 2 - INSET) / east, (MAP_HEIGHT / 2 - INSET) / north);
-  const corner = (side: number) => plane.toPosition([(side * frame.width) / 2 / zoom, (side * MAP_HEIGHT) / 2 / zoom]);
+  const zoom = Math.min((frame.width / 2 - INSET) / east, (HEIGHT / 2 - INSET) / north);
+  const corner = (side: number) => plane.toPosition([(side * frame.width) / 2 / zoom, (side * HEIGHT) / 2 / zoom]);
   const view: Bounds = [...corner(-1), ...corner(1)];
   const around = neighbours.filter(({ boundary }) => overlaps(extentOf(boundary), view));
 
   function place(position: Position): Point {
     const [x, y] = plane.toMetres(position);
-    return [frame.x + frame.width / 2 + x * zoom, frame.y + MAP_HEIGHT / 2 - y * zoom];
+    return [frame.x + frame.width / 2 + x * zoom, frame.y + HEIGHT / 2 - y * zoom];
   }
   const ringsOf = (boundary: Boundary) =>
     partsOf(boundary)
@@ -85,5 +85,5 @@ export function drawMap(flow: Flow, { fields, neighbours, scale }: MapBlock) {
   });
   drawScaleAndNorth(canvas, frame, zoom, scale);
   canvas.box(frame, { stroke: 'rule' });
-  flow.y += MAP_HEIGHT;
+  flow.y += HEIGHT;
 }

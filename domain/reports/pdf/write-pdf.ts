@@ -4,6 +4,7 @@ import { PageSizes, PDFDocument, PDFName, type PDFPage } from 'pdf-lib/cjs/index
 import type { Paper, Stationery } from '../paper';
 import { drawBlocks } from './blocks';
 import { Canvas } from './canvas';
+import { drawingAt } from './drawing';
 import { Flow } from './flow';
 import { styles } from './styles';
 import { Typeface } from './typeface';
@@ -24,23 +25,24 @@ export async function writePdf(paper: Paper, { fonts, logo, inks }: Stationery):
     regular: new Typeface(await document.embedFont(fonts.regular)),
     bold: new Typeface(await document.embedFont(fonts.bold)),
   };
-  const mark = await document.embedPng(logo);
 
   const [short, long] = PageSizes[paper.size];
   const [width, height] = paper.landscape ? [long, short] : [short, long];
   const area = { x: MARGIN, y: HEAD, width: width - 2 * MARGIN, height: height - HEAD - FOOT };
   const canvas = new Canvas(faces, inks, height);
-  const flushTo = ({ node }: PDFPage) =>
-    node.addContentStream(document.context.register(document.context.flateStream(canvas.take())));
+  const stream = (instructions: string) => document.context.register(document.context.flateStream(instructions));
+  const flushTo = ({ node }: PDFPage) => node.addContentStream(stream(canvas.take()));
+  const mark = stream(drawingAt(logo, MARGIN, height - 26, 20));
 
   function finishPage() {
-    canvas.logo({ x: MARGIN, y: 26, width: 20, height: 20 });
+    // A loose page must say which document it is from.
+    const head = [...new Set([paper.kind, document.getPageCount() ? paper.title : paper.kind])].join(' · ');
     canvas.write(canvas.lines(APP_NAME, styles.brand), MARGIN + 26, 28);
-    canvas.write(canvas.lines(paper.kind, styles.subtitle, area.width - 120).slice(0, 1), width - MARGIN, 29, 1);
+    canvas.write(canvas.lines(head, styles.subtitle, area.width - 120).slice(0, 1), width - MARGIN, 29, 1);
     canvas.box({ ...area, y: 53, height: 1.2 }, { fill: 'brand' });
     const page = document.addPage([width, height]);
     for (const [weight, { font }] of Object.entries(faces)) page.node.setFontDictionary(PDFName.of(weight), font.ref);
-    page.node.setXObject(PDFName.of('logo'), mark.ref);
+    page.node.addContentStream(mark);
     flushTo(page);
   }
 

@@ -11,12 +11,10 @@ export function JobPaperPanel({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { farm } = useFarm();
   const { sharePdf } = useDocuments();
-  const surroundings = {
-    fields: useTable('field').all(),
-    assets: useTable('asset').all(),
-    restrictions: useRestrictions(),
-  };
-  const name = `${t(`common.stages.${job.stage}`)} ${job.title || farm.name}`;
+  const fields = useTable('field');
+  const surroundings = { fields: fields.all(), assets: useTable('asset').all(), restrictions: useRestrictions() };
+  const place = (job.fieldIds.length === 1 && fields.get(job.fieldIds[0])) || farm;
+  const name = `${t(`common.stages.${job.stage}`)} ${place.name} ${job.title}`;
   return (
     <Panel
       title={t('audit.job.onPaper')}

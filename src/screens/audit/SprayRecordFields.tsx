@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { windDirections } from '../../../domain/records/spray-record';
 import { fold } from '../../../domain/search';
 import { endsNextDay } from '../../../domain/spray/times';
@@ -84,13 +84,14 @@ function Details({ form }: { form: SprayRecordForm }) {
       <Labelled label={t('audit.record.windFrom')}>
         <Row wrap gap="xs" role="radiogroup" aria-label={t('audit.record.windFrom')}>
           {windDirections.map((direction) => (
-            <Chip
-              key={direction}
-              role="radio"
-              label={t(`audit.compass.${direction}`)}
-              chosen={direction === windDirection}
-              onPress={() => form.set({ windDirection: direction === windDirection ? null : direction })}
-            />
+            <View key={direction} style={styles.direction}>
+              <Chip
+                role="radio"
+                label={t(`audit.compass.${direction}`)}
+                chosen={direction === windDirection}
+                onPress={() => form.set({ windDirection: direction === windDirection ? null : direction })}
+              />
+            </View>
           ))}
         </Row>
       </Labelled>
@@ -105,3 +106,7 @@ function Details({ form }: { form: SprayRecordForm }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  direction: { flexGrow: 1, flexBasis: '21%' },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { dateIn } from '../../../domain/dates';
 import type { Job } from '../../../domain/records';
 import { blankSprayRecord, missingFacts, sprayFacts } from '../../../domain/spray/record';
 import { Fact } from '../../components/Fact';
@@ -6,6 +7,8 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useFarm } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import { useLookup } from './useLookup';
 import { missingText, sprayFactText } from './wording';
@@ -14,9 +17,14 @@ export function SprayRecordPanel({ actual }: { actual: Job }) {
   const { t } = useTranslation();
   const format = useFormat();
   const missing = missingFacts(actual, useLookup());
-  const facts = sprayFacts
-    .map((fact) => ({ fact, value: sprayFactText(actual.spray ?? blankSprayRecord, fact, { t, format }) }))
-    .filter(({ value }) => value);
+  const { timeZone } = useFarm().farm;
+  const spray = actual.spray ?? blankSprayRecord;
+  const facts = sprayFacts.flatMap((fact) => {
+    const at = (fact === 'startedAt' || fact === 'endedAt') && spray[fact];
+    const value =
+      at && dateIn(timeZone, at) === actual.appliedOn ? format.time(at) : sprayFactText(spray, fact, { t, format });
+    return value ? { fact, value } : [];
+  });
   if (!missing && !facts.length) return null;
   return (
     <Panel
@@ -36,7 +44,9 @@ export function SprayRecordPanel({ actual }: { actual: Job }) {
           tone="warning"
           title={t('audit.record.missing', { count: missing.length })}
           text={t('audit.record.missingList', { facts: missingText(missing, t) })}
-        />
+        >
+          {missing.includes('registrationNumber') && <Text kind="small">{t('audit.record.onProduct')}</Text>}
+        </Notice>
       )}
     </Panel>
   );

@@ -4,7 +4,7 @@ import { dateIn } from '../../../domain/dates';
 import type { CsvValue } from '../../../domain/reports/csv';
 import type { Paper } from '../../../domain/reports/paper';
 import { fontAssets } from '../../assets/fonts';
-import letterhead from '../../assets/letterhead.png';
+import { logo } from '../../assets/logo';
 import { useFarm } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
@@ -34,11 +34,10 @@ export function useDocuments() {
 
   return {
     async sharePdf(name: string, write: (desk: Desk) => Paper) {
-      const [{ writePdf }, regular, bold, logo] = await Promise.all([
+      const [{ writePdf }, regular, bold] = await Promise.all([
         import('../../../domain/reports/pdf/write-pdf'),
         bytesOf(fontAssets.Inter_400Regular),
         bytesOf(fontAssets.Inter_600SemiBold),
-        bytesOf(letterhead),
       ]);
       const pdf = await writePdf(write(desk()), { fonts: { regular, bold }, logo, inks });
       await files.share(datedFileName(name, farm.timeZone, 'pdf'), pdf, 'application/pdf');

@@ -62,20 +62,23 @@ function summary(job: Job, areaHa: number, desk: Desk): Block {
   return { kind: 'facts', facts: facts.flatMap(([label, value]) => (value ? { label, value } : [])) };
 }
 
-function fieldBlocks(job: Job, ground: Ground[], { fields }: Surroundings, { t, format }: Desk): Block[] {
-  if (!ground.length) return [];
+function fieldMap(job: Job, ground: Ground[], { fields }: Surroundings, { format }: Desk): Block {
   const own = new Set(job.fieldIds);
+  return {
+    kind: 'map',
+    fields: ground.map(({ field, areaHa }, index) => ({ ...field, number: String(index + 1), faded: !areaHa })),
+    neighbours: fields.filter((field) => field.status === 'active' && !own.has(field.id)),
+    scale: {
+      metresPerUnit: 1 / format.shown('length', 1),
+      label: (units) => `${format.number(units)} ${format.unitOf('length')}`,
+    },
+  };
+}
+
+function fieldBlocks(job: Job, ground: Ground[], { t, format }: Desk): Block[] {
+  if (!ground.length) return [];
   return [
     { kind: 'heading', text: t('audit.paper.fields') },
-    {
-      kind: 'map',
-      fields: ground.map(({ field, areaHa }, index) => ({ ...field, number: String(index + 1), faded: !areaHa })),
-      neighbours: fields.filter((field) => field.status === 'active' && !own.has(field.id)),
-      scale: {
-        metresPerUnit: 1 / format.shown('length', 1),
-        label: (units) => `${format.number(units)} ${format.unitOf('length')}`,
-      },
-    },
     {
       kind: 'table',
       columns: [
@@ -129,11 +132,12 @@ export function jobPaper(job: Job, surroundings: Surroundings, desk: Desk): Pape
     blocks: [
       summary(job, areaHa, desk),
       ...notices(job, ground, surroundings, desk),
+      fieldMap(job, ground, surroundings, desk),
       ...productBlocks(job, areaHa, [...new Set(ground.map(({ crop }) => crop))], desk),
       ...(job.stage === 'actual' ? [] : tankBlocks(job, areaHa, surroundings.assets, desk)),
       ...(isApplication(job) ? recordBlocks(job, desk) : []),
       ...notes,
-      ...fieldBlocks(job, ground, surroundings, desk),
+      ...fieldBlocks(job, ground, desk),
       ...(forTheCab ? blankRecordBlocks(desk) : []),
       ...versionBlocks(job, desk),
     ],
