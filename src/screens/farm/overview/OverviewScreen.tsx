@@ -10,6 +10,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { ContactsPanel } from './ContactsPanel';
 import { CropsPanel } from './CropsPanel';
 import { JobsPanel } from './JobsPanel';
+import { LayersPanel } from './LayersPanel';
 
 /** A grower at a glance, for the adviser who is about to call or visit. */
 export function OverviewScreen() {
@@ -63,6 +64,8 @@ export function OverviewScreen() {
       </CropsPanel>
       <JobsPanel list="due" jobs={work.open} />
       <JobsPanel list="recent" jobs={work.recent} />
+      <LayersPanel kind="yield" />
+      <LayersPanel kind="sampling" />
     </Page>
   );
 }
