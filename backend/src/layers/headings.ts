@@ -31,7 +31,7 @@ const roles = {
   bookkeeping: [/^(f?id|obj(ect)? ?id|easting|northing|epsg)$/],
   yield: [/yi?e?ld|^(wet|dry) ?mass|^(rend|rinde|ertrag|produtiv)|^prod (t|kg|sc) ha/],
   soil: [
-    /^ph\b/,
+    /^p ?h\b/,
     /^(p|k|om|mo|oc|toc|cec|ctc|cic|ca|mg|zn|no3|ec)\d?\b|phosph|potas|fosfor|nitr|organic|olsen|colwell|bray|clay|argila|arcilla/,
   ],
 };

@@ -18,7 +18,7 @@ const agLeaderHeadings = [
   'Header status', 'Pass', 'Serial number', 'Field', 'Load', 'Grain',
 ];
 
-const isNumber = (text: string) => /^[-−+]?[\d.,]+$/.test(text);
+const isNumber = (text: string) => /^[-−+]?[\d., ]+(e[-+]?\d+)?$/i.test(text);
 
 const isAgLeader = (cells: string[]) =>
   cells.length >= agLeaderHeadings.length && cells.slice(0, 10).every(isNumber) && !isNumber(cells[13] ?? '');
@@ -36,6 +36,13 @@ function withUnits(headings: string[], beneath: string[]): string[] | undefined 
     const joined = `${heading} (${beneath[column]?.replace(/^[([](.*)[)\]]$/, '$1')})`;
     return !splitHeading(heading).unit && splitHeading(joined).unit ? joined : heading;
   });
+}
+
+/** The unit that follows every number of a column, as in `12 ppm`, or ''. */
+export function unitInCells(cells: (Cell | undefined)[]): string {
+  const units = cells.map((cell) => /^-?[\d.,]+ ?(.{0,12})$/.exec(textOf(cell))?.[1]);
+  const [unit, another] = new Set(units.filter((each) => each !== undefined));
+  return unit && another === undefined && /^[\p{L}%]/u.test(unit) ? splitHeading(`value (${unit})`).unit : '';
 }
 
 export function findLayout(opening: Cell[][]): Layout {

@@ -2,8 +2,9 @@ import { layerLimits } from '../../../../domain/layers/import';
 import { Refusal } from '../../../../domain/refusal';
 import { decimalMarkOf, numberIn } from '../../tables/numbers';
 import { eachRow, textOf, type Cell } from '../../tables/read';
+import { splitHeading } from '../headings';
 import { checkSize, type PointFile } from '../points';
-import { findLayout } from './layout';
+import { findLayout, unitInCells } from './layout';
 import { placesFromWkt } from './wkt';
 
 type Row = [cells: Cell[], rowNumber: number];
@@ -17,6 +18,10 @@ function gatherer(opening: Row[]) {
   const sample = opening.slice(firstRow).map(([cells]) => cells);
   const fileMark = decimalMarkOf('x' in place ? sample.map((cells) => cells[place.x]) : sample.flat());
   const marks = headings.map((_, column) => decimalMarkOf(sample.map((cells) => cells[column])) ?? fileMark);
+  const units = headings.map((_, column) => unitInCells(sample.map((cells) => cells[column])));
+  const names = headings.map((name, column) =>
+    units[column] && !splitHeading(name).unit ? `${name} (${units[column]})` : name,
+  );
   const written: Cell[][] = [];
   const geometries: string[] = [];
   let capacity = 4096;
@@ -39,7 +44,9 @@ function gatherer(opening: Row[]) {
     }
     for (let column = 0; column < columns.length; column++) {
       const values = columns[column];
-      if (values) values[count] = numberIn(cells[column] ?? '', marks[column] ?? null);
+      const unit = units[column];
+      const cell = unit ? textOf(cells[column]).replace(unit, '') : (cells[column] ?? '');
+      if (values) values[count] = numberIn(cell, marks[column] ?? null);
     }
     if ('wkt' in place) geometries.push(textOf(cells[place.wkt]));
     if (count++ < layerLimits.samples) written.push(cells);
@@ -49,8 +56,8 @@ function gatherer(opening: Row[]) {
     const valuesOf = (column: number) => columns[column]?.subarray(0, count) ?? new Float64Array();
     return {
       ...('x' in place ? { longitudes: valuesOf(place.x), latitudes: valuesOf(place.y) } : placesFromWkt(geometries)),
-      columns: headings.map((name, column) => ({ name, values: valuesOf(column) })),
-      textAt: (column, row) => textOf(written[row]?.[headings.indexOf(column)]),
+      columns: names.map((name, column) => ({ name, values: valuesOf(column) })),
+      textAt: (column, row) => textOf(written[row]?.[names.indexOf(column)]),
     };
   }
 
