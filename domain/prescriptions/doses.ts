@@ -6,9 +6,15 @@ import { convertRate, isConcentration, type Rate } from '../units';
 type Plan = Pick<Job, 'lines' | 'waterRateLha'>;
 
 /** A product's rate, with the water that carries it. */
-export interface Dose extends Rate {
+interface Dose extends Rate {
   productId: string;
   waterRateLha: number | null;
+}
+
+/** Six significant digits, rounded down so that a rate at the label's limit never tips over it. */
+export function tidyRate(rate: number): number {
+  const [digits = '', exponent] = rate.toExponential(10).split('e');
+  return Number(`${digits.slice(0, 7)}e${exponent}`);
 }
 
 /** What each product gets where a column reads `value`. More tank mix carries more of everything in it. */
@@ -16,15 +22,13 @@ export function dosesAt(column: FileRate, value: number, { lines, waterRateLha }
   const metered = { rate: value, unit: column.unit };
   if (column.productId) return [{ ...metered, productId: column.productId, waterRateLha }];
   const water = convertRate(metered, 'L/ha');
-  if (water === null || !waterRateLha) return [];
-  return lines
-    .filter((line) => column.mixedProductIds.includes(line.productId))
-    .map(({ productId, rate, unit }) => ({
-      productId,
-      rate: isConcentration(unit) ? rate : (rate * water) / waterRateLha,
-      unit,
-      waterRateLha: water,
-    }));
+  if (water === null || !waterRateLha || !column.mixedProductIds.length) return [];
+  return lines.map(({ productId, rate, unit }) => ({
+    productId,
+    rate: isConcentration(unit) ? rate : (rate * water) / waterRateLha,
+    unit,
+    waterRateLha: water,
+  }));
 }
 
 /** Each product's highest rate in a column, checked against its label. */

@@ -1,9 +1,7 @@
 import type { ControllerFile, Job } from '../records';
 import type { JobLine } from '../records/job';
 import { convertRate } from '../units';
-import { dosesAt } from './doses';
-
-const rounded = (value: number) => Number(value.toPrecision(6));
+import { dosesAt, tidyRate } from './doses';
 
 /** The average doses that a job's files give one field, from the newest file to the oldest. */
 const averageDoses = (job: Job, fieldId: string, files: readonly ControllerFile[]) =>
@@ -29,7 +27,7 @@ export function linesFromPrescriptions(job: Job, fieldId: string, files: readonl
     const inLineUnit = convertRate(dose, line.unit, { seedsPerBag: line.product?.seedsPerBag });
     return {
       ...line,
-      rate: rounded(inLineUnit ?? dose.rate),
+      rate: tidyRate(inLineUnit ?? dose.rate),
       unit: inLineUnit === null ? dose.unit : line.unit,
       overrideReason: source.file.overrideReason || line.overrideReason,
     };
@@ -39,5 +37,5 @@ export function linesFromPrescriptions(job: Job, fieldId: string, files: readonl
 /** The job's water rate, or the average of a prescription that varies its tank mix. */
 export function waterFromPrescriptions(job: Job, fieldId: string, files: readonly ControllerFile[]): number | null {
   const water = averageDoses(job, fieldId, files).find(({ column }) => !column.productId)?.doses[0]?.waterRateLha;
-  return water ? rounded(water) : job.waterRateLha;
+  return water ? tidyRate(water) : job.waterRateLha;
 }

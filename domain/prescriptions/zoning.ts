@@ -8,7 +8,7 @@ import { cellsOver, positionIn, rasterise } from './raster';
 import { NO_ZONE, type Frame } from './rate-map';
 import { meanOf, surfaceOf, type ZoneSource } from './surface';
 
-export const zoneCounts = [2, 3, 4, 5, 6, 7];
+export const zoneCounts = [2, 3, 4, 5, 6];
 
 export interface Zone {
   boundary: Boundary;

@@ -4,7 +4,7 @@ import { rangeOf, type PrescriptionPreview } from '../../../domain/prescriptions
 import { Refusal } from '../../../domain/refusal';
 import { shapefilesIn } from '../geo-files/shapefile';
 import { taskDataIn } from '../geo-files/task-data';
-import { filesIn } from '../geo-files/unzip';
+import { filesIn, unzip } from '../geo-files/unzip';
 import { readRateTasks } from './isoxml';
 import { readRateShapefile } from './shapefile';
 
@@ -15,7 +15,7 @@ const tidy = (name: string) =>
     .slice(0, limits.nameLength);
 
 export function readPrescription(bytes: Uint8Array, fileName: string): PrescriptionPreview {
-  const files = filesIn(bytes, fileName);
+  const files = /\.zip$/i.test(fileName) ? unzip(bytes) : filesIn(bytes, fileName);
   const isoxml = readRateTasks(taskDataIn(files));
   const found = isoxml.length ? isoxml : shapefilesIn(files).flatMap(readRateShapefile);
   const tasks = found

@@ -13,8 +13,8 @@ import { useSession } from '../../hooks/useSession';
 import { explain } from '../../i18n/explain';
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalFile } from '../../services/device';
+import { GonePage } from '../jobs/GonePage';
 import { AttachForm } from './AttachForm';
-import { GonePage } from './GonePage';
 import type { PickedFile } from './useAttachForm';
 
 const mayHoldRates = /\.(zip|xml|shp)$/i;

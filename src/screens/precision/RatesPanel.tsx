@@ -13,7 +13,7 @@ import { Panel } from '../../components/Panel';
 import { useFarm } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import { RateCheckPill } from '../catalogue/RateCheckPill';
-import { Legend } from '../map/Legend';
+import { RateKey } from './RateKey';
 import { useUsage } from './useUsage';
 import { ZonesMap } from './ZonesMap';
 
@@ -41,11 +41,11 @@ export function RatesPanel({ file, column, job, field, map, index = 0, children 
   const products = useUsage(job, field).usage(column, areaHa);
   const zones = useMemo(() => map && colouredZones(map, index), [map, index]);
 
-  function rateText(rate: Rate) {
+  function rateText(rate: Rate, digits = 6) {
     const unit = (file.format === 'isoxml' && format.unitSystem === 'imperial' && usUnits[rate.unit]) || rate.unit;
-    return format.rate({ rate: Number((convertRate(rate, unit) ?? 0).toPrecision(6)), unit });
+    return format.rate({ rate: Number((convertRate(rate, unit) ?? 0).toPrecision(digits)), unit });
   }
-  const at = (rate: number) => rateText({ rate, unit: column.unit });
+  const at = (rate: number, digits?: number) => rateText({ rate, unit: column.unit }, digits);
   const total = lineTotal({ rate: column.mean, unit: column.unit }, areaHa, null);
   const priced = products.length > 0 && products.every(({ cost }) => cost !== null);
   const cost = products.reduce((sum, product) => sum + (product.cost ?? 0), 0);
@@ -54,13 +54,13 @@ export function RatesPanel({ file, column, job, field, map, index = 0, children 
   return (
     <Panel icon="flask-outline" title={isMix ? t('precision.tankMix') : (products[0]?.name ?? column.name)}>
       {zones ? <ZonesMap zones={zones} field={file.coverage ? field : undefined} /> : children}
-      {zones && <Legend low={at(column.min)} high={at(column.max)} />}
+      {map && <RateKey map={map} column={index} label={at} />}
       <Row wrap gap="md" align="flex-start">
         {total && <Fact half label={t('precision.total')} value={format.quantity(total)} />}
         {can('seeMoney') && (
           <Fact half label={t('precision.cost')} value={priced ? format.money(cost) : t('precision.noPrice')} />
         )}
-        <Fact half label={t('precision.average')} value={at(column.mean)} />
+        <Fact half label={t('precision.average')} value={at(column.mean, 4)} />
         <Fact half label={t('precision.area')} value={format.area(areaHa)} />
       </Row>
       {products.map((product, place) => {

@@ -30,7 +30,7 @@ export function targetsOf({ lines, waterRateLha }: Job, t: TFunction, format: Fo
   const tankMix = {
     value: 'tankMix',
     label: t('precision.tankMix'),
-    rate: Number(format.shown('waterRate', waterRateLha).toPrecision(6)),
+    rate: format.shown('waterRate', waterRateLha),
     unit: format.unitOf('waterRate') as RateUnit,
     meters: { productId: null, mixedProductIds: once.map((line) => line.productId) },
   };

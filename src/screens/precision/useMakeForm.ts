@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { newestFirst } from '../../../domain/layers/field-yield';
 import { limits } from '../../../domain/limits';
 import { fileStem, shapefileFor, zipOf } from '../../../domain/prescriptions/delivery';
+import { tidyRate } from '../../../domain/prescriptions/doses';
 import { summarise } from '../../../domain/prescriptions/totals';
 import type { Field, Job } from '../../../domain/records';
 import { convertRate, type RateUnit } from '../../../domain/units';
@@ -60,7 +61,7 @@ export function useMakeForm({ job, fields, targets }: MakeProps) {
 
   const planned = convertRate(target, unit);
   const rows = (source.zones ?? []).map((zone, index) => {
-    const text = values.rates[index] ?? format.input(planned && Number(planned.toPrecision(6)));
+    const text = values.rates[index] ?? format.input(planned && tidyRate(planned));
     return {
       ...zone,
       text,
