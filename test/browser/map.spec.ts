@@ -3,6 +3,7 @@ import { contains } from '../../domain/geometry/boundary';
 import { button, expect, group, test, text, textbox } from '../support/browser';
 import { makeUser, square } from '../support/farm';
 import { fieldLabel, openField, tapField } from '../support/field-steps';
+import { pin } from '../support/http';
 import { addYieldLayer } from '../support/layers';
 
 const desk = { viewport: { width: 1200, height: 800 } };
@@ -110,4 +111,42 @@ test('Navigate hands over a point inside the field', async ({ device, farm }) =>
   await expect.poll(() => opened).toHaveLength(1);
   const [latitude, longitude] = new URL(opened[0]).searchParams.get('destination').split(',').map(Number);
   expect(contains(square(450, 300), [longitude, latitude])).toBe(true);
+});
+
+test('yield maps are switched on under Map layers', async ({ backend, device, farm }) => {
+  await addYieldLayer(backend, farm, farm.fieldIds[0]);
+  const page = await device(farm.users.grower);
+  const pictures = page.getByRole('application').locator('img');
+  await expect(fieldLabel(page, 'North')).toBeVisible();
+  await expect(pictures).toHaveCount(0);
+
+  await button(page, 'Map layers').click();
+  await page.getByRole('checkbox', { name: 'Yield maps' }).click();
+  await button(page, 'Done').click();
+  await expect(pictures).toBeVisible();
+  await expect(group(page, 'Legend')).toContainText('t/ha');
+});
+
+test('pins that share a spot are listed, and each opens', async ({ device, farm }) => {
+  for (const note of ['Broken gate', 'Leaking trough']) await farm.add('staff', 'pin', pin(note));
+  const page = await device(farm.users.grower);
+  const scale = await page.getByTestId('scale-bar').textContent();
+  await button(page, '2 pins').click();
+  await expect(page.getByTestId('scale-bar')).not.toHaveText(scale);
+  await button(page, '2 pins').click();
+  await button(page, 'Leaking trough').click();
+  await expect(button(page, 'Back')).toBeVisible();
+  await expect(text(page, 'Leaking trough')).toBeVisible();
+});
+
+test('with location off, a pin placed by hand saves and shows on the map', async ({ device, farm }) => {
+  const page = await device(farm.users.staff, { permissions: [] });
+  await button(page, 'New pin').click();
+  await textbox(page, 'Note').fill('Washout');
+  await tapField(page, 'South');
+  await button(page, 'Save pin').click();
+
+  await expect(button(page, 'Washout')).toBeVisible();
+  await expect.poll(() => farm.stored('pin')).toHaveLength(1);
+  expect(contains(square(450, 300), (await farm.stored('pin'))[0].point.coordinates)).toBe(true);
 });

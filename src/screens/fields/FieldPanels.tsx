@@ -3,6 +3,7 @@ import { useSeason } from '../../hooks/useFarm';
 import { FieldRestrictionsPanel } from '../audit/FieldRestrictionsPanel';
 import { DocumentsPanel } from '../documents/DocumentsPanel';
 import { FieldEconomicsPanel } from '../economics/FieldEconomicsPanel';
+import { FieldLayersPanel } from '../layers/FieldLayersPanel';
 import { CroppingPanel } from './CroppingPanel';
 import { FieldJobs } from './FieldJobs';
 
@@ -15,6 +16,7 @@ export function FieldPanels({ field }: { field: Field }) {
       <FieldRestrictionsPanel fieldId={field.id} />
       {season && <FieldEconomicsPanel field={field} seasonId={season.id} />}
       {season && <FieldJobs field={field} season={season} />}
+      <FieldLayersPanel field={field} />
       <DocumentsPanel fieldId={field.id} />
     </>
   );

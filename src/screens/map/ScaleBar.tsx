@@ -34,13 +34,13 @@ const styles = StyleSheet.create({
   plate: {
     position: 'absolute',
     pointerEvents: 'none',
-    flexDirection: 'row',
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    gap: space.xs + 2,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingHorizontal: space.xs + 2,
+    paddingTop: 2,
+    paddingBottom: space.xs + 1,
     borderRadius: radii.sm,
     backgroundColor: mapColours.plate,
   },
-  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colours.soft },
+  bar: { height: 5, marginTop: -2, borderWidth: 1.5, borderTopWidth: 0, borderColor: colours.soft },
 });

@@ -36,6 +36,8 @@ function nameOf({ count, pins }: PinGroup, zoom: number): MapMarker[] {
   return [{ id: `${pin.id}/${pin.label}`, position, view: <FieldLabel name={pin.label} /> }];
 }
 
+const withoutCaption = (field: MapField) => ({ ...field, caption: undefined });
+
 const haloOf = ({ position, accuracyM }: Fix): MapCircle => ({
   id: 'self',
   centre: position,
@@ -69,12 +71,14 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
   const circles = useMemo(() => (self ? [...spots, haloOf(self)] : spots), [spots, self]);
   const labels = useMemo(
     () =>
-      labelsInView(fields, chosen, groups, viewport).map(({ field: { id, name, warning }, position, caption }) => ({
-        id: [id, name, caption, warning].join('/'),
-        position,
-        view: <FieldLabel name={name} caption={caption} warning={warning} />,
-      })),
-    [fields, chosen, groups, viewport],
+      labelsInView(hollow ? fields.map(withoutCaption) : fields, chosen, groups, viewport).map(
+        ({ field: { id, name, warning }, position, caption }) => ({
+          id: [id, name, caption, warning].join('/'),
+          position,
+          view: <FieldLabel name={name} caption={caption} warning={warning} />,
+        }),
+      ),
+    [fields, hollow, chosen, groups, viewport],
   );
 
   function toMarker({ id, position, count, pins: members }: PinGroup): MapMarker {

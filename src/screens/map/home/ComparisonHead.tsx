@@ -28,7 +28,6 @@ export function ComparisonHead({ comparison: { metric, rows, scale, loading }, l
   const { t } = useTranslation();
   const { can } = useFarm();
   const format = useFormat();
-  const wide = useWide();
   const chips = metricsFor(can('seeMoney')).map((each) => (
     <Chip
       key={each}
@@ -58,13 +57,7 @@ export function ComparisonHead({ comparison: { metric, rows, scale, loading }, l
         <Text colour="soft">{format.area(rows.reduce((sum, { field }) => sum + field.areaHa, 0))}</Text>
       </Row>
       <View role="radiogroup" aria-label={t('map.colourBy')}>
-        {wide ? (
-          <View style={[styles.wrapped, styles.chips]}>{chips}</View>
-        ) : (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-            {chips}
-          </ScrollView>
-        )}
+        <Line>{chips}</Line>
       </View>
       <Stack gap="sm" style={[styles.gutter, styles.legend]}>
         {layerLegend ?? metricLegend}
@@ -73,23 +66,35 @@ export function ComparisonHead({ comparison: { metric, rows, scale, loading }, l
   );
 }
 
+/** Wraps in the side panel. In the sheet it scrolls sideways, which leaves the height to the map. */
+function Line({ children }: { children: ReactNode }) {
+  if (useWide()) return <View style={[styles.wrapped, styles.line]}>{children}</View>;
+  return (
+    <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
+      {children}
+    </ScrollView>
+  );
+}
+
 function CropKey({ rows }: { rows: ComparedField[] }) {
   const { t } = useTranslation();
   const crops = [...new Map(rows.map((row) => [fold(row.crop ?? ''), row])).values()];
   return (
-    <View role="group" aria-label={t('map.legend')} style={[styles.wrapped, styles.swatches]}>
-      {crops.slice(0, MOST_SWATCHES).map(({ id, crop, colour }) => (
-        <Swatch key={id} colour={colour} label={crop ?? t('fields.noCrop')} />
-      ))}
-      {crops.length > MOST_SWATCHES && <Text kind="tiny" colour="soft">{`+${crops.length - MOST_SWATCHES}`}</Text>}
+    <View role="group" aria-label={t('map.legend')} style={styles.edgeToEdge}>
+      <Line>
+        {crops.slice(0, MOST_SWATCHES).map(({ id, crop, colour }) => (
+          <Swatch key={id} colour={colour} label={crop ?? t('fields.noCrop')} />
+        ))}
+        {crops.length > MOST_SWATCHES && <Text kind="tiny" colour="soft">{`+${crops.length - MOST_SWATCHES}`}</Text>}
+      </Line>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },
-  chips: { columnGap: space.sm, paddingHorizontal: space.lg },
+  line: { columnGap: space.sm, paddingHorizontal: space.lg },
   legend: { paddingTop: space.xs, paddingBottom: space.md },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
-  swatches: { columnGap: space.sm, rowGap: space.xs },
+  edgeToEdge: { marginHorizontal: -space.lg },
 });

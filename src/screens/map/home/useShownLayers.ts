@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { isInSeason, newestFirst } from '../../../../domain/layers/field-yield';
 import type { Layer } from '../../../../domain/records';
 import { useSeason, useTable } from '../../../hooks/useFarm';
+import { useLayerDrawing } from '../../layers/useLayerDrawing';
 
 export const allToggles = ['yield', 'sampling', 'jobs', 'observations', 'archived'] as const;
 export type Toggle = (typeof allToggles)[number];
@@ -31,5 +32,5 @@ export function useShownLayers(toggles: readonly Toggle[], fields: readonly { id
     .filter(({ kind, fieldId }) => toggles.includes(kind) && onMap.has(fieldId))
     .map(({ id }) => id)
     .join();
-  return useMemo(() => ({ layers: table.pick(ids.split(',')), images: [], dots: [], legend: null }), [table, ids]);
+  return useLayerDrawing(useMemo(() => table.pick(ids.split(',')), [table, ids]));
 }
