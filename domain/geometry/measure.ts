@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { areaHaOf, closed, mapRings, partsOf } from './boundary';
 import { isTangled } from './tangles';
 
-export const MIN_FIELD_HA = 0.01;
+const MIN_FIELD_HA = 0.01;
 
 export const tooFewPoints = () => new Refusal('boundary_too_few_points', 'A boundary needs at least 3 points.');
 

@@ -1,9 +1,10 @@
+import { PNG } from 'pngjs';
 import { addFarm } from '../../dev/demo/tools';
 import { contains } from '../../domain/geometry/boundary';
 import { button, expect, group, test, text, textbox } from '../support/browser';
 import { makeUser, square } from '../support/farm';
 import { fieldLabel, openField, tapField } from '../support/field-steps';
-import { pin } from '../support/http';
+import { item, pin, signIn } from '../support/http';
 import { addYieldLayer } from '../support/layers';
 
 const desk = { viewport: { width: 1200, height: 800 } };
@@ -115,6 +116,12 @@ test('Navigate hands over a point inside the field', async ({ device, farm }) =>
 
 test('yield maps are switched on under Map layers', async ({ backend, device, farm }) => {
   await addYieldLayer(backend, farm, farm.fieldIds[0]);
+  const uploader = await signIn(backend.url, farm.users.precision);
+  const picture = PNG.sync.write(new PNG({ width: 4, height: 4 }));
+  const { body } = await uploader.upload('/media', 'yield.png', picture, { farmId: farm.id }, 'image/png');
+  const [layer] = await farm.stored('layer');
+  const update = { entityId: layer.id, op: 'update', baseVersion: layer.version };
+  await uploader.push(item(farm.id, 'layer', { ...layer, imageKey: body.fileKey }, update));
   const page = await device(farm.users.grower);
   const pictures = page.getByRole('application').locator('img');
   await expect(fieldLabel(page, 'North')).toBeVisible();

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { POSITION_WAIT_MS, type Fix, type LocationAccess, type LocationService } from '../../../src/services/map';
 
 const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
@@ -22,6 +22,12 @@ const watchOptions = {
   trace: { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 0, timeInterval: 1000 },
 } satisfies Record<string, Location.LocationOptions>;
 
+const FRESH_MS = 10_000;
+
+/** iOS may open a watch with the last position it knew, from wherever that was. */
+const isRemembered = ({ timestamp }: Location.LocationObject) =>
+  Platform.OS === 'ios' && Date.now() - timestamp > FRESH_MS;
+
 export const location: LocationService = {
   access: async () => accessFrom(await Location.getForegroundPermissionsAsync()),
   request,
@@ -40,7 +46,7 @@ export const location: LocationService = {
     let watching = true;
     const started = Location.watchPositionAsync(
       watchOptions[purpose],
-      (position) => watching && onFix(toFix(position)),
+      (position) => watching && !isRemembered(position) && onFix(toFix(position)),
       onLost,
     ).catch(() => void onLost());
     return () => {

@@ -36,7 +36,7 @@ export const PinMark = memo(function PinMark({ colour, icon = 'location' }: { co
   return (
     <View style={styles.target}>
       <View style={[styles.disc, { backgroundColor: colour }]}>
-        <Icon name={icon} size={14} colour={colours.onDark} />
+        <Icon name={icon} size={13} colour={colours.onDark} />
       </View>
     </View>
   );
@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
   caption: { maxWidth: WIDEST_LABEL, marginTop: -2, fontFamily: fonts.regular },
   target: { minWidth: sizes.tile, height: sizes.tile, alignItems: 'center', justifyContent: 'center' },
   disc: {
-    minWidth: 28,
-    height: 28,
+    minWidth: 25,
+    height: 25,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

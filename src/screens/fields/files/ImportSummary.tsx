@@ -84,8 +84,8 @@ function Skipped({ skipped }: Pick<BoundaryPreview, 'skipped'>) {
   return (
     <Notice title={t('fields.import.skipped', { count: skipped.length })}>
       {Array.from(causes.values(), ({ code, reason, params }) => {
-        const names = skipped.filter((shape) => shape.code === code).map((shape) => shape.name);
-        const listed = names.slice(0, MOST_NAMED).join(', ') + (names.length > MOST_NAMED ? '…' : '');
+        const names = [...new Set(skipped.filter((shape) => shape.code === code).map((shape) => shape.name))];
+        const listed = names.slice(0, MOST_NAMED).join(' · ') + (names.length > MOST_NAMED ? '…' : '');
         return (
           <Text key={code} kind="small">
             {`${listed}: ${explainProblem({ code, message: reason, params })}`}

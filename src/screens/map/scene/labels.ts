@@ -17,9 +17,9 @@ const MOST_LABELS = 60;
 const SMALLEST_LABELLED = 44;
 const LETTER_WIDTH = 6.6;
 const LINE_HEIGHT = 15;
-const PIN_RADIUS = 13;
+const PIN_RADIUS = 11;
 /** How far down or up, in points, a label may move to get out of the way. */
-const NUDGES = [0, 10, 20, -16];
+const NUDGES = { withCaption: [0, 8], nameOnly: [0, 8, 18, -16] };
 export const WIDEST_LABEL = 132;
 
 interface PlacedLabel {
@@ -38,7 +38,7 @@ function boxAround([x, y]: Position, lines: string[]): Bounds {
 function place(field: MapField, { region, zoom }: Viewport, taken: Bounds[]): PlacedLabel | undefined {
   const [x, y] = toScreen(pointInside(field.boundary), zoom);
   for (const caption of new Set([field.caption, undefined])) {
-    for (const nudge of NUDGES) {
+    for (const nudge of caption ? NUDGES.withCaption : NUDGES.nameOnly) {
       const box = boxAround([x, y + nudge], [field.name ?? '', ...(caption ? [caption] : [])]);
       const position = fromScreen([x, y + nudge], zoom);
       if (!diagonalOf(box).every((corner) => within(region, fromScreen(corner, zoom)))) continue;

@@ -11,8 +11,8 @@ import type { MapDot, MapField } from './types';
 const MARGIN = 0.5;
 /** A field narrower than this many points would be lost to the eye, and is drawn as a dot. */
 const SMALLEST_FIELD = 5;
-const DOT_RADIUS = 7;
-const SPECK_RADIUS = 4;
+/** A dot's radius in points, which grows as the map is zoomed in. */
+const dotRadiusAt = (zoom: number) => Math.min(Math.max((zoom - 11) * 2, 4), 8);
 
 /** The width and height of a boundary on screen. */
 export function sizeOnScreen(boundary: Boundary, zoom: number) {
@@ -89,7 +89,8 @@ export function shapesInView(shapes: readonly MapShape[], { region, zoom }: View
 }
 
 /** The dots near the view, less those that another would hide. */
-export function dotsInView(dots: readonly MapDot[], { region, zoom }: Viewport, radius = DOT_RADIUS): MapCircle[] {
+export function dotsInView(dots: readonly MapDot[], { region, zoom }: Viewport): MapCircle[] {
+  const radius = dotRadiusAt(zoom);
   const near = grown(region, MARGIN);
   const byCell = new Map<string, MapDot>();
   for (const dot of dots) {
@@ -112,5 +113,4 @@ export const specksInView = (fields: readonly MapField[], viewport: Viewport) =>
       .filter(({ boundary }) => isSpeck(boundary, viewport.zoom))
       .map(({ id, boundary, colour = mapColours.field }) => ({ id, position: middleOf(boundary), colour })),
     viewport,
-    SPECK_RADIUS,
   );

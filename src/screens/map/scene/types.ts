@@ -24,7 +24,7 @@ export interface MapPin {
   icon?: IconName;
 }
 
-/** A spot of colour that keeps its size on screen, such as a soil sample. */
+/** A spot of colour that can be seen at any zoom, such as a soil sample. */
 export interface MapDot {
   id: string;
   position: Position;
