@@ -108,6 +108,11 @@ test('a table reads the same with titles, a units row, semicolons and decimal co
   near(await meanOf(csvOf(table, ';')), 3.25);
 });
 
+test('a unit written in the cells becomes the unit of the column', async () => {
+  const [column] = (await preview('lon,lat,P\n1,2,12 ppm\n1,3,<2\n1,4,18 ppm')).columns;
+  assert.deepEqual([column.name, column.unit, column.count, column.mean], ['P (ppm)', 'ppm', 2, 15]);
+});
+
 test('several projected shapefiles in one zip are read as one harvest', async () => {
   const prj = '+proj=utm +zone=55 +south +datum=WGS84';
   const part = (name, boundary) => {

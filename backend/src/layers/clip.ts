@@ -1,9 +1,9 @@
 import { contains, overlaps, type Bounds } from '../../../domain/geometry/boundary';
-import { cellAt, frameOver, maskOf } from '../../../domain/layers/grid';
+import { frameOver, maskOf } from '../../../domain/layers/grid';
 import { layerLimits } from '../../../domain/layers/import';
 import type { Boundary } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
-import { rowsWhere, type Places } from './points';
+import { cellsOf, rowsWhere, type Places } from './points';
 
 const MASK_METRES = 0.5;
 const MASK_CELLS = 2_000_000;
@@ -12,13 +12,15 @@ const MASK_CELLS = 2_000_000;
 export function rowsInside(boundary: Boundary, { longitudes, latitudes }: Places, bbox: Bounds): Uint32Array {
   const frame = frameOver(boundary, MASK_METRES, MASK_CELLS);
   if (!overlaps(frame.bounds, bbox)) return new Uint32Array();
-  const mask = longitudes.length > layerLimits.samples && maskOf(frame, boundary);
-  return rowsWhere(longitudes.length, (row) => {
-    const longitude = longitudes[row] ?? NaN;
-    const latitude = latitudes[row] ?? NaN;
-    const cell = cellAt(frame, longitude, latitude);
-    return cell >= 0 && (mask ? mask[cell] === 1 : contains(boundary, [longitude, latitude]));
-  });
+  const cells = cellsOf(frame, { longitudes, latitudes });
+  if (cells.length <= layerLimits.samples) {
+    return rowsWhere(
+      cells.length,
+      (row) => cells[row] !== -1 && contains(boundary, [longitudes[row] ?? 0, latitudes[row] ?? 0]),
+    );
+  }
+  const mask = maskOf(frame, boundary);
+  return rowsWhere(cells.length, (row) => cells[row] !== -1 && mask[cells[row] ?? 0] === 1);
 }
 
 export function notOverFarm([west, south, east, north]: Bounds) {

@@ -1,3 +1,4 @@
+import { cellAt, type Frame } from '../../../domain/layers/grid';
 import { layerLimits } from '../../../domain/layers/import';
 import { Refusal } from '../../../domain/refusal';
 
@@ -43,8 +44,15 @@ export const noPositions = () =>
 
 export function pick(values: Float64Array, rows: Uint32Array): Float64Array {
   const picked = new Float64Array(rows.length);
-  for (let at = 0; at < rows.length; at++) picked[at] = values[rows[at] ?? 0] ?? NaN;
+  for (let at = 0; at < rows.length; at++) picked[at] = values[rows[at] ?? 0] ?? 0;
   return picked;
+}
+
+/** Multiplies in place, by one factor or by one for each row. */
+export function multiply(values: Float64Array, by: number | Float64Array): Float64Array {
+  for (let row = 0; row < values.length; row++)
+    values[row] = (values[row] ?? 0) * (typeof by === 'number' ? by : (by[row] ?? 0));
+  return values;
 }
 
 export const pickPlaces = (places: Places, rows: Uint32Array): Places => ({
@@ -71,9 +79,12 @@ export function joined(parts: Float64Array[]): Float64Array {
 }
 
 export function summarise(values: Float64Array) {
-  let [count, sum, min, max] = [0, 0, Infinity, -Infinity];
+  let count = 0;
+  let sum = 0;
+  let min = Infinity;
+  let max = -Infinity;
   for (let row = 0; row < values.length; row++) {
-    const value = values[row] ?? NaN;
+    const value = values[row] ?? 0;
     if (!Number.isFinite(value)) continue;
     count++;
     sum += value;
@@ -81,4 +92,11 @@ export function summarise(values: Float64Array) {
     if (value > max) max = value;
   }
   return { count, min, mean: sum / count, max };
+}
+
+/** The cell of each point, or -1 for one outside the frame. */
+export function cellsOf(frame: Frame, { longitudes, latitudes }: Places): Int32Array {
+  const cells = new Int32Array(longitudes.length);
+  for (let row = 0; row < cells.length; row++) cells[row] = cellAt(frame, longitudes[row] ?? 0, latitudes[row] ?? 0);
+  return cells;
 }

@@ -1,7 +1,6 @@
 import { frameOver } from '../../../../domain/layers/grid';
 import type { Boundary } from '../../../../domain/records/parts';
-import type { Places } from '../points';
-import { cellsOf } from './cells';
+import { cellsOf, type Places } from '../points';
 
 /** Wide enough to take in several passes, so that one bad pass cannot vouch for itself. */
 const BLOCK_METRES = 40;
@@ -18,7 +17,7 @@ function fencesOf(values: Float32Array): [low: number, high: number] {
 }
 
 /** The positive values, ordered by block, and where each block's run ends. */
-function groupByBlock(values: Float64Array, blocks: Uint32Array, blockCount: number) {
+function groupByBlock(values: Float64Array, blocks: Int32Array, blockCount: number) {
   const ends = new Uint32Array(blockCount + 1);
   for (let row = 0; row < values.length; row++) {
     const next = (blocks[row] ?? 0) + 1;
@@ -55,7 +54,7 @@ export function cleanYield(boundary: Boundary, places: Places, values: Float64Ar
 
   let kept = 0;
   for (let row = 0; row < values.length; row++) {
-    const value = values[row] ?? NaN;
+    const value = values[row] ?? 0;
     const fence = fences[blocks[row] ?? 0] ?? wholeField;
     if (value > 0 && value >= fence[0] && value <= fence[1]) kept++;
     else values[row] = NaN;

@@ -1,8 +1,7 @@
 import { asStored } from '../../../../domain/layers/file';
 import { frameOver, maskOf, spanInMetres, type Frame, type Grid } from '../../../../domain/layers/grid';
 import type { Boundary } from '../../../../domain/records/parts';
-import { summarise, type Places } from '../points';
-import { cellsOf } from './cells';
+import { cellsOf, summarise, type Places } from '../points';
 
 const CELL_METRES = 5;
 const MAX_CELLS = 100_000;
@@ -12,7 +11,7 @@ function spacingOf(boundary: Boundary, places: Places): number {
   const count = places.longitudes.length;
   const coarse = frameOver(boundary, CELL_METRES, Math.ceil(count / 8));
   const visited = new Uint8Array(coarse.columns * coarse.rows);
-  for (const cell of cellsOf(coarse, places)) visited[cell] = 1;
+  cellsOf(coarse, places).forEach((cell) => (visited[cell] = 1));
   const [width, height] = spanInMetres(coarse.bounds);
   return Math.sqrt((width * height * visited.reduce((sum, one) => sum + one, 0)) / visited.length / count);
 }
@@ -47,8 +46,8 @@ export function gridPoints(boundary: Boundary, places: Places, values: Float64Ar
   const cells = cellsOf(frame, places);
   for (let row = 0; row < cells.length; row++) {
     const cell = cells[row] ?? 0;
-    const weight = ground?.[row] ?? 1;
-    const weighted = (values[row] ?? NaN) * weight;
+    const weight = ground ? (ground[row] ?? 0) : 1;
+    const weighted = (values[row] ?? 0) * weight;
     if (!(weighted > 0)) continue;
     sums[cell] = (sums[cell] ?? 0) + weighted;
     weights[cell] = (weights[cell] ?? 0) + weight;
@@ -58,7 +57,9 @@ export function gridPoints(boundary: Boundary, places: Places, values: Float64Ar
 
   const [nearSums, nearWeights] = [spread(sums, frame), spread(weights, frame)];
   const grid: Grid = { ...frame, values: new Float32Array(mask.length).fill(NaN) };
-  let [inField, mapped, total] = [0, 0, 0];
+  let inField = 0;
+  let mapped = 0;
+  let total = 0;
   for (let cell = 0; cell < mask.length; cell++) {
     if (!mask[cell]) continue;
     inField++;

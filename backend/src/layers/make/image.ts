@@ -31,10 +31,10 @@ export function paintGrid({ bounds, columns, rows, values }: Grid, boundary: Bou
   let pixel = -1;
   for (const y of blendsAlong(rows, zoom)) {
     for (const x of across) {
-      const own = values[y.own * columns + x.own] ?? NaN;
+      const own = values[y.own * columns + x.own] ?? 0;
       if (!inside[++pixel] || Number.isNaN(own)) continue;
-      const sideways = ((values[y.own * columns + x.other] ?? NaN) - own) * x.pull || 0;
-      const upright = ((values[y.other * columns + x.own] ?? NaN) - own) * y.pull || 0;
+      const sideways = ((values[y.own * columns + x.other] ?? 0) - own) * x.pull || 0;
+      const upright = ((values[y.other * columns + x.own] ?? 0) - own) * y.pull || 0;
       const share = Math.min(1, Math.max(0, shareOf(own + sideways + upright, low, high)));
       pixels[pixel] = palette[Math.round(share * (SHADES - 1))] ?? 0;
     }

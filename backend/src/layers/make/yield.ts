@@ -5,7 +5,7 @@ import { bushelOf } from '../../../../domain/money/yield';
 import { Refusal } from '../../../../domain/refusal';
 import { cropIn } from '../../../../domain/seasons';
 import { columnsFor, type Role } from '../headings';
-import { pick, pickPlaces, summarise } from '../points';
+import { multiply, pick, pickPlaces, summarise } from '../points';
 import type { Spool } from '../spool';
 import { cleanYield } from './clean';
 import { gridPoints } from './gridding';
@@ -48,7 +48,7 @@ export async function yieldMaker(spool: Spool, choice: LayerChoice): Promise<Lay
   };
   const moisture = (choice.wet ?? asYield.wet) ? await optional('moisture', filled) : undefined;
   const [distance, swath] = await Promise.all([optional('distance', complete), optional('swath', complete)]);
-  const ground = swath && distance?.map((length, row) => length * (swath[row] ?? NaN));
+  const ground = swath && distance && multiply(distance, swath);
 
   return (field, rows) => {
     const crop = choice.crop?.trim() || (choice.seasonId ? cropIn(field, choice.seasonId) : null);
@@ -59,7 +59,7 @@ export async function yieldMaker(spool: Spool, choice: LayerChoice): Promise<Lay
       throw new Refusal('layer_needs_crop', message, { field: field.name });
     }
     const places = pickPlaces(spool, rows);
-    const values = pick(given, rows).map((value) => value * scale);
+    const values = multiply(pick(given, rows), scale);
     const dried = bushel && moisture && dry(values, pick(moisture, rows), bushel.moisturePercent);
     const removed = cleanYield(field.boundary, places, values);
     const { grid, mean, coverage } = gridPoints(field.boundary, places, values, ground && pick(ground, rows));

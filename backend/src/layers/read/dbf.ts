@@ -9,6 +9,8 @@ const MINUS = 0x2d;
 const POINT = 0x2e;
 const ZERO = 0x30;
 const TEXT_SAMPLE = 200;
+/** Few enough rows to stay in the processor's cache while each of their fields is read. */
+const BLOCK_ROWS = 256;
 const powersOfTen = Float64Array.from({ length: 256 }, (_, power) => Number(`1e${power}`));
 
 interface DbfField {
@@ -17,38 +19,46 @@ interface DbfField {
   /** Where the field begins in the first row. */
   start: number;
   width: number;
+  values: Float64Array;
 }
 
-/** A plain decimal, read straight from its bytes: making a string of each of millions would take most of an import. */
-function plainNumber(bytes: Uint8Array, start: number, end: number): number | undefined {
-  let at = start;
-  while (at < end && bytes[at] === SPACE) at++;
-  if (at === end || bytes[at] === STAR) return NaN;
-  const sign = bytes[at] === MINUS ? -1 : 1;
-  if (sign < 0) at++;
-  const first = at;
-  let digits = 0;
-  let point = -1;
-  for (; at < end; at++) {
-    const byte = bytes[at] ?? 0;
-    if (byte >= ZERO && byte <= ZERO + 9) digits = digits * 10 + (byte - ZERO);
-    else if (byte === POINT && point < 0) point = at;
-    else return undefined;
+/**
+ * Reads a field's plain decimals straight from their bytes, since making a string of each of millions
+ * would take most of an import. It stops at the first row that holds anything else, and gives that row.
+ */
+function readPlain(bytes: Uint8Array, { start, width, values }: DbfField, rowBytes: number, from: number, to: number) {
+  for (let row = from; row < to; row++) {
+    let at = start + row * rowBytes;
+    const end = at + width;
+    while (at < end && bytes[at] === SPACE) at++;
+    if (at < end && bytes[at] === STAR) at = end;
+    const negative = at < end && bytes[at] === MINUS;
+    if (negative) at++;
+    const length = end - at;
+    let digits = 0;
+    let decimals = -1;
+    for (; at < end; at++) {
+      const digit = (bytes[at] ?? 0) - ZERO;
+      if (digit >= 0 && digit <= 9) digits = digits * 10 + digit;
+      else if (digit === POINT - ZERO && decimals < 0) decimals = end - at - 1;
+      else return row;
+    }
+    const size = length > (decimals < 0 ? 0 : 1) ? digits / (powersOfTen[Math.max(0, decimals)] ?? NaN) : NaN;
+    values[row] = negative ? -size : size;
   }
-  if (end - first === (point < 0 ? 0 : 1)) return NaN;
-  return (sign * digits) / (point < 0 ? 1 : (powersOfTen[end - point - 1] ?? NaN));
+  return to;
 }
 
 /** Reads a shapefile's table into columns. It throws a RangeError if the table is cut short. */
 export function readDbf(dbf: Buffer, codePage = '') {
   const [count, firstRow, rowBytes] = [dbf.readUInt32LE(4), dbf.readUInt16LE(8), dbf.readUInt16LE(10)];
   const encoding = /utf-?8|65001/i.test(codePage) ? 'utf8' : 'latin1';
-  const fields: DbfField[] = [];
+  const layout: Omit<DbfField, 'values'>[] = [];
   let rowEnd = firstRow + 1;
   for (let at = 32; at + 32 <= firstRow && dbf.readUInt8(at) !== 0x0d; at += 32) {
     const [name] = dbf.toString(encoding, at, at + 11).split('\0');
     const width = dbf.readUInt8(at + 16);
-    fields.push({
+    layout.push({
       name: textOf(name),
       numeric: /[NF]/.test(dbf.toString('latin1', at + 11, at + 12)),
       start: rowEnd,
@@ -57,36 +67,40 @@ export function readDbf(dbf: Buffer, codePage = '') {
     rowEnd += width;
   }
   if (rowEnd - firstRow > rowBytes || firstRow + count * rowBytes > dbf.length) throw new RangeError('Short table');
-  checkSize(count, fields.length);
+  checkSize(count, layout.length);
+  const fields = layout.map((field): DbfField => ({ values: new Float64Array(count), ...field }));
 
   const textIn = ({ start, width }: DbfField, row: number) =>
     textOf(dbf.toString(encoding, start + row * rowBytes, start + row * rowBytes + width));
 
-  function numbersIn(field: DbfField): Float64Array {
-    const values = new Float64Array(count);
-    let mark: DecimalMark = '.';
-    if (!field.numeric) {
-      // Laboratories' results are often joined to the points as text.
-      const size = Math.min(count, TEXT_SAMPLE);
-      const sample = Array.from({ length: size }, (_, at) => textIn(field, Math.floor((at * count) / size)));
-      mark = decimalMarkOf(sample) ?? (sample.some((text) => text.includes(',')) ? null : '.');
-      if (sample.every((text) => Number.isNaN(numberIn(text, mark)))) return values.fill(NaN);
-    }
-    for (let row = 0, at = field.start; row < count; row++, at += rowBytes) {
-      values[row] = (mark === '.' ? plainNumber(dbf, at, at + field.width) : undefined) ?? slowly(field, row, mark);
-    }
-    return values;
+  /** A field's decimal mark, or undefined if it holds no numbers. Laboratories' results are often joined on as text. */
+  function markOf(field: DbfField): DecimalMark | undefined {
+    if (field.numeric) return '.';
+    const size = Math.min(count, TEXT_SAMPLE);
+    const sample = Array.from({ length: size }, (_, at) => textIn(field, Math.floor((at * count) / size)));
+    const mark = decimalMarkOf(sample) ?? (sample.some((text) => text.includes(',')) ? null : '.');
+    return sample.some((text) => !Number.isNaN(numberIn(text, mark))) ? mark : undefined;
   }
 
-  function slowly(field: DbfField, row: number, mark: DecimalMark) {
-    const text = textIn(field, row);
-    // A numeric field never groups thousands, so a comma in one is a decimal mark.
-    return numberIn(field.numeric ? text.replace(',', '.') : text, mark);
+  function readRows(field: DbfField, mark: DecimalMark | undefined, from: number, to: number) {
+    if (mark === undefined) return void field.values.fill(NaN, from, to);
+    for (let row = from; row < to; row++) {
+      if (mark === '.') row = readPlain(dbf, field, rowBytes, row, to);
+      if (row === to) break;
+      // A numeric field never groups thousands, so a comma in one is a decimal mark.
+      const text = textIn(field, row);
+      field.values[row] = numberIn(field.numeric ? text.replace(',', '.') : text, mark);
+    }
+  }
+
+  const marks = fields.map(markOf);
+  for (let from = 0; from < count; from += BLOCK_ROWS) {
+    fields.forEach((field, index) => readRows(field, marks[index], from, Math.min(count, from + BLOCK_ROWS)));
   }
 
   return {
     count,
-    columns: fields.map((field) => ({ name: field.name, values: numbersIn(field) })),
+    columns: fields,
     isDeleted: (row: number) => dbf[firstRow + row * rowBytes] === STAR,
     textAt(column: string, row: number) {
       const field = fields.find(({ name }) => name === column);

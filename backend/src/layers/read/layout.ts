@@ -38,13 +38,6 @@ function withUnits(headings: string[], beneath: string[]): string[] | undefined 
   });
 }
 
-/** The unit that follows every number of a column, as in `12 ppm`, or ''. */
-export function unitInCells(cells: (Cell | undefined)[]): string {
-  const units = cells.map((cell) => /^-?[\d.,]+ ?(.{0,12})$/.exec(textOf(cell))?.[1]);
-  const [unit, another] = new Set(units.filter((each) => each !== undefined));
-  return unit && another === undefined && /^[\p{L}%]/u.test(unit) ? splitHeading(`value (${unit})`).unit : '';
-}
-
 export function findLayout(opening: Cell[][]): Layout {
   const width = Math.max(0, ...opening.map((cells) => cells.length));
   checkSize(1, width);

@@ -1,10 +1,10 @@
 import { layerLimits } from '../../../../domain/layers/import';
 import { Refusal } from '../../../../domain/refusal';
-import { decimalMarkOf, numberIn } from '../../tables/numbers';
+import { decimalMarkOf } from '../../tables/numbers';
 import { eachRow, textOf, type Cell } from '../../tables/read';
-import { splitHeading } from '../headings';
 import { checkSize, type PointFile } from '../points';
-import { findLayout, unitInCells } from './layout';
+import { columnReader } from './cells';
+import { findLayout } from './layout';
 import { placesFromWkt } from './wkt';
 
 type Row = [cells: Cell[], rowNumber: number];
@@ -17,11 +17,15 @@ function gatherer(opening: Row[]) {
   const { headings, firstRow, place } = findLayout(opening.map(([cells]) => cells));
   const sample = opening.slice(firstRow).map(([cells]) => cells);
   const fileMark = decimalMarkOf('x' in place ? sample.map((cells) => cells[place.x]) : sample.flat());
-  const marks = headings.map((_, column) => decimalMarkOf(sample.map((cells) => cells[column])) ?? fileMark);
-  const units = headings.map((_, column) => unitInCells(sample.map((cells) => cells[column])));
-  const names = headings.map((name, column) =>
-    units[column] && !splitHeading(name).unit ? `${name} (${units[column]})` : name,
+  const found = headings.map((heading, column) =>
+    columnReader(
+      heading,
+      sample.map((cells) => cells[column] ?? ''),
+      fileMark,
+    ),
   );
+  const names = found.map(({ name }) => name);
+  const readers = found.map(({ read }) => read);
   const written: Cell[][] = [];
   const geometries: string[] = [];
   let capacity = 4096;
@@ -44,9 +48,7 @@ function gatherer(opening: Row[]) {
     }
     for (let column = 0; column < columns.length; column++) {
       const values = columns[column];
-      const unit = units[column];
-      const cell = unit ? textOf(cells[column]).replace(unit, '') : (cells[column] ?? '');
-      if (values) values[count] = numberIn(cell, marks[column] ?? null);
+      if (values) values[count] = readers[column]?.(cells[column] ?? '') ?? NaN;
     }
     if ('wkt' in place) geometries.push(textOf(cells[place.wkt]));
     if (count++ < layerLimits.samples) written.push(cells);

@@ -1,0 +1,29 @@
+import { decimalMarkOf, numberIn, type DecimalMark } from '../../tables/numbers';
+import { textOf, type Cell } from '../../tables/read';
+import { splitHeading } from '../headings';
+
+/** The unit that follows every number of a column, as in `12 ppm`, or ''. */
+function unitInCells(cells: Cell[]): string {
+  const units = cells.map((cell) => /^-?[\d.,]+ ?(.{0,12})$/.exec(textOf(cell))?.[1]);
+  const [unit, another] = new Set(units.filter((each) => each !== undefined));
+  return unit && another === undefined && /^[\p{L}%]/u.test(unit) ? splitHeading(`value (${unit})`).unit : '';
+}
+
+const isDateOrTime = (cell: Cell) => /^\d+[-/:]\d+[-/:]\d/.test(textOf(cell));
+
+/** A column's name, and how to read its cells as numbers, going by its first cells. */
+export function columnReader(heading: string, sample: Cell[], fileMark: DecimalMark) {
+  const mark = decimalMarkOf(sample) ?? fileMark;
+  const unit = unitInCells(sample);
+  const isClock = sample.length > 0 && sample.every(isDateOrTime);
+  // Most of a monitor's columns repeat the row before.
+  const last = { cell: '' as Cell, value: NaN };
+  return {
+    name: unit && !splitHeading(heading).unit ? `${heading} (${unit})` : heading,
+    read(cell: Cell): number {
+      if (isClock || cell === last.cell) return last.value;
+      last.cell = cell;
+      return (last.value = numberIn(unit ? textOf(cell).replace(unit, '') : cell, mark));
+    },
+  };
+}
