@@ -14,7 +14,7 @@ export const products = {
   },
   insecticide: { name: 'Aphistop WG', activeIngredient: 'Myzicarb 500 g/kg', unit: 'g/ha', labelMinRate: 150, labelMaxRate: 300, costPerUnit: 62, costUnit: 'kg', registrationNumber: 'DEMO-1004', modeOfAction: 'I1A', reentryHours: 24 },
   wetter: { name: 'Leafgrip Wetter', activeIngredient: 'Non-ionic surfactant', unit: '% v/v', labelMinRate: 0.1, labelMaxRate: 0.5, costPerUnit: 6.5, costUnit: 'L', reentryHours: 0 },
-  nitrogen: { name: 'Greenlift 46', activeIngredient: 'Nitrogen 46%', unit: 'kg/ha', costPerUnit: 720, costUnit: 't' },
-  starter: { name: 'Rootstart 10-22', activeIngredient: 'Nitrogen 10%, phosphorus 22%', unit: 'kg/ha', costPerUnit: 1050, costUnit: 't' },
-  seed: { name: 'Goldtassel 108 seed corn', unit: 'seeds/ha', seedsPerBag: 80_000, costPerUnit: 410, costUnit: 'bags' },
+  nitrogen: { name: 'Greenlift 46', activeIngredient: 'Nitrogen 46%', unit: 'kg/ha', reentryHours: 0, costPerUnit: 720, costUnit: 't' },
+  starter: { name: 'Rootstart 10-22', activeIngredient: 'Nitrogen 10%, phosphorus 22%', unit: 'kg/ha', reentryHours: 0, costPerUnit: 1050, costUnit: 't' },
+  seed: { name: 'Goldtassel 108 seed corn', unit: 'seeds/ha', seedsPerBag: 80_000, reentryHours: 0, costPerUnit: 410, costUnit: 'bags' },
 } satisfies Record<string, Partial<Payload<'product'>>>;

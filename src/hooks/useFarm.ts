@@ -20,6 +20,8 @@ export interface OpenFarm {
   history: Promise<unknown>;
   can(ability: Ability): boolean;
   save<E extends Entity>(entity: E, draft: Draft<E>, onRival?: OutboxItem['onRival']): Promise<RecordOf<E>>;
+  /** Saves many records with one redraw and one sync. */
+  saveAll<E extends Entity>(entity: E, drafts: Draft<E>[]): Promise<unknown>;
   remove(entity: Entity, id: string): Promise<void>;
 }
 

@@ -39,6 +39,7 @@ export function FarmRoot({ farmId }: { farmId: string }) {
       actor: actorOf(user, role),
       can: (ability) => can(role, ability),
       save: (entity, draft, onRival) => editor.save(farm.id, entity, draft, onRival),
+      saveAll: (entity, drafts) => editor.saveAll(farm.id, entity, drafts),
       remove: (entity, id) => editor.remove(farm.id, entity, id),
     };
   }, [view, history, farm, role, user, editor]);

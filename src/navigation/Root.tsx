@@ -8,6 +8,7 @@ import { SessionContext, useProfile, useUser } from '../hooks/useSession';
 import { useSyncSchedule } from '../hooks/useSyncSchedule';
 import { i18n, localeFor } from '../i18n';
 import { useInvitationLink } from '../screens/account/invitation-link';
+import { useLayersOffline } from '../screens/layers/useLayersOffline';
 import { useOfflineCopies } from '../screens/library/useOfflineCopies';
 import { useNotifications } from '../screens/notifications/useNotifications';
 import { useControllerFilesOffline } from '../screens/precision/useControllerFilesOffline';
@@ -42,6 +43,7 @@ function SignedIn() {
   useNotifications();
   useInvitationLink();
   useOfflineCopies();
+  useLayersOffline();
   useControllerFilesOffline();
   usePhotosOffline();
   return farmId ? <FarmRoot key={farmId} farmId={farmId} /> : <Navigator screens={accountScreens} first="Farms" />;

@@ -50,6 +50,15 @@ export class Editor {
     });
   }
 
+  /** Many saves, with one redraw and one sync. It stops at the first that fails, and those before it stand. */
+  saveAll<E extends Entity>(farmId: string, entity: E, drafts: Draft<E>[]): Promise<void> {
+    return this.workspace
+      .batch(async () => {
+        for (const draft of drafts) await this.save(farmId, entity, draft);
+      })
+      .finally(this.onQueued);
+  }
+
   remove(farmId: string, entity: Entity, entityId: string): Promise<void> {
     return this.inTurn(async () => {
       const context = this.contextFor(await this.workspace.load(farmId), entity, entityId);
@@ -138,7 +147,7 @@ export class Editor {
       savedAt: new Date().toISOString(),
       ...basis,
     });
-    this.onQueued();
+    if (!this.workspace.inBatch) this.onQueued();
   }
 
   private async drop(entries: OutboxEntry[]) {

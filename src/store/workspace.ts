@@ -30,6 +30,7 @@ export class Workspace {
   readonly state: StoreApi<WorkspaceState>;
   private readonly views = new Map<string, FarmView>();
   private readonly loading = new Map<string, Promise<FarmView>>();
+  private batches = 0;
 
   private constructor(
     readonly shelf: Shelf,
@@ -106,7 +107,22 @@ export class Workspace {
     const entry = await this.outbox.add(item);
     if (item.replaces) return this.showOutbox([item]);
     this.views.get(item.farmId)?.layOver(entry);
-    this.state.setState({ outbox: this.outbox.entries });
+    if (!this.inBatch) this.state.setState({ outbox: this.outbox.entries });
+  }
+
+  get inBatch() {
+    return this.batches > 0;
+  }
+
+  /** Redraws once, after all of the saves that `work` makes. */
+  async batch(work: () => Promise<void>) {
+    this.batches += 1;
+    try {
+      await work();
+    } finally {
+      this.batches -= 1;
+      this.showOutbox([]);
+    }
   }
 
   /** Redraws whatever these items touch, after their place in the outbox has changed. */

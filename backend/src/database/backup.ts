@@ -14,10 +14,16 @@ const run = (tool: string, args: string[]) =>
     throw new Error(stderr?.trim() || `${tool} could not be run (${code})`);
   });
 
+const scratchFolders = ['partial', 'imports'];
+
 /** Stored files never change, so those already at the destination are skipped. */
 async function copyMedia(from: string, to: string) {
   await mkdir(from, { recursive: true });
-  await cp(from, to, { recursive: true, force: false, filter: (source) => path.basename(source) !== 'partial' });
+  await cp(from, to, {
+    recursive: true,
+    force: false,
+    filter: (source) => !scratchFolders.includes(path.relative(from, source)),
+  });
 }
 
 /** Safe while the backend runs: the dump is one snapshot, and every file that it names is copied after it. */
