@@ -86,7 +86,7 @@ CREATE TABLE records (
   open boolean NOT NULL DEFAULT false,
   data json NOT NULL,
   PRIMARY KEY (id, space_id)
-);
+) WITH (toast_tuple_target = 8160); -- By default a typical job is just large enough to be compressed on every write.
 CREATE INDEX ON records (space_id, stamp);
 CREATE INDEX ON records (space_id, chain_id) WHERE open;
 CREATE INDEX ON records USING gin (tags) WITH (fastupdate = off);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -48,7 +49,12 @@ export async function createBackend(parts: Parts) {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   await app.register(multipart, { limits: { fileSize: limits.uploadBytes, files: 1, fields: 20 } });
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await app.register(swagger, {

@@ -3,8 +3,10 @@ import type { ChangesPage, RecordBatch } from './protocol';
 
 /** How far a farm has been pulled. */
 export interface Mark extends Omit<ChangesPage, keyof RecordBatch> {
-  /** During a first pull: the farm's clock when it began. Only jobs unchanged since then count as history. */
+  /** While history is still to come: the farm's clock when the first pull began. */
   historyBefore?: string;
+  /** How far the history has been pulled. */
+  historySince?: string;
 }
 
 /**
@@ -16,7 +18,7 @@ export interface PageText {
   deleted: RecordBatch['deleted'];
   /** A JSON array for each kind of record on the page. */
   lists: [Entity, string][];
-  /** A JSON array of jobs whose whole chain is closed, or empty. No earlier page mentions them. */
+  /** A JSON array of closed jobs, or empty. Where a list or a deletion names the same job, that is as new or newer. */
   history: string;
 }
 

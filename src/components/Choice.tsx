@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { boxStyles, Labelled, type LabelledProps } from './Labelled';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { SearchBox } from './TextBox';
 
 export interface Option<T> {
   value: T;
@@ -49,15 +50,13 @@ export function Choice<T extends string>({ options, value, onChange, placeholder
           }}
           search={searchable ?? options.length > LONG_LIST}
           searchQuery={(query, words) => matcher(query)(words)}
-          searchPlaceholder={t('common.search')}
-          searchPlaceholderTextColor={colours.muted}
+          renderInputSearch={(search) => <Search onSearch={search} />}
           placeholder={placeholder ?? t('common.choose')}
           autoScroll={false}
           fontFamily={fonts.regular}
           activeColor={colours.primaryLight}
           style={[boxStyles.box, styles.box, !!labelled.error && boxStyles.wrong]}
           containerStyle={styles.list}
-          inputSearchStyle={styles.search}
           selectedTextStyle={styles.value}
           selectedTextProps={{ numberOfLines: 1 }}
           placeholderStyle={[styles.value, styles.placeholder]}
@@ -70,7 +69,7 @@ export function Choice<T extends string>({ options, value, onChange, placeholder
             ),
           }}
           renderItem={(option: Option<T>) => (
-            <Row role="option" aria-selected={option.value === value} style={styles.option}>
+            <Row style={styles.option}>
               <Stack fill gap="none">
                 <Text>{option.label}</Text>
                 {!!option.detail && (
@@ -87,6 +86,23 @@ export function Choice<T extends string>({ options, value, onChange, placeholder
   );
 }
 
+function Search({ onSearch }: { onSearch(query: string): void }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <Stack style={styles.search}>
+      <SearchBox
+        label={t('common.search')}
+        value={query}
+        onChange={(typed) => {
+          setQuery(typed);
+          onSearch(typed);
+        }}
+      />
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
   box: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', paddingHorizontal: space.md },
   list: {
@@ -96,7 +112,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadows.mid,
   },
-  search: { height: sizes.touch, borderRadius: radii.sm, borderColor: colours.borderStrong, color: colours.text },
+  search: { padding: space.sm },
   value: { ...typeScale.body, color: colours.text, paddingVertical: space.md + 1 },
   placeholder: { color: colours.muted },
   option: { minHeight: sizes.touch, paddingHorizontal: space.md, paddingVertical: space.sm },

@@ -26,7 +26,7 @@ export function FarmRoot({ farmId }: { farmId: string }) {
   }, [workspace, farmId, view, crash]);
 
   const history = useMemo(
-    () => (view && whole ? workspace.load(farmId) : Promise.resolve()),
+    () => (view && whole ? workspace.whenComplete(farmId) : Promise.resolve()),
     [workspace, farmId, view, whole],
   );
 

@@ -34,7 +34,13 @@ export function HomeTabs() {
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: colours.primary,
         tabBarInactiveTintColor: colours.muted,
-        tabBarLabelStyle: { ...typeScale.tiny, fontWeight: 'normal' },
+        tabBarLabelStyle: {
+          ...typeScale.tiny,
+          fontWeight: 'normal',
+          letterSpacing: -0.3,
+          marginHorizontal: -space.xs,
+          maxWidth: '120%',
+        },
         tabBarStyle: { height: sizes.touch + space.md + bottom, borderTopWidth: 2 },
       }}
     >

@@ -19,7 +19,7 @@ export const isBloated = ({ weight }: Replica) =>
 /** Writes the same records to a new generation, as a first pull would bring them. */
 export async function compact(replica: Replica): Promise<Replica> {
   const { mark } = replica;
-  if (!mark) return replica;
+  if (!mark || mark.historyBefore) return replica;
   await replica.readHistory();
   // An earlier attempt may have run out of space.
   await replica.removeOtherGenerations();

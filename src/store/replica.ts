@@ -23,7 +23,7 @@ async function removeGenerations(shelf: Shelf, keys: string[]) {
  */
 export class Replica {
   mark: Mark | undefined;
-  /** A pull has reached the end at least once. */
+  /** Everything but the history has been pulled to its end at least once. */
   whole = false;
   /** What it takes to open the farm, and how much of that came with the first pull. */
   readonly weight = { pages: 0, chars: 0, charsWhenWhole: 0 };
@@ -67,7 +67,7 @@ export class Replica {
 
   /** Every job is in memory, so totals can be trusted. */
   get hasHistory() {
-    return !this.unreadHistory.length;
+    return !this.unreadHistory.length && !this.mark?.historyBefore;
   }
 
   map<E extends Entity>(entity: E): RecordMap<E> {
@@ -81,7 +81,7 @@ export class Replica {
     const jobs = this.map('job');
     for (const name of [...this.unreadHistory]) {
       for (const job of JSON.parse(await readLongText(this.shelf, stored.get(name) ?? [])) as Job[]) {
-        // Any other page that mentions this job came later.
+        // What any other page says of this job is as new or newer.
         if (!jobs.byId.has(job.id) && !this.deletedJobs.has(job.id)) jobs.set(job);
       }
       this.unreadHistory.shift();

@@ -83,7 +83,16 @@ export class Workspace {
     return this.views.get(farmId);
   }
 
-  /** A farm with all of its records. */
+  /** Resolves once every job of a farm is in memory, which on a first download takes the network. */
+  async whenComplete(farmId: string) {
+    const view = await this.load(farmId);
+    if (view.replica.hasHistory) return;
+    await new Promise<void>((resolve) => {
+      const stop = this.state.subscribe(() => view.replica.hasHistory && resolve(stop()));
+    });
+  }
+
+  /** A farm with all that the device has of it. */
   async load(farmId: string): Promise<FarmView> {
     const view = await this.loadCurrent(farmId);
     view.wantsHistory = true;

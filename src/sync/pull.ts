@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { Entity, RecordOf } from '../../domain/records';
 import { readPage, type Mark, type PageText } from '../../domain/sync/page-text';
 import { compact, isBloated } from '../store/compact';
@@ -25,7 +26,12 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
   const { api, workspace } = parts;
   const view = await workspace.loadCurrent(farmId);
   const fetchAfter = (mark: Mark | undefined) => {
-    const params = { layout: 'lines', since: mark?.cursor, historyBefore: mark ? mark.historyBefore : 'now' };
+    const params = {
+      layout: 'lines',
+      since: mark?.cursor,
+      historyBefore: mark ? mark.historyBefore : 'now',
+      historySince: mark?.historySince,
+    };
     const request = api.request<string>({ url: `/farms/${farmId}/changes`, params, responseType: 'text' });
     // It is awaited only after the page before it is stored, and may fail sooner.
     request.catch(() => {});
@@ -46,14 +52,14 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
       coming = fetchAfter(undefined);
       continue;
     }
-    coming = mark.hasMore ? fetchAfter(mark) : undefined;
-    if (replica.whole && mark.cursor === replica.mark?.cursor) continue;
+    coming = mark.hasMore || mark.historyBefore ? fetchAfter(mark) : undefined;
+    if (replica.whole && equal(mark, replica.mark)) continue;
 
     const arrivals = replica.whole ? arrivalsIn(page, replica) : undefined;
     await replica.append(text, page);
     if (replica !== view.replica) continue;
     workspace.showRecords(view, [...page.lists.map(([entity]) => entity), ...(Object.keys(page.deleted) as Entity[])]);
-    if (arrivals) onNews({ farmId, arrivals });
+    if (arrivals?.length) onNews({ farmId, arrivals });
   }
 
   if (replica.mark?.epoch !== view.replica.mark?.epoch) await offerWhatBackupLacks(parts, view, replica);

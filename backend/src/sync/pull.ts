@@ -1,4 +1,5 @@
 import type { User } from '../../../domain/account';
+import type { Actor } from '../../../domain/permissions';
 import { entities, type Entity, type RecordOf } from '../../../domain/records';
 import { revealTo, seesWhole } from '../../../domain/rules';
 import { jsonArray, type PageText } from '../../../domain/sync/page-text';
@@ -13,62 +14,79 @@ const PAGE_CHARS = 8_000_000;
 interface PullQuery {
   since?: string;
   limit?: number;
-  /** Sets history apart: `now` on a first pull's first page, then the stamp which that page gave. */
+  /** Leaves closed chains of jobs until last: `now` on a first pull's first page, then the stamp which that page gave. */
   historyBefore?: string;
+  historySince?: string;
 }
 
 /** `json` is null for a deleted record. */
-type ChangedRow = [id: string, entity: Entity, stamp: string, json: string | null, history: boolean];
+type ChangedRow = [id: string, entity: Entity, stamp: string, json: string | null];
 
-async function changedRows(db: Queryable, farmId: string, after: number, limit: number, historyBefore: number) {
-  const { rows } = await db.query<ChangedRow>({
-    name: 'changed-rows',
-    text: `SELECT id, entity, stamp, CASE WHEN NOT deleted THEN data::text END,
-                  stamp <= $4 AND chain_id IS NOT NULL
-                    AND chain_id NOT IN (SELECT chain_id FROM records WHERE space_id = $1 AND open)
-           FROM records WHERE space_id = $1 AND stamp > $2 ORDER BY stamp LIMIT $3`,
-    values: [farmId, after, limit, historyBefore],
-    rowMode: 'array',
-  });
-  return rows;
-}
+// A chain can close or reopen between two pages, so history takes in every closed job, and some come twice.
+const selections = {
+  current: `(stamp > $4 OR chain_id IS NULL OR chain_id IN (SELECT chain_id FROM records WHERE space_id = $1 AND open))`,
+  history: `stamp <= $4 AND chain_id IS NOT NULL AND NOT open`,
+};
 
-/** One page of a farm's changes. Records that need no redaction are never parsed. */
-export async function pullChanges(db: Queryable, user: User, farmId: string, query: PullQuery): Promise<PageText> {
-  const { actor, clock, epoch } = await requireMember(db, user, farmId);
-  const { since, limit = PAGE_ROWS } = query;
-  const after = since ? parseStamp(since) : 0;
-  const historyBefore = query.historyBefore === 'now' ? formatStamp(clock) : query.historyBefore;
-  const rows =
-    after < clock ? await changedRows(db, farmId, after, limit + 1, historyBefore ? parseStamp(historyBefore) : 0) : [];
+const stampOf = (given: string | undefined) => (given ? parseStamp(given) : 0);
 
+/** Sorts as many rows as fit on a page by kind. Records that need no redaction are never parsed. */
+function fillPage(rows: ChangedRow[], limit: number, viewer: Actor) {
   const records: Partial<Record<Entity, string[]>> = {};
   const deleted: PageText['deleted'] = {};
-  const history: string[] = [];
   let taken = 0;
   let chars = 0;
-  for (const [id, entity, , stored, isHistory] of rows) {
+  for (const [id, entity, , stored] of rows) {
     if (taken === limit || chars > PAGE_CHARS) break;
     taken += 1;
     chars += stored?.length ?? 0;
     const json =
-      stored && !seesWhole(entity, actor)
-        ? JSON.stringify(revealTo(actor, entity, JSON.parse(stored) as RecordOf) ?? undefined)
+      stored && !seesWhole(entity, viewer)
+        ? JSON.stringify(revealTo(viewer, entity, JSON.parse(stored) as RecordOf) ?? undefined)
         : stored;
-    if (json) (isHistory ? history : (records[entity] ??= [])).push(json);
+    if (json) (records[entity] ??= []).push(json);
     else (deleted[entity] ??= []).push(id);
   }
+  return { records, deleted, hasMore: taken < rows.length, last: Number(rows[taken - 1]?.[2] ?? 0) };
+}
 
-  const hasMore = taken < rows.length;
-  // Rows may have been committed since the clock was read.
-  const cursor = formatStamp(Math.max(Number(rows[taken - 1]?.[2] ?? 0), hasMore ? 0 : clock));
+/** One page of a farm's changes. */
+export async function pullChanges(db: Queryable, user: User, farmId: string, query: PullQuery): Promise<PageText> {
+  const { actor, clock, epoch } = await requireMember(db, user, farmId);
+  const { since, limit = PAGE_ROWS } = query;
+  const historyBefore = query.historyBefore === 'now' ? formatStamp(clock) : query.historyBefore;
+
+  async function select(part: keyof typeof selections, after: number) {
+    if (after >= clock) return fillPage([], limit, actor);
+    const { rows } = await db.query<ChangedRow>({
+      name: `pull-${part}`,
+      text: `SELECT id, entity, stamp, CASE WHEN NOT deleted THEN data::text END FROM records
+             WHERE space_id = $1 AND stamp > $2 AND ${selections[part]} ORDER BY stamp LIMIT $3`,
+      values: [farmId, after, limit + 1, stampOf(historyBefore)],
+      rowMode: 'array',
+    });
+    return fillPage(rows, limit, actor);
+  }
+
+  const { records, deleted, hasMore, last } = await select('current', stampOf(since));
+  const past = historyBefore && !last ? await select('history', stampOf(query.historySince)) : undefined;
   return {
-    mark: { cursor, hasMore, viewpoint: viewpointOf(actor), epoch, historyBefore: hasMore ? historyBefore : undefined },
+    mark: {
+      // Rows may have been committed since the clock was read.
+      cursor: formatStamp(Math.max(last, hasMore ? 0 : clock)),
+      hasMore,
+      viewpoint: viewpointOf(actor),
+      epoch,
+      ...(past?.hasMore !== false && {
+        historyBefore,
+        historySince: past ? formatStamp(past.last) : query.historySince,
+      }),
+    },
     deleted,
     lists: entities.flatMap((entity) =>
       records[entity] ? [[entity, jsonArray(records[entity])] as [Entity, string]] : [],
     ),
-    history: history.length ? jsonArray(history) : '',
+    history: past?.records.job ? jsonArray(past.records.job) : '',
   };
 }
 

@@ -13,6 +13,7 @@ const ChangesQuery = Type.Object({
   limit: Type.Optional(Type.Integer({ minimum: 1, maximum: PAGE_ROWS })),
   layout: Type.Optional(Type.Enum(['json', 'lines'], { description: '`lines` is the form that the app stores.' })),
   historyBefore: Type.Optional(Type.Union([Type.Literal('now'), Stamp])),
+  historySince: Type.Optional(Stamp),
 });
 
 export const syncRoutes: Routes = async (app, { pool }) => {
