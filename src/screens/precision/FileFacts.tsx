@@ -5,6 +5,7 @@ import { Fact } from '../../components/Fact';
 import { Panel } from '../../components/Panel';
 import { useTable } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
+import { layerTitle } from '../layers/LayerRow';
 
 export function FileFacts({ file }: { file: ControllerFile }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function FileFacts({ file }: { file: ControllerFile }) {
           value={file.overrideReason}
         />
       )}
-      {layer && <Fact label={t('precision.zonesFrom')} value={layer.name || t(`precision.layerKinds.${layer.kind}`)} />}
+      {layer && <Fact label={t('precision.zonesFrom')} value={layerTitle(t, layer)} />}
       {!!file.fileName && <Fact label={t('precision.file')} value={file.fileName} />}
       <Fact label={t('precision.added')} value={`${file.authorName} · ${format.dateTime(file.createdAt)}`} />
     </Panel>

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { isPlan } from '../../../domain/jobs/chain';
 import type { Job } from '../../../domain/records';
 import { controllerFilesTag } from '../../../domain/rules/controller-file';
+import { mayEditJob } from '../../../domain/rules/job';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { ControllerFileRow } from './ControllerFileRow';
+import { JobLayersPanel } from './JobLayersPanel';
 
 /** A job's layers and controller files. An actual shows the files that its work order has for its field. */
 export function JobPrecisionPanel({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { can } = useFarm();
+  const { actor, can } = useFarm();
   const parent = useTable('job').get(job.parentJobId);
   const plan = job.stage === 'actual' && parent ? parent : job;
   const files = useTable('controllerFile')
@@ -24,6 +26,7 @@ export function JobPrecisionPanel({ job }: { job: Job }) {
 
   return (
     <>
+      <JobLayersPanel job={job} editable={isOpen && mayEditJob(actor, job)} />
       {(mayAdd || files.length > 0) && (
         <Panel
           icon="hardware-chip-outline"

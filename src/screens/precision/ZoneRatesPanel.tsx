@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { explain } from '../../i18n/explain';
 import { radii, space } from '../../theme';
 import { createEconomicsFormat } from '../economics/economics-format';
+import { layerTitle } from '../layers/LayerRow';
 import { FLAT_RATE, type MakeForm } from './useMakeForm';
 import { ZonesMap } from './ZonesMap';
 
@@ -37,10 +38,10 @@ export function ZoneRatesPanel({ form }: { form: MakeForm }) {
     source.measure
       ? `${format.number(mean, 1)} ${source.measure.unit}`.trim()
       : economics.yield(mean, layer?.crop ?? null);
-  const layers = form.layers.map(({ id, name, kind, capturedOn }) => ({
-    value: id,
-    label: name || t(`precision.layerKinds.${kind}`),
-    detail: format.date(capturedOn),
+  const layers = form.layers.map((option) => ({
+    value: option.id,
+    label: layerTitle(t, option),
+    detail: format.date(option.capturedOn),
   }));
 
   return (
