@@ -10,6 +10,7 @@ import { useFarm, useSeason, useTable, useToday } from '../../../hooks/useFarm';
 import { useForm } from '../../../hooks/useForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
+import { useSession } from '../../../hooks/useSession';
 import { SetupList, type EditorProps } from './SetupList';
 import { SetupSheet } from './SetupSheet';
 
@@ -42,7 +43,8 @@ interface Values {
 
 function SeasonEditor({ record, onClose }: EditorProps<'season'>) {
   const { t } = useTranslation();
-  const { save } = useFarm();
+  const { save, saveAll } = useFarm();
+  const { workspace } = useSession();
   const { newId } = useServices();
   const today = useToday();
   const fields = useTable('field').all();
@@ -65,8 +67,11 @@ function SeasonEditor({ record, onClose }: EditorProps<'season'>) {
 
   async function submit() {
     if (!startDate || !endDate) return;
-    await save('season', { id, version: record?.version, name: name.trim(), startDate, endDate });
-    for (const change of carried) await save('field', change);
+    // One batch with the season, whose own sync would otherwise redraw the map after every few fields.
+    await workspace.batch(async () => {
+      await save('season', { id, version: record?.version, name: name.trim(), startDate, endDate });
+      await saveAll('field', carried);
+    });
   }
 
   return (
