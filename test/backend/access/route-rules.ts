@@ -41,6 +41,10 @@ async function invite(farm, route: string, rest = {}) {
   return (await farm.send('outsider', 'GET', '/me')).body.invitations[0].id;
 }
 const inviteToFarm = (farm) => invite(farm, `/farms/${farm.id}/invitations`, { role: 'staff' });
+async function previewLayer(farm) {
+  const file = form({}, 'Longitude,Latitude,pH\n146.511,-34.719,6.5\n146.512,-34.718,6.1\n146.513,-34.717,5.8\n');
+  return { importId: (await farm.send('consultant', 'POST', `/farms/${farm.id}/imports/layer`, file)).body.importId };
+}
 const upload = () => ({ data: form() });
 
 /**
@@ -68,6 +72,12 @@ export const scoped = {
   'POST /farms/:id/imports/boundaries': ['MCPGS', upload],
   'POST /farms/:id/imports/prescription': ['MCPGS', upload],
   'POST /farms/:id/imports/products': ['MCPG', upload],
+  'POST /farms/:id/imports/layer': ['MCP', upload],
+  'GET /farms/:id/imports/layer/:importId': ['C', previewLayer],
+  'POST /farms/:id/imports/layer/:importId/layers': [
+    'C',
+    async (farm) => ({ ...(await previewLayer(farm)), data: { kind: 'sampling', column: 'pH' } }),
+  ],
   'GET /farms/:id/machinery': ['MCPGS'],
   'POST /farms/:id/machinery/link': ['MCPG'],
   'DELETE /farms/:id/machinery/link': ['MCPG'],

@@ -51,7 +51,7 @@ export async function makeWorld(backend) {
 export function form(fields = {}, bytes: string | Uint8Array = 'not a farm file') {
   const data = new FormData();
   for (const [name, value] of Object.entries<string>(fields)) data.append(name, value);
-  data.append('file', new Blob([bytes]), 'file.txt');
+  data.append('file', new Blob([bytes]), 'file.csv');
   return data;
 }
 
