@@ -81,7 +81,10 @@ function JobDetail({ job }: { job: Job }) {
       </Row>
       <SyncNotice recordId={jobId} />
       <Outcome job={job} chain={chain} />
-      <RestrictionNotice fieldIds={openFieldIds(job, chain)} />
+      <RestrictionNotice
+        fieldIds={openFieldIds(job, chain)}
+        entryOnly={job.stage === 'observation' || job.lines.length > 0}
+      />
       <SummaryPanel job={job} />
       <ProductsPanel job={job} />
       <FieldsPanel job={job} chain={chain} mayRecord={may.record} />

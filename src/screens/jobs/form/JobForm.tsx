@@ -99,7 +99,7 @@ export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved
       {isActual && <DateDoneSection form={form} />}
       {scouting && notes}
       <FieldsSection form={form} among={planFieldIds} />
-      {!isActual && <RestrictionNotice fieldIds={fieldIds} />}
+      {!isActual && <RestrictionNotice fieldIds={fieldIds} entryOnly={scouting || values.lines.length > 0} />}
       {(!scouting || values.lines.length > 0 || !!values.water.text) && <ProductsSection form={form} />}
       <LabelChecksPanel checks={checks} onReason={(reason) => form.set({ limitReason: reason })} />
       {(scouting || !!values.location) && <PositionSection form={form} locate={scouting && !id} />}
