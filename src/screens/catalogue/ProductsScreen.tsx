@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byName, matcher } from '../../../domain/search';
@@ -9,13 +9,22 @@ import { Page } from '../../components/Page';
 import { SyncPill } from '../../components/Pill';
 import { SearchBox } from '../../components/TextBox';
 import { useFarm, useTable } from '../../hooks/useFarm';
+import type { Table } from '../../store/table';
 import { ProductCard } from './ProductCard';
 
 export function ProductsScreen() {
+  const table = useTable('product');
+  const focused = useIsFocused();
+  // An import changes the table once for each product. The list waits behind it, and catches up in one step.
+  const [shown, setShown] = useState(table);
+  if (focused && shown !== table) setShown(table);
+  return useMemo(() => <ProductList table={shown} />, [shown]);
+}
+
+function ProductList({ table }: { table: Table<'product'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mayEdit = useFarm().can('editProducts');
-  const table = useTable('product');
   const [query, setQuery] = useState('');
   const all = useMemo(() => [...table.all()].sort(byName), [table]);
   const matches = matcher(query);

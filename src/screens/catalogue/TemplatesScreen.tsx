@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Template } from '../../../domain/records';
 import { byName, matcher } from '../../../domain/search';
 import { Blank } from '../../components/Blank';
-import { FloatingButton } from '../../components/Button';
+import { Button, FloatingButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { IconFact } from '../../components/Fact';
 import { ListCard } from '../../components/ListCard';
@@ -72,6 +72,15 @@ function TemplateCard({ template }: { template: Template }) {
       title={name}
       subtitle={mix.join('\n') || template.notes}
       onPress={can('editTemplates') ? () => navigation.navigate('TemplateEditor', { templateId }) : undefined}
+      aside={
+        can('recommend') && (
+          <Button
+            look="pale"
+            label={t('catalogue.template.use')}
+            onPress={() => navigation.navigate('JobEditor', { templateId })}
+          />
+        )
+      }
     >
       <Pill label={t(`common.stages.${stage}`)} tone={stageLooks[stage].tone} />
       {sharedWithOrg ? (

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSeedUnit } from '../../../domain/products/units';
+import type { TankPlan } from '../../../domain/tank-mix/plan';
 import { isConcentration } from '../../../domain/units';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
 import { NumberBox } from '../../components/TextBox';
 import { Tick } from '../../components/Tick';
 import { useTable } from '../../hooks/useFarm';
@@ -28,7 +30,11 @@ export function TankMixScreen({ route: { params } }: ScreenProps<TankMixParams>)
   const [answerFirst] = useState(!!mix.plan || (mix.keptOut.length > 0 && !mix.mixed.length));
 
   return (
-    <Page title={t('tankMix.title')} subtitle={job?.title}>
+    <Page
+      title={t('tankMix.title')}
+      subtitle={job?.title}
+      footer={!answerFirst && mix.plan && <Summary plan={mix.plan} />}
+    >
       {answerFirst && <TankResults mix={mix} />}
       <Panel icon="water-outline" title={t('tankMix.setUp')} hint={job && t('tankMix.fromJob')}>
         <NumberBox label={t('tankMix.tankSize')} {...mix.bind('tankL')} />
@@ -52,6 +58,19 @@ export function TankMixScreen({ route: { params } }: ScreenProps<TankMixParams>)
       <MixProducts mix={mix} />
       {!answerFirst && <TankResults mix={mix} />}
     </Page>
+  );
+}
+
+/** Keeps the answer in view while the amounts are below the inputs. */
+function Summary({ plan }: { plan: TankPlan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack fill role="status">
+      <Text kind="strong" colour="primary" centred>
+        {t('tankMix.summary', { count: plan.tanks, area: format.area(plan.full.areaHa) })}
+      </Text>
+    </Stack>
   );
 }
 
