@@ -23,17 +23,16 @@ export function ImportProductsScreen() {
   const navigation = useNavigation();
   const online = useOnline();
   const { files } = useServices();
-  const { save } = useFarm();
+  const { saveAll } = useFarm();
   const source = useProductFile();
   const [saving, setSaving] = useState(false);
 
   async function accept(changes: PlannedProduct[]) {
     setSaving(true);
     try {
-      await Promise.all(
-        changes.map(({ product, existing }) =>
-          save('product', { ...product, id: existing?.id, version: existing?.version }),
-        ),
+      await saveAll(
+        'product',
+        changes.map(({ product, existing }) => ({ ...product, id: existing?.id, version: existing?.version })),
       );
     } finally {
       setSaving(false);
