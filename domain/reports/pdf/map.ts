@@ -7,7 +7,7 @@ import { heightOf, type Box, type Canvas, type TextStyle } from './canvas';
 import type { Flow } from './flow';
 import { styles } from './styles';
 
-const HEIGHT = 190;
+const HEIGHT = 180;
 const INSET = 18;
 
 /** The largest of 1, 2 or 5 times a power of ten that is within `limit`. */
@@ -68,6 +68,7 @@ export function drawMap(flow: Flow, { fields, neighbours, scale }: MapBlock) {
     const lines = texts.map((text) => canvas.lines(text, style)).find(([line]) => line && line.width < room * 0.9);
     if (!lines) return;
     const [x, y] = place(pointInside(boundary));
+    if (Math.abs(y - frame.y - HEIGHT / 2) > HEIGHT / 2 - heightOf(lines)) return;
     canvas.write(lines, x, y - heightOf(lines) / 2, 0.5);
   }
 

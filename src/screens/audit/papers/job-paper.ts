@@ -132,11 +132,11 @@ export function jobPaper(job: Job, surroundings: Surroundings, desk: Desk): Pape
     blocks: [
       summary(job, areaHa, desk),
       ...notices(job, ground, surroundings, desk),
+      ...notes,
       fieldMap(job, ground, surroundings, desk),
       ...productBlocks(job, areaHa, [...new Set(ground.map(({ crop }) => crop))], desk),
       ...(job.stage === 'actual' ? [] : tankBlocks(job, areaHa, surroundings.assets, desk)),
       ...(isApplication(job) ? recordBlocks(job, desk) : []),
-      ...notes,
       ...fieldBlocks(job, ground, desk),
       ...(forTheCab ? blankRecordBlocks(desk) : []),
       ...versionBlocks(job, desk),
