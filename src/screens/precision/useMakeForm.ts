@@ -6,6 +6,7 @@ import { fileStem, shapefileFor, zipOf } from '../../../domain/prescriptions/del
 import { tidyRate } from '../../../domain/prescriptions/doses';
 import { summarise } from '../../../domain/prescriptions/totals';
 import type { Field, Job } from '../../../domain/records';
+import { controllerFilesTag } from '../../../domain/rules/controller-file';
 import { convertRate, type RateUnit } from '../../../domain/units';
 import { useTable } from '../../hooks/useFarm';
 import { moveToFirstError, useForm } from '../../hooks/useForm';
@@ -26,7 +27,6 @@ export interface MakeProps {
 
 /** Null stands for whatever suits the choices above it. */
 const blank = {
-  fieldId: null as string | null,
   target: null as string | null,
   unit: null as RateUnit | null,
   layerId: null as string | null,
@@ -41,7 +41,12 @@ export function useMakeForm({ job, fields, targets }: MakeProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { newId } = useServices();
-  const { values, set, changed } = useForm(blank);
+  const prescribed = new Set(
+    useTable('controllerFile')
+      .tagged(controllerFilesTag(job.id))
+      .map(({ fieldId }) => fieldId),
+  );
+  const { values, set, changed } = useForm({ ...blank, fieldId: fields.find(({ id }) => !prescribed.has(id))?.id });
   const [submitted, setSubmitted] = useState(false);
   const saveFile = useSaveFile(changed);
 
