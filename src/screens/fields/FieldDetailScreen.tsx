@@ -68,7 +68,7 @@ function FieldDetail({ field }: { field: Field }) {
     >
       <FieldPills field={field} />
       <SyncNotice recordId={id} />
-      <RestrictionNotice fieldIds={fieldIds} />
+      <RestrictionNotice entryOnly fieldIds={fieldIds} />
       {field.status === 'draft' && (
         <Notice text={t(can('editFields') ? 'fields.draftToActivate' : 'fields.draftWaiting')} />
       )}

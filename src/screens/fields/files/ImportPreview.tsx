@@ -25,7 +25,7 @@ export function ImportPreview({ fileName, preview, onCancel }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { save, view } = useFarm();
+  const { saveAll, view } = useFarm();
   const { season } = useSeason();
   const choices = useImportRows(preview, fileName);
   const { rows, ticked, setTicked } = choices;
@@ -33,9 +33,8 @@ export function ImportPreview({ fileName, preview, onCancel }: Props) {
   async function accept() {
     // After a failure part of the way through, pressing again saves only the rest.
     const unsaved = rows.filter(({ id }) => ticked.has(id) && !view.table('field').get(id));
-    await Promise.all(
-      unsaved.map(({ id, name, crop, boundary }) => save('field', { id, name, crop, boundary, seasonId: season?.id })),
-    );
+    const drafts = unsaved.map(({ id, name, crop, boundary }) => ({ id, name, crop, boundary, seasonId: season?.id }));
+    await saveAll('field', drafts);
     navigation.dispatch(StackActions.popTo('Home', { screen: 'Map' }));
     flash(t('fields.import.done', { count: ticked.size }));
   }
