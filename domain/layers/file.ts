@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 import Type from 'typebox';
 import { Check } from 'typebox/value';
+import { Degrees, Edges } from '../records/layer';
 import { Refusal } from '../refusal';
 import type { Grid } from './grid';
 import type { Samples } from './samples';
@@ -13,12 +14,11 @@ const NO_VALUE = 0xffff;
 const NEWLINE = 10;
 const MAX_BYTES = 16 * 2 ** 20;
 
-const Degrees = Type.Number({ minimum: -180, maximum: 180 });
 const Header = Type.Union([
   Type.Object({
     format: Type.Literal(1),
     kind: Type.Literal('yield'),
-    bounds: Type.Tuple([Degrees, Degrees, Degrees, Degrees]),
+    bounds: Edges,
     columns: Type.Integer({ minimum: 1 }),
     rows: Type.Integer({ minimum: 1 }),
   }),

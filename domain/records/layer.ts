@@ -1,8 +1,12 @@
 import Type from 'typebox';
+import type { Bounds } from '../geometry/boundary';
 import { CalendarDate, Id, nullable, shape, ShortText } from './parts';
 
 export const layerKinds = ['yield', 'sampling'] as const;
 export type LayerKind = (typeof layerKinds)[number];
+
+export const Degrees = Type.Number({ minimum: -180, maximum: 180 });
+export const Edges = Type.Unsafe<Bounds>(Type.Array(Degrees, { minItems: 4, maxItems: 4 }));
 
 const Count = Type.Integer({ minimum: 0, maximum: 1e9, default: 0 });
 
@@ -11,8 +15,9 @@ export const LayerSchema = shape({
   kind: Type.Enum(layerKinds),
   name: ShortText,
   fileKey: Id,
-  /** A picture of a yield grid, covering the grid's bounds. */
+  /** A picture of a yield grid, and where it lies. */
   imageKey: nullable(Id),
+  imageBounds: nullable(Edges),
   capturedOn: CalendarDate,
   /** Null leaves it to `capturedOn` to say which season this is. */
   seasonId: nullable(Id),

@@ -10,14 +10,14 @@ export const measureLabel = ({ name, unit }: Pick<SampleMeasure, 'name' | 'unit'
   unit && !name.includes(`(${unit})`) ? `${name} (${unit})` : name;
 
 export const imagesOf = (open: readonly OpenLayer[]): MapImage[] =>
-  open.flatMap(({ layer, data, imageUri }) =>
-    data.kind === 'yield' && imageUri ? { id: layer.fileKey, uri: imageUri, bounds: data.grid.bounds } : [],
+  open.flatMap(({ layer, imageUri }) =>
+    layer.imageBounds && imageUri ? { id: layer.fileKey, uri: imageUri, bounds: layer.imageBounds } : [],
   );
 
 /** The samples of some layers as dots on one scale, for the `wanted` measure or else the first. */
 export function drawSamples(open: readonly OpenLayer[], wanted: string | undefined) {
   const sets = open.flatMap(({ layer, data }) =>
-    data.kind === 'sampling' ? { key: layer.fileKey, ...data.samples } : [],
+    data?.kind === 'sampling' ? { key: layer.fileKey, ...data.samples } : [],
   );
   const measures = sets.flatMap((set) => set.measures);
   const labels = [...new Set(measures.map(measureLabel))];

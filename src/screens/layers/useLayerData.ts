@@ -6,23 +6,28 @@ import { useSession } from '../../hooks/useSession';
 import type { MediaStore } from '../../store/media';
 
 interface LayerFiles {
-  data: LayerData;
+  /** Undefined where only the picture was opened. */
+  data: LayerData | undefined;
   imageUri: string | null;
 }
 
 /** A saved layer, or one that an import has made and the user has yet to accept. */
-export type DrawnLayer = Pick<Layer, 'fileKey' | 'imageKey' | 'crop'>;
+export type DrawnLayer = Pick<Layer, 'fileKey' | 'imageKey' | 'imageBounds' | 'crop'>;
 
 export type OpenLayer = LayerFiles & { layer: DrawnLayer };
 
 type Loads = Map<string, PromiseSettledResult<LayerFiles> | undefined>;
 
-const keyOf = (layer: DrawnLayer) => `${layer.fileKey}/${layer.imageKey ?? ''}`;
+const keyOf = ({ fileKey, imageKey }: DrawnLayer, picturesOnly: boolean) =>
+  `${picturesOnly && imageKey ? '' : fileKey}/${imageKey ?? ''}`;
 
 async function load(media: MediaStore, key: string): Promise<LayerFiles> {
   const [fileKey = '', imageKey] = key.split('/');
-  const [bytes, imageUri] = await Promise.all([media.bytes(fileKey), imageKey ? media.fetch(imageKey) : null]);
-  return { data: decodeLayer(bytes), imageUri };
+  const [bytes, imageUri] = await Promise.all([
+    fileKey ? media.bytes(fileKey) : undefined,
+    imageKey ? media.fetch(imageKey) : null,
+  ]);
+  return { data: bytes && decodeLayer(bytes), imageUri };
 }
 
 /** Opens layers' files from the device, downloading any that are missing. It tries again when the signal returns. */
@@ -31,7 +36,9 @@ export function useOpenLayers(layers: readonly DrawnLayer[]) {
   const online = useOnline();
   const [loads, setLoads] = useState<Loads>(new Map());
   const [attempt, setAttempt] = useState(0);
-  const wanted = layers.map(keyOf).join(' ');
+  // A whole farm's grids would fill a phone's memory, and the map needs only their pictures.
+  const picturesOnly = layers.filter(({ imageKey }) => imageKey).length > 1;
+  const wanted = layers.map((layer) => keyOf(layer, picturesOnly)).join(' ');
 
   useEffect(() => {
     if (!wanted) return undefined;
@@ -53,13 +60,13 @@ export function useOpenLayers(layers: readonly DrawnLayer[]) {
     let error: unknown;
     let loading = false;
     for (const layer of layers) {
-      const result = loads.get(keyOf(layer));
+      const result = loads.get(keyOf(layer, picturesOnly));
       if (!result) loading = true;
       else if (result.status === 'rejected') error = result.reason;
       else open.push({ layer, ...result.value });
     }
     return { open, loading, error, retry };
-  }, [layers, loads, retry]);
+  }, [layers, picturesOnly, loads, retry]);
 }
 
 /** One layer's grid or samples. `data` is undefined while it loads and after an `error`. */

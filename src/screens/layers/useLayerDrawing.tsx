@@ -14,9 +14,10 @@ import { useLayerFormat } from './useLayerFormat';
 function YieldLegend({ open }: { open: OpenLayer[] }) {
   const { t } = useTranslation();
   const format = useLayerFormat();
-  const [only, another] = open.filter(({ data }) => data.kind === 'yield');
-  if (only?.data.kind !== 'yield') return null;
-  if (another) return <Legend title={t('layers.withinField')} low={t('layers.low')} high={t('layers.high')} />;
+  const [only] = open.filter(({ imageUri }) => imageUri);
+  if (!only) return null;
+  if (only.data?.kind !== 'yield')
+    return <Legend title={t('layers.withinField')} low={t('layers.low')} high={t('layers.high')} />;
   const { low, high } = colourRange(only.data.grid.values);
   const { crop } = only.layer;
   return <Legend title={t('layers.yield')} low={format.yield(low, crop)} high={format.yield(high, crop)} />;

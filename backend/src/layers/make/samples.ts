@@ -41,6 +41,7 @@ export async function sampleMaker(spool: Spool, choice: LayerChoice): Promise<La
       image: null,
       facts: {
         crop: null,
+        imageBounds: null,
         measure: first.name,
         summaryValue: meanOf(first),
         unit: first.unit,

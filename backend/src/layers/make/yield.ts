@@ -71,6 +71,7 @@ export async function yieldMaker(spool: Spool, choice: LayerChoice): Promise<Lay
       image: paintGrid(grid, field.boundary),
       facts: {
         crop,
+        imageBounds: grid.bounds,
         measure: choice.column,
         summaryValue: Number(mean.toFixed(4)),
         unit: 't/ha',

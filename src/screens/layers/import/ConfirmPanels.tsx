@@ -32,7 +32,7 @@ export function ValuesPanel({ file, form }: Props) {
   }));
   return (
     <Panel icon="options-outline" title={t('layers.values')}>
-      <Row wrap role="radiogroup" aria-label={t('layers.values')}>
+      <Row wrap role="radiogroup" aria-label={t('layers.values')} style={{ rowGap: 0 }}>
         {layerKinds.map((each) => (
           <Chip
             key={each}
