@@ -6,7 +6,6 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { limits } from '../../domain/limits';
@@ -14,6 +13,7 @@ import { requireSignIn } from './auth/guard';
 import { features } from './features';
 import type { Parts } from './http/context';
 import { answerErrors } from './http/errors';
+import { describeApi } from './http/openapi';
 import { limitRequests } from './http/rate-limit';
 
 /** The source that lets a page load images from a tile address such as `https://{s}.example.com/{z}/{x}/{y}.png`. */
@@ -57,25 +57,22 @@ export async function createBackend(parts: Parts) {
   });
   await app.register(multipart, { limits: { fileSize: limits.uploadBytes, files: 1, fields: 20 } });
   await app.register(websocket, { options: { maxPayload: 1024 } });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Fieldfare', version: '1.0.0' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-      security: [{ bearer: [] }],
-    },
-  });
+  await describeApi(app);
   await app.register(staticFiles, { root: path.resolve(settings.WEB_DIR) });
 
   await app.register(async (api) => {
     requireSignIn(api, pool);
     await limitRequests(api, settings.REQUESTS_PER_MINUTE);
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
-    api.get('/health', { config: { open: true }, logLevel: 'warn' }, async () => {
-      await pool.query('SELECT 1');
-      return { status: 'ok' };
-    });
-    api.get('/openapi.json', { config: { open: true } }, () => app.swagger());
+    api.get(
+      '/health',
+      { config: { open: true }, logLevel: 'warn', schema: { summary: 'Whether the database answers' } },
+      async () => {
+        await pool.query('SELECT 1');
+        return { status: 'ok' };
+      },
+    );
+    api.get('/openapi.json', { config: { open: true }, schema: { summary: 'This page' } }, () => app.swagger());
     for (const routes of features) await api.register(routes, parts);
   });
   return app;

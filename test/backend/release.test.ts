@@ -43,6 +43,12 @@ describe('the release backend', () => {
     assert.match(headers.get('strict-transport-security'), /max-age/);
   });
 
+  it('describes its routes and records', async () => {
+    const { paths, components } = (await call(second.url, 'GET', '/openapi.json')).body;
+    assert.deepEqual([paths['/auth/login'].post.security, paths['/sync/outbox'].post.security], [[], [{ bearer: [] }]]);
+    assert.deepEqual(Object.keys(components.schemas.pin.properties), ['point', 'note', 'photoKeys']);
+  });
+
   it('logs no password, token or code', async () => {
     const post = async (route, data) => (await call(first.url, 'POST', route, { data })).body;
     const email = 'new@example.test';
