@@ -30,7 +30,7 @@ export function useJobActions(job: Job, openSheet: (sheet: JobSheet) => void): J
   const navigation = useNavigation();
   const onDetail = useRoute().name === 'JobDetail';
   const { actor, can, remove } = useFarm();
-  const save = useSaveJob();
+  const { save, saveAll } = useSaveJob();
   const chain = chainOf(useOpenChains(), job);
   const may = actionsOn(job, chain, actor);
   const jobId = job.id;
@@ -54,7 +54,7 @@ export function useJobActions(job: Job, openSheet: (sheet: JobSheet) => void): J
     const fieldIds = openFieldIds(job, chain);
     const question = { title: t('jobs.tickOff.title'), text: t('jobs.tickOff.text', { count: fieldIds.length }) };
     if (!(await ask({ ...question, icon: 'checkmark-done-outline', confirm: t('jobs.actions.markDone') }))) return;
-    for (const fieldId of fieldIds) await save(actualFrom(job, fieldId));
+    await saveAll(fieldIds.map((fieldId) => actualFrom(job, fieldId)));
     flash(t('jobs.tickOff.done'));
   }
 

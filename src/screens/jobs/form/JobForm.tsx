@@ -40,7 +40,7 @@ interface Kept {
 export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved }: Props) {
   const { t } = useTranslation();
   const jobs = useTable('job');
-  const saveJob = useSaveJob();
+  const { saveAll } = useSaveJob();
   const resumed = useResumedValues<Kept>();
   const form = useJobForm(source, resumed?.job);
   const { values, seasonId, date, isActual } = form;
@@ -62,10 +62,10 @@ export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved
   async function save(intent: Intent) {
     const valid = [form.validate(intent), intent === 'draft' || checks.validate(), !sprayed || spray.validate()];
     if (valid.includes(false)) return;
-    for (const draft of draftsOf(form, source, intent)) {
-      const savedByEarlierTry = draft.id !== values.id && jobs.get(draft.id);
-      if (!savedByEarlierTry) await saveJob({ ...draft, spray: sprayed ? spray.read() : null });
-    }
+    // A try that failed part way has already saved some of the fields.
+    const unsaved = draftsOf(form, source, intent).filter((draft) => draft.id === values.id || !jobs.get(draft.id));
+    const record = sprayed ? spray.read() : null;
+    await saveAll(unsaved.map((draft) => ({ ...draft, spray: record })));
     release();
     flash(t(`jobs.saved.${form.submitted ? 'changes' : intent === 'draft' ? 'draft' : stage}`));
     onSaved();
