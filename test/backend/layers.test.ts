@@ -113,6 +113,13 @@ test('a unit written in the cells becomes the unit of the column', async () => {
   assert.deepEqual([column.name, column.unit, column.count, column.mean], ['P (ppm)', 'ppm', 2, 15]);
 });
 
+test('coordinates with three decimals are not taken for thousands', async () => {
+  for (const csv of ['lon,lat,pH\n146.511,-34.719,6.125', 'lon;lat;pH\n146,511;-34,719;6,125']) {
+    const { bbox, columns } = await preview(csv);
+    assert.deepEqual([bbox[0], bbox[1], columns[0].mean], [146.511, -34.719, 6.125]);
+  }
+});
+
 test('several projected shapefiles in one zip are read as one harvest', async () => {
   const prj = '+proj=utm +zone=55 +south +datum=WGS84';
   const part = (name, boundary) => {

@@ -16,7 +16,9 @@ const OPENING_ROWS = 60;
 function gatherer(opening: Row[]) {
   const { headings, firstRow, place } = findLayout(opening.map(([cells]) => cells));
   const sample = opening.slice(firstRow).map(([cells]) => cells);
-  const fileMark = decimalMarkOf('x' in place ? sample.map((cells) => cells[place.x]) : sample.flat());
+  // Degrees are never grouped in thousands, so any mark in them is the file's decimal mark.
+  const degrees = 'x' in place ? sample.map((cells) => `${cells[place.x]} ${cells[place.y]}`).join(' ') : '';
+  const fileMark = /\d,\d/.test(degrees) ? ',' : /\d\.\d/.test(degrees) ? '.' : decimalMarkOf(sample.flat());
   const found = headings.map((heading, column) =>
     columnReader(
       heading,
