@@ -98,6 +98,12 @@ describe('reading a product file', () => {
       assert.deepEqual(await one(headings, cells, (product) => [product.costPerUnit, product.costUnit]), expected));
   }
 
+  it('suggests spellings of an ambiguous number that it will accept', async () => {
+    const [{ params }] = (await read('Name;Max (L/ha)\nA;1.125')).skipped;
+    const reread = (cell) => one('Max (L/ha)', cell, (product) => product.labelMaxRate);
+    assert.deepEqual([await reread(params.small), await reread(params.large)], [1.125, 1125]);
+  });
+
   it('names the currencies that it saw', async () => {
     assert.deepEqual((await read('Name;Price\nA;US$ 5\nB;6 €\nC;$7')).currencies, ['USD', 'EUR']);
     assert.deepEqual((await read('Nome;Preço;Moeda\nA;5;USD')).currencies, ['USD']);

@@ -28,12 +28,12 @@ export function decimalMarkOf(cells: Iterable<Cell | undefined>): DecimalMark {
   return marks.size === 1 ? ([...marks][0] ?? null) : null;
 }
 
-export const ambiguousNumber = (value: string, { small, large }: { small: number; large: number }) =>
-  new Refusal('table_ambiguous', `“${value}” could mean ${small} or ${large}. Write it as one of those.`, {
-    value,
-    small,
-    large,
-  });
+export function ambiguousNumber(value: string, { small: decimal, large }: { small: number; large: number }) {
+  // A fourth decimal place cannot be taken for a group of thousands.
+  const small = String(decimal).replace(/\.\d{3}$/, (places) => `${places}0`);
+  const message = `“${value}” could mean ${small} or ${large}. Write it as one of those.`;
+  return new Refusal('table_ambiguous', message, { value, small, large });
+}
 
 /** NaN for a cell that is blank or not a number. Refuses an ambiguous one. */
 export function numberIn(cell: Cell, mark: DecimalMark): number {

@@ -9,26 +9,22 @@ import { Page } from '../../components/Page';
 import { SyncPill } from '../../components/Pill';
 import { SearchBox } from '../../components/TextBox';
 import { useFarm, useTable } from '../../hooks/useFarm';
-import type { Table } from '../../store/table';
 import { ProductCard } from './ProductCard';
 
-export function ProductsScreen() {
-  const table = useTable('product');
-  const focused = useIsFocused();
-  // An import changes the table once for each product. The list waits behind it, and catches up in one step.
-  const [shown, setShown] = useState(table);
-  if (focused && shown !== table) setShown(table);
-  return useMemo(() => <ProductList table={shown} />, [shown]);
-}
+/** In a browser, a list behind another screen has rows of no height, and so draws all of them. */
+const MOST_KEPT_HIDDEN = 200;
 
-function ProductList({ table }: { table: Table<'product'> }) {
+export function ProductsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mayEdit = useFarm().can('editProducts');
+  const table = useTable('product');
+  const focused = useIsFocused();
   const [query, setQuery] = useState('');
   const all = useMemo(() => [...table.all()].sort(byName), [table]);
   const matches = matcher(query);
   const openImport = () => navigation.navigate('ImportProducts');
+  if (!focused && all.length > MOST_KEPT_HIDDEN) return <Page title={t('catalogue.products')}>{null}</Page>;
 
   return (
     <Page
