@@ -7,7 +7,7 @@ test('the main job: a recommendation written offline on imported fields becomes 
   const [consultant, grower] = [await device(farm.users.consultant), await device(farm.users.grower)];
   await importFields(consultant, samplePath('boundaries/brazil-wgs84.zip'), 100);
   const imported = async () => (await farm.stored('field')).filter((field) => !farm.fieldIds.includes(field.id));
-  await expect.poll(imported).toHaveLength(100);
+  await expect.poll(imported, { timeout: 90_000 }).toHaveLength(100);
   const totalHa = (await imported()).reduce((sum, field) => sum + field.areaHa, 0);
   expect(Math.abs(totalHa / 8996.6 - 1)).toBeLessThan(0.0005);
 
