@@ -170,6 +170,23 @@ describe('reading a product file', () => {
     assert.deepEqual([products[0].name, ...rates(products[0])], ['Weedaway', null, 2, 'pt/ac']);
   });
 
+  it('reads a cell formatted as a percentage as the sheet shows it', async () => {
+    const { products } = await readProducts(
+      workbook([
+        ['Product', 'Min rate', 'Max rate (%)'],
+        ['Adesão', { value: 0.0007, format: '0.00%' }, { value: 0.0025, format: '0.00%' }],
+        ['Own format', '0,5 %', { value: 0.01125, format: '0.000\\ %' }],
+        ['Printed sign', '', { value: 0.25, format: '0.00"%"' }],
+      ]),
+    );
+    assert.equal(products[0].name, 'Adesão');
+    assert.deepEqual(products.map(rates), [
+      [0.07, 0.25, '% v/v'],
+      [0.5, 1.125, '% v/v'],
+      [null, 0.25, '% v/v'],
+    ]);
+  });
+
   it('finds the sheet of products in a workbook, whose numbers are never ambiguous', async () => {
     const notes = [['Read me'], ['first'], ['and'], ['then'], ['this']];
     const { products } = await readProducts(

@@ -40,7 +40,7 @@ export class Cells {
   amount(column: ProductColumn, text = this.text(column)) {
     const digits = NUMBER.exec(text)?.[0] ?? '';
     const cell = this.cell(column);
-    const parsed = parseCell(typeof cell === 'number' ? cell : digits, this.mark);
+    const parsed = parseCell(typeof cell === 'string' ? digits : cell, this.mark);
     const unusable = () => badValue(this.text(column), this.heading(column));
     if (parsed.kind === 'empty' || parsed.kind === 'invalid') throw unusable();
     return {

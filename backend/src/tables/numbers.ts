@@ -7,7 +7,7 @@ export type DecimalMark = '.' | ',' | null;
 
 /** Reads a cell by the file's decimal mark. With none, `1,500` and `1.500` are both ambiguous. */
 export function parseCell(cell: Cell | undefined, mark: DecimalMark): ParsedNumber {
-  if (typeof cell === 'number') return { kind: 'number', value: cell };
+  if (cell !== undefined && typeof cell !== 'string') return { kind: 'number', value: numberIn(cell, mark) };
   const text = cell?.trim() ?? '';
   if (/^[-+]?\d+([.,]\d+)?e[-+]?\d\d?$/i.test(text)) return { kind: 'number', value: Number(text.replace(',', '.')) };
   if (mark) return parseNumber(text, mark === '.' ? 'en' : 'pt-BR', 'size');
@@ -37,7 +37,7 @@ export function ambiguousNumber(value: string, { small: decimal, large }: { smal
 
 /** NaN for a cell that is blank or not a number. Refuses an ambiguous one. */
 export function numberIn(cell: Cell, mark: DecimalMark): number {
-  if (typeof cell === 'number') return cell;
+  if (typeof cell !== 'string') return typeof cell === 'number' ? cell : cell.value;
   // Nearly every cell of a machine's file is a plain number, and there can be millions.
   const plain = mark === '.' ? +cell : cell.includes('.') ? NaN : mark ? +cell.replace(',', '.') : +cell;
   if (Number.isFinite(plain)) return plain === 0 && !cell.trim() ? NaN : plain;

@@ -1,10 +1,11 @@
 import { Refusal } from '../../../domain/refusal';
 import { isZip } from '../geo-files/unzip';
 import { eachCsvRow } from './csv';
+import type { Percentage } from './percentages';
 import { readSheets } from './xlsx';
 
 /** A CSV's cells are all text, untrimmed. A spreadsheet's numbers stay numbers. */
-export type Cell = string | number;
+export type Cell = string | number | Percentage;
 
 export interface Table {
   /** Empty when the file starts straight with its data. */
@@ -27,7 +28,7 @@ export const textOf = (cell: Cell | undefined) =>
     .trim()
     .normalize();
 
-const isFilled = (cell: Cell) => typeof cell === 'number' || cell.trim() !== '';
+const isFilled = (cell: Cell) => typeof cell !== 'string' || cell.trim() !== '';
 
 const knownIn = (row: Cell[], knows: KnowsHeading) => new Set(row.map(textOf).filter(knows)).size;
 

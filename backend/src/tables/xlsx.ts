@@ -3,6 +3,8 @@ import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../../../domain/refusal';
 import { unzip } from '../geo-files/unzip';
 import { notATable } from './csv';
+import { markPercentages, Percentage, storedNumber } from './percentages';
+import type { Cell } from './read';
 
 const UNZIPPED_BYTES = 150 * 2 ** 20;
 const MAX_CELLS = 10_000_000;
@@ -24,21 +26,24 @@ function cellsSpanned(xml: Buffer): number {
   return rows * (columns + ROW_CELLS);
 }
 
-function cellOf(value: unknown): string | number {
-  if (typeof value === 'number') return value;
+function cellOf(value: unknown): Cell {
+  if (typeof value === 'number' || value instanceof Percentage) return value;
   return value instanceof Date ? String(value.toJSON()).slice(0, 10) : String(value ?? '');
 }
 
 /** Each sheet's rows. The parser is given only what the bounded unzip has let through. */
-export async function readSheets(bytes: Uint8Array): Promise<(string | number)[][][]> {
+export async function readSheets(bytes: Uint8Array): Promise<Cell[][][]> {
   const parts = unzip(bytes, UNZIPPED_BYTES).filter(({ path }) => /\.(xml|rels)$/.test(path));
   if (parts.reduce((cells, part) => cells + cellsSpanned(part.bytes), 0) > MAX_CELLS) {
     const message = 'The sheet has too many cells. Delete its spare rows and columns, or save it as CSV UTF-8.';
     throw new Refusal('sheet_too_large', message, undefined, 413);
   }
   try {
-    const checked = zipSync(Object.fromEntries(parts.map((part) => [part.path, part.bytes])), { level: 0 });
-    return (await readExcelFile(Buffer.from(checked.buffer))).map(({ data }) => data.map((row) => row.map(cellOf)));
+    const checked = zipSync(Object.fromEntries(markPercentages(parts).map((part) => [part.path, part.bytes])), {
+      level: 0,
+    });
+    const sheets = await readExcelFile(Buffer.from(checked.buffer), { parseNumber: storedNumber });
+    return sheets.map(({ data }) => data.map((row) => row.map(cellOf)));
   } catch (cause) {
     throw Object.assign(notATable(), { cause });
   }
