@@ -109,8 +109,43 @@ test('a table reads the same with titles, a units row, semicolons and decimal co
 });
 
 test('a unit written in the cells becomes the unit of the column', async () => {
-  const [column] = (await preview('lon,lat,P\n1,2,12 ppm\n1,3,<2\n1,4,18 ppm')).columns;
-  assert.deepEqual([column.name, column.unit, column.count, column.mean], ['P (ppm)', 'ppm', 2, 15]);
+  const [column] = (await preview('lon,lat,P\n1,2,12 ppm\n1,3,<2\n1,4,17 ppm')).columns;
+  assert.deepEqual([column.name, column.unit, column.count, column.mean], ['P (ppm)', 'ppm', 3, 10]);
+});
+
+test('a result below the detection limit counts as half of it, and one above the range as its top', async () => {
+  const table = (...results) => [['lon', 'lat', 'Zn'], ...results.map((result, row) => [...at(row, 9), result])];
+  const files = [
+    csvOf(table('<0.1', 0.4, '> 3', '')),
+    'lon;lat;Zn\n1,5;2,5;< 0,1\n1,5;2,6;0,4\n1,5;2,7;≥3',
+    zipped(pointShapefile(table('<0.1', 0.4, '>3'))),
+  ];
+  for (const file of files) {
+    const { count, min, max } = (await preview(file)).columns.at(-1);
+    assert.deepEqual([count, min, max], [3, 0.05, 3]);
+  }
+});
+
+test('wet yield is known by its heading in a file that is not UTF-8', async () => {
+  const { columns } = await preview(Buffer.from('lon,lat,Rend. húmedo,Rend. úmido,Rend.\n1,2,3,3,3', 'latin1'));
+  assert.deepEqual(
+    columns.map(({ asYield }) => asYield.wet),
+    [true, true, false],
+  );
+});
+
+test('Modus names that differ in letter case are one measure, unless a sample has both', async () => {
+  const report = JSON.parse(modusReport([at(50, 50), at(300, 300)]).toString());
+  const results = [
+    { Zn: '<0.2', Mo: 1, MO: 30 },
+    { ZN: 0.3, Mo: 3, MO: 50 },
+  ];
+  report.Events[0].EventSamples.Soil.SoilSamples.forEach((sample, index) => {
+    const NutrientResults = Object.entries(results[index]).map(([Element, Value]) => ({ Element, Value }));
+    sample.Depths = [{ DepthID: 1, NutrientResults }];
+  });
+  const { columns } = await preview(JSON.stringify(report));
+  assert.deepEqual(Object.fromEntries(columns.map(({ name, mean }) => [name, mean])), { Zn: 0.2, Mo: 2, MO: 40 });
 });
 
 test('coordinates with three decimals are not taken for thousands', async () => {

@@ -67,5 +67,6 @@ export const statedYieldUnit = (heading: string): YieldUnit | null =>
   yieldSpellings.find(([, spelling]) => spelling.test(wordsOf(heading)))?.[0] ?? null;
 
 // A shapefile cuts its headings to ten letters, which leaves `Yld_Mass_W` and `Yld_Vol_Dr`.
-export const saysWet = (heading: string) => /\b(w|we|wt)$|wet|\bh?umed[oa]\b|\bumid[oa]\b/.test(wordsOf(heading));
+// `Húmedo` and `úmido` lose their accented letter in a file that is not UTF-8.
+export const saysWet = (heading: string) => /\b(w|we|wt)$|wet|\b(h?u|h )med[oa]\b|\bu?mid[oa]\b/.test(wordsOf(heading));
 export const saysDry = (heading: string) => /\b(d|dr)$|dry|\bsec[oa]\b|^vr ?yield/.test(wordsOf(heading));

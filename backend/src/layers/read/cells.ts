@@ -1,6 +1,7 @@
-import { decimalMarkOf, numberIn, type DecimalMark } from '../../tables/numbers';
+import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
 import { textOf, type Cell } from '../../tables/read';
 import { splitHeading } from '../headings';
+import { resultIn } from './results';
 
 /** The unit that follows every number of a column, as in `12 ppm`, or ''. */
 function unitInCells(cells: Cell[]): string {
@@ -23,7 +24,7 @@ export function columnReader(heading: string, sample: Cell[], fileMark: DecimalM
     read(cell: Cell): number {
       if (isClock || cell === last.cell) return last.value;
       last.cell = cell;
-      return (last.value = numberIn(unit ? textOf(cell).replace(unit, '') : cell, mark));
+      return (last.value = resultIn(unit && typeof cell === 'string' ? textOf(cell).replace(unit, '') : cell, mark));
     },
   };
 }

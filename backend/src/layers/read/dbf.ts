@@ -1,6 +1,7 @@
-import { decimalMarkOf, numberIn, type DecimalMark } from '../../tables/numbers';
+import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
 import { textOf } from '../../tables/read';
 import { checkSize } from '../points';
+import { resultIn } from './results';
 
 const SPACE = 0x20;
 /** Marks a deleted row, and fills a blank number. */
@@ -79,7 +80,7 @@ export function readDbf(dbf: Buffer, codePage = '') {
     const size = Math.min(count, TEXT_SAMPLE);
     const sample = Array.from({ length: size }, (_, at) => textIn(field, Math.floor((at * count) / size)));
     const mark = decimalMarkOf(sample) ?? (sample.some((text) => text.includes(',')) ? null : '.');
-    return sample.some((text) => !Number.isNaN(numberIn(text, mark))) ? mark : undefined;
+    return sample.some((text) => !Number.isNaN(resultIn(text, mark))) ? mark : undefined;
   }
 
   function readRows(field: DbfField, mark: DecimalMark | undefined, from: number, to: number) {
@@ -89,7 +90,7 @@ export function readDbf(dbf: Buffer, codePage = '') {
       if (row === to) break;
       // A numeric field never groups thousands, so a comma in one is a decimal mark.
       const text = textIn(field, row);
-      field.values[row] = numberIn(field.numeric ? text.replace(',', '.') : text, mark);
+      field.values[row] = resultIn(field.numeric ? text.replace(',', '.') : text, mark);
     }
   }
 

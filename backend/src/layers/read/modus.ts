@@ -2,6 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { fileTooLarge, Refusal } from '../../../../domain/refusal';
 import { textOf } from '../../tables/read';
 import { checkSize, type PointFile } from '../points';
+import { resultIn } from './results';
 import { placesFromWkt } from './wkt';
 
 const MAX_BYTES = 30 * 2 ** 20;
@@ -57,7 +58,7 @@ function samplesOf(event: unknown) {
         method: text(result, 'ModusTestID'),
         depth: depths.get(text(depth, 'DepthID')) ?? text(depth, 'DepthID'),
         unit: text(result, 'ValueUnit'),
-        value: Number(text(result, 'Value').replace(',', '.') || NaN),
+        value: resultIn(text(result, 'Value').replace(',', '.'), '.'),
       })),
     ),
   }));
@@ -67,15 +68,33 @@ type Sample = ReturnType<typeof samplesOf>[number];
 
 /** Names a result's column, with its method and depth only where the report needs them to tell results apart. */
 function namer(samples: Sample[]) {
-  const manyDepths = new Set(samples.flatMap(({ results }) => results.map(({ depth }) => depth))).size > 1;
+  const results = samples.flatMap((sample) => sample.results);
+  const manyDepths = new Set(results.map(({ depth }) => depth.toLowerCase())).size > 1;
   const methods = new Map<string, Set<string>>();
-  for (const { element, method } of samples.flatMap(({ results }) => results)) {
-    if (method) methods.set(element, (methods.get(element) ?? new Set<string>()).add(method));
+  for (const { element, method } of results) {
+    const key = element.toLowerCase();
+    if (method) methods.set(key, (methods.get(key) ?? new Set<string>()).add(method.toLowerCase()));
   }
   return ({ element, method, depth, unit }: Sample['results'][number]) =>
-    [element, (methods.get(element)?.size ?? 0) > 1 && method, manyDepths && depth, unit && `(${unit})`]
+    [element, (methods.get(element.toLowerCase())?.size ?? 0) > 1 && method, manyDepths && depth, unit && `(${unit})`]
       .filter(Boolean)
       .join(' ');
+}
+
+/** Names that differ only in letter case take the first spelling, unless one sample has both, as with Mo and MO. */
+function speller(namesBySample: string[][]) {
+  const first = new Map<string, string>();
+  const distinct = new Set<string>();
+  for (const names of namesBySample) {
+    const seen = new Set<string>();
+    for (const name of new Set(names)) {
+      const key = name.toLowerCase();
+      (seen.has(key) ? distinct : seen).add(key);
+      first.set(key, first.get(key) ?? name);
+    }
+  }
+  distinct.forEach((key) => first.delete(key));
+  return (name: string) => first.get(name.toLowerCase()) ?? name;
 }
 
 /** Reads a laboratory's soil results in Modus 1, as JSON or XML. */
@@ -83,13 +102,15 @@ export function readModus(bytes: Uint8Array): PointFile {
   const samples = all(parse(bytes), 'Event').flatMap(samplesOf);
   if (!samples.length) throw notModus();
   const nameOf = namer(samples);
+  const spelt = speller(samples.map(({ results }) => results.map(nameOf)));
   const blank = () => new Float64Array(samples.length).fill(NaN);
   const columns = new Map(['Sample', 'Date'].map((name) => [name, blank()]));
   samples.forEach(({ results }, row) => {
     for (const result of results) {
-      const values = columns.get(nameOf(result)) ?? blank();
+      const name = spelt(nameOf(result));
+      const values = columns.get(name) ?? blank();
       values[row] = result.value;
-      checkSize(samples.length, columns.set(nameOf(result), values).size);
+      checkSize(samples.length, columns.set(name, values).size);
     }
   });
   return {
