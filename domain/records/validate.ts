@@ -4,6 +4,30 @@ import { Refusal } from '../refusal';
 
 const validators = new Map<Entity, Validator>();
 
+interface Outline {
+  default?: unknown;
+  properties?: Record<string, object>;
+  items?: object;
+  anyOf?: object[];
+}
+
+/**
+ * A copy with defaults filled in and unknown properties dropped. TypeBox's own Default and Clean take
+ * 3 ms on a job. Our unions are null or a value, or objects with the same properties, so the last member guides.
+ */
+function conform({ default: fallback, properties, items, anyOf }: Outline, value: unknown): unknown {
+  if (value === undefined) return Array.isArray(fallback) ? [...fallback] : fallback;
+  if (typeof value !== 'object' || value === null) return value;
+  if (anyOf) return conform(anyOf.at(-1) ?? {}, value);
+  if (Array.isArray(value)) return items ? value.map((item) => conform(items, item)) : value;
+  if (!properties) return value;
+  const entries = Object.entries(properties).map(([key, inner]) => [
+    key,
+    conform(inner, (value as Record<string, unknown>)[key]),
+  ]);
+  return Object.fromEntries(entries.filter(([, inner]) => inner !== undefined));
+}
+
 /** Fills in defaults, drops what the schema does not name, and refuses what is still wrong. */
 export function readPayload<E extends Entity>(entity: E, content: unknown): Payload<E> {
   const given: Record<string, unknown> = {};
@@ -14,7 +38,7 @@ export function readPayload<E extends Entity>(entity: E, content: unknown): Payl
   validators.set(entity, validator);
   if (validator.Check(given)) return given as Payload<E>;
 
-  const payload = validator.Clean(validator.Default(JSON.parse(JSON.stringify(given))));
+  const payload = conform(schemas[entity], given);
   if (validator.Check(payload)) return payload as Payload<E>;
 
   // A blank-or-value property reports "must be null" first; the deepest complaint is the real one.
