@@ -195,6 +195,7 @@ describe('whose catalogue a farm sees', () => {
   it('keeps the very same products when its founder deletes their account', async () => {
     const [founder, heir] = [await newcomer('Founder'), await newcomer('Heir')];
     const farm = await founder.createFarm();
+    await founder.createFarm();
     const product = item(farm.id, 'product', { name: 'Kept' });
     await founder.push(product);
     await heir.accept(await founder.invite(farm, heir, 'manager'));
@@ -204,6 +205,18 @@ describe('whose catalogue a farm sees', () => {
       kept.map(({ id, orgId }) => [id, orgId]),
       [[product.entityId, heir.orgId]],
     );
+  });
+
+  it('keeps a label whose farm is deleted, until the catalogue goes too', async () => {
+    const owner = await newcomer('Owner');
+    const [farm] = [await owner.createFarm(), await owner.createFarm()];
+    const { fileKey } = (await owner.upload('/media', 'label.pdf', '%PDF-', { farmId: farm.id })).body;
+    await owner.push(item(farm.id, 'product', { name: 'Labelled', labelDocKey: fileKey }));
+    const held = async () => (await backend.pool.query('SELECT FROM media WHERE file_key = $1', [fileKey])).rowCount;
+    await owner.send('DELETE', `/farms/${farm.id}`);
+    assert.equal(await held(), 1);
+    await owner.send('POST', '/me/delete', { password: PASSWORD });
+    assert.equal(await held(), 0);
   });
 
   it('follows a colleague into a consultancy and out again', async () => {

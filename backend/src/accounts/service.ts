@@ -29,19 +29,17 @@ export async function changeDetails(tx: Queryable, before: User, change: Partial
  * member goes with the account. Gives the contents of the files that went too.
  */
 export async function deleteAccount(tx: Queryable, user: User): Promise<string[]> {
-  const erased = [];
+  // These go first, so that they do not keep a shared farm from inheriting the catalogue itself.
   for (const { farmId } of await farmsOf(tx, user.id)) {
-    if ((await membersOf(tx, farmId)).length > 1) {
-      await removeMember(tx, farmId, user);
-      await settleFarm(tx, farmId, user.id);
-    } else {
-      erased.push(farmId);
-    }
+    if ((await membersOf(tx, farmId)).length === 1) await eraseFarm(tx, farmId);
   }
-  for (const farmId of erased) await eraseFarm(tx, farmId);
+  for (const { farmId } of await farmsOf(tx, user.id)) {
+    await removeMember(tx, farmId, user);
+    await settleFarm(tx, farmId, user.id);
+  }
   await tx.query('DELETE FROM users WHERE id = $1', [user.id]);
   await tx.query('DELETE FROM mail_codes WHERE email = $1', [user.email]);
   await settleOrganisation(tx, user.orgId);
   await announce(tx, { userId: user.id });
-  return eraseUnusedMedia(tx, erased);
+  return eraseUnusedMedia(tx);
 }

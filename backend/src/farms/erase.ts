@@ -15,12 +15,12 @@ export async function eraseFarm(tx: Queryable, farmId: string) {
   await tx.query('DELETE FROM farms WHERE id = $1', [farmId]);
 }
 
-/** Forgets the files of erased farms, but for those that a catalogue still names. Gives their contents' hashes. */
-export async function eraseUnusedMedia(tx: Queryable, farmIds: string[]): Promise<string[]> {
+/** Forgets the files of all erased farms, but for those that a catalogue still names. Gives their contents' hashes. */
+export async function eraseUnusedMedia(tx: Queryable): Promise<string[]> {
   const { rows } = await tx.query<{ sha256: string }>(
-    `DELETE FROM media WHERE farm_id = ANY($1)
-       AND NOT EXISTS (SELECT FROM records WHERE tags @> ARRAY[$2::text || file_key]) RETURNING sha256`,
-    [farmIds, fileTag('')],
+    `DELETE FROM media WHERE farm_id NOT IN (SELECT id FROM farms)
+       AND NOT EXISTS (SELECT FROM records WHERE tags @> ARRAY[$1::text || file_key]) RETURNING sha256`,
+    [fileTag('')],
   );
   return rows.map((row) => row.sha256);
 }

@@ -71,7 +71,7 @@ export async function deleteFarm(tx: Queryable, farm: Farm) {
   if ((await membersOf(tx, farm.id)).length > 1)
     throw new Refusal('farm_shared', 'A farm that has other members cannot be deleted.', undefined, 409);
   await eraseFarm(tx, farm.id);
-  return eraseUnusedMedia(tx, [farm.id]);
+  return eraseUnusedMedia(tx);
 }
 
 /** Gives a member another role or, with none, takes them off the farm. */
