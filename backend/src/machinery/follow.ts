@@ -1,4 +1,3 @@
-import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import { inTransaction } from '../database/pool';
@@ -20,19 +19,8 @@ async function check(pool: pg.Pool, links: Links, transfer: FollowedTransfer) {
   });
 }
 
-/** Asks after transfers until each has arrived or been turned down. Gives the function that stops it. */
-export function followTransfers(pool: pg.Pool, links: Links, everySeconds: number, log: FastifyBaseLogger) {
-  const stopping = new AbortController();
+/** Asks after each transfer that is due a check. One that fails does not hold up the rest. */
+export async function followTransfers(pool: pg.Pool, links: Links, log: FastifyBaseLogger) {
   const warn = (err: unknown) => log.warn({ err }, 'could not check a transfer to a machine');
-  const round = async () => {
-    for (const transfer of await takeDueTransfers(pool)) await check(pool, links, transfer).catch(warn);
-  };
-  const running = (async () => {
-    while (await wait(everySeconds * 1000, true, { signal: stopping.signal, ref: false }).catch(() => false))
-      await round().catch(warn);
-  })();
-  return () => {
-    stopping.abort();
-    return running;
-  };
+  for (const transfer of await takeDueTransfers(pool)) await check(pool, links, transfer).catch(warn);
 }

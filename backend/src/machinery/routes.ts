@@ -3,6 +3,7 @@ import { Id } from '../../../domain/records/parts';
 import { notFound } from '../../../domain/refusal';
 import { requireMember } from '../farms/repository';
 import type { Parts, Routes } from '../http/context';
+import { repeat } from '../http/repeat';
 import { deerePlatform } from './deere';
 import { followTransfers } from './follow';
 import { linkRoutes, RETURN_PATH } from './link-routes';
@@ -22,11 +23,9 @@ export const machineryRoutes: Routes = async (app, parts) => {
   const { pool, settings } = parts;
   const links = openLinks(parts);
   if (links) {
-    const stopFollowing = followTransfers(pool, links, settings.MACHINERY_POLL_SECONDS, app.log);
-    app.addHook('onClose', async () => {
-      links.close();
-      await stopFollowing();
-    });
+    repeat(app, settings.MACHINERY_POLL_SECONDS * 1000, () => followTransfers(pool, links, app.log));
+    // Close hooks run last to first, so a check under way is cut short before `repeat` waits for it.
+    app.addHook('onClose', async () => links.close());
   }
   await app.register(linkRoutes, { pool, links });
 
