@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import { isLive, isPlan } from '../jobs/chain';
+import { cropMovedTo } from '../labels/facts';
 import {
   breachesIn,
   checkLimit,
@@ -102,6 +103,9 @@ function settleSpray(job: JobContent, context: Context) {
   const [start, end] = [job.spray?.startedAt, job.spray?.endedAt].map((at) => (at ? Date.parse(at) : undefined));
   if (!((start ?? -Infinity) <= (end ?? Infinity)))
     throw new Refusal('spray_times', 'An application cannot end before it starts.');
+
+  const crop = cropMovedTo(job, context);
+  if (crop !== undefined && job.spray && job.spray.crop === context.stored?.spray?.crop) return { ...job.spray, crop };
 
   const recorded = context.stored && context.stored.status !== 'draft';
   if (recorded || !isLive(job) || !isApplication(job)) return job.spray;
