@@ -1,8 +1,8 @@
 import { lineCost, lineTotal } from '../money/cost';
-import type { Job, Product } from '../records';
+import type { Job } from '../records';
 import type { FileRate } from '../records/controller-file';
 import { noPrice, priceOf } from '../rules/prices';
-import { checkHighest, dosesAt } from './doses';
+import { checkHighest, dosesAt, type ProductOf } from './doses';
 
 /** For each product that a column meters: its label check, and how much of it the file uses at what cost. */
 export function usageOf(
@@ -10,9 +10,9 @@ export function usageOf(
   areaHa: number,
   job: Pick<Job, 'lines' | 'waterRateLha'>,
   crop: string | null,
-  productOf: (id: string) => Product | undefined,
+  productOf: ProductOf,
 ) {
-  const averages = dosesAt(column, column.mean, job);
+  const averages = dosesAt(column, column.mean, job, productOf);
   return checkHighest(column, job, crop, productOf).map(({ dose: highest, product, check }, index) => {
     const average = averages[index] ?? highest;
     const line = job.lines.find(({ productId }) => productId === highest.productId);

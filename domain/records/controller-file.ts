@@ -12,7 +12,7 @@ const FileRate = shape({
   name: ShortText,
   unit: Type.Enum(machineUnits),
   productId: nullable(Id),
-  /** Set in place of `productId` when the column meters the job's tank mix: the products in that mix. */
+  /** Set in place of `productId` when the column meters the job's tank mix: the job's products at the time. */
   mixedProductIds: listOf(Id, 50),
   min: Amount,
   max: Amount,

@@ -20,12 +20,15 @@ export function checkLabelRanges(product: Pick<Payload<'product'>, 'labelMinRate
   }
 }
 
+export const productTag = (productId: string) => `product:${productId}`;
+
 export const productRules: RecordRules<'product'> = {
   catalogue: true,
   mayWrite: (actor, _next, stored, farm) => mayEditProduct(actor, stored, farm),
   seesAll: seesMoney,
   reveal: (product) => ({ ...product, ...noPrice }),
   files: (product) => [product.labelDocKey, product.sdsDocKey],
+  tags: (product) => [productTag(product.id)],
   settle(product) {
     checkLabelRanges(product);
     return { ...product, ...priceOf(product) };

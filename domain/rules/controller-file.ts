@@ -4,6 +4,7 @@ import { checkHighest } from '../prescriptions/doses';
 import type { Payload } from '../records';
 import { Refusal } from '../refusal';
 import { cropIn } from '../seasons';
+import { productTag } from './catalogue';
 import type { Lookup, RecordRules, Reference } from './types';
 
 export const controllerFilesTag = (jobId: string) => `controller-files:${jobId}`;
@@ -33,6 +34,8 @@ export const controllerFileRules: RecordRules<'controllerFile'> = {
   ],
   files: (file) => [file.fileKey, file.mapKey],
   tags: (file) => [controllerFilesTag(file.jobId)],
+  // The job may have gained a product since the file was made.
+  needs: (_id, file, { find }) => find('job', file?.jobId ?? '')?.lines.map((line) => productTag(line.productId)) ?? [],
 
   settle(file, context) {
     const { stored, actor, now } = context;

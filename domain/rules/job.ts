@@ -8,6 +8,7 @@ import { seasonTag } from '../seasons';
 import { auditNeeds, auditTags, revisionsWithoutPrices, settleAudit } from './audit';
 import { settleLines } from './job-lines';
 import { actualsTag, chainTag } from './job-tags';
+import { checkMixFiles, mixFileNeeds } from './mix-files';
 import { noPrice, seesMoney } from './prices';
 import type { Lookup, RecordRules, Reference, WriteContext } from './types';
 
@@ -98,7 +99,13 @@ export const jobRules: RecordRules<'job'> = {
     ...(job.stage === 'actual' && job.status !== 'draft' ? job.fieldIds.map(actualsTag) : []),
   ],
   needs: (id, job, lookup) =>
-    job ? [chainTag(chainIdOf(id, parentOf(job, lookup))), ...auditNeeds(id, job, lookup)] : [],
+    job
+      ? [
+          chainTag(chainIdOf(id, parentOf(job, lookup))),
+          ...auditNeeds(id, job, lookup),
+          ...mixFileNeeds(id, job, lookup),
+        ]
+      : [],
   isDraft: (job) => job.status === 'draft',
 
   settle(given, context) {
@@ -119,6 +126,7 @@ export const jobRules: RecordRules<'job'> = {
       history:
         status === stored?.status ? history : [...history, { status, userId: actor.userId, name: actor.name, at: now }],
     };
+    checkMixFiles(settled, context);
     return settleAudit(settled, context);
   },
 

@@ -68,6 +68,48 @@ test('more tank mix is checked as more of each product', async () => {
   );
 });
 
+/** A work order for 1.5 L/ha in 100 L/ha, with a file that varies the mix up to `max` L/ha. */
+async function varied(max, rest = {}) {
+  const jobId = await farm.add('precision', 'job', farm.job({ stage: 'work_order', waterRateLha: 100 }));
+  const mix = bare({ jobId, rates: [fileRate({ unit: 'L/ha', mixedProductIds: [farm.productId], max })], ...rest });
+  const fileId = await farm.add('precision', 'controllerFile', mix);
+  const push = async (...change) =>
+    (await precision.push(item(farm.id, ...change))).map((result) => result.error?.code ?? result.status)[0];
+  return {
+    addFile: () => push('controllerFile', mix),
+    removeFile: () => push('controllerFile', null, { op: 'delete', entityId: fileId, baseVersion: 1 }),
+    async edit(change) {
+      const job = (await farm.stored('job')).find(({ id }) => id === jobId);
+      return push('job', { ...job, ...change }, { op: 'update', entityId: jobId, baseVersion: job.version });
+    },
+  };
+}
+
+test('editing a work order cannot take its tank-mix file above the label', async () => {
+  const { edit, removeFile } = await varied(130);
+  assert.equal(await edit({ lines: [farm.line(1.8)] }), 'file_above_label');
+  assert.equal(await edit({ waterRateLha: 80 }), 'file_above_label');
+  assert.equal(await edit({ lines: [farm.line(1.8)], waterRateLha: 120 }), 'ok');
+  assert.equal(await removeFile(), 'ok');
+  assert.equal(await edit({ waterRateLha: 80 }), 'ok');
+});
+
+test('a file’s reason covers the rate that it was given for, and no more', async () => {
+  const { edit } = await varied(160, { overrideReason: 'Permit 1234' });
+  assert.equal(await edit({ notes: 'Start at the gate' }), 'ok');
+  assert.equal(await edit({ lines: [farm.line(1.6)] }), 'file_above_label');
+  assert.equal(await edit({ lines: [farm.line(1.4)] }), 'ok');
+  assert.equal(await edit({ status: 'cancelled' }), 'ok');
+});
+
+test('a file made offline is checked for a product that joined the mix meanwhile', async () => {
+  const { edit, addFile, removeFile } = await varied(130);
+  const productId = await farm.add('precision', 'product', { name: 'Late', labelMaxRate: 1 });
+  await removeFile();
+  assert.equal(await edit({ lines: [farm.line(), farm.line(1, { productId })] }), 'ok');
+  assert.equal(await addFile(), 'reason_required');
+});
+
 test('a server without machinery settings says so, and the file shows as not sent', async () => {
   const reply = await precision.send('POST', `/jobs/${file.jobId}/controller-files/${file.id}/send`, {
     machineId: '1',

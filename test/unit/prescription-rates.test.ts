@@ -116,6 +116,11 @@ const fileOf = (rate, rest = {}) => ({
   rates: [fileRate(rate)],
   ...rest,
 });
+const products = {
+  weedaway: { name: 'Weedaway', unit: 'L/ha', labelMinRate: 1, labelMaxRate: 2, cropLabels: [] },
+  bait: { name: 'Slug bait', method: 'spread' },
+};
+const productOf = (id) => products[id];
 const ratesOf = (lines) => lines.map(({ rate, unit }) => `${rate} ${unit}`);
 
 test('an actual starts from the newest prescription of its own field, in the line’s unit', () => {
@@ -129,26 +134,46 @@ test('an actual starts from the newest prescription of its own field, in the lin
     fileOf({ productId: 'urea' }, { createdAt: '2', overrideReason: 'Permit 12' }),
     fileOf({ productId: 'urea', mean: 1 }, { createdAt: '3', jobId: 'other' }),
   ];
-  const lines = linesFromPrescriptions(job, 'north', files);
+  const lines = linesFromPrescriptions(job, 'north', files, productOf);
   assert.deepEqual(ratesOf(lines), ['0.125 t/ha', '2 kg/ha']);
   assert.equal(lines[0].overrideReason, 'Permit 12');
-  assert.deepEqual(linesFromPrescriptions(job, 'south', files), job.lines);
+  assert.deepEqual(linesFromPrescriptions(job, 'south', files, productOf), job.lines);
 });
 
 test('varying the tank mix scales every product in it', () => {
   const lines = [line('weedaway', 1.5, 'L/ha', { costPerUnit: 10, costUnit: 'L' }), line('wetter', 0.2, '% v/v')];
   const job = { id: 'job', waterRateLha: 100, lines };
   const files = [fileOf({ unit: 'L/ha', mixedProductIds: ['weedaway', 'wetter'] })];
-  assert.deepEqual(ratesOf(linesFromPrescriptions(job, 'north', files)), ['1.875 L/ha', '0.2 % v/v']);
-  assert.equal(waterFromPrescriptions(job, 'north', files), 125);
+  assert.deepEqual(ratesOf(linesFromPrescriptions(job, 'north', files, productOf)), ['1.875 L/ha', '0.2 % v/v']);
+  assert.equal(waterFromPrescriptions(job, 'north', files, productOf), 125);
 
-  const weedaway = { name: 'Weedaway', unit: 'L/ha', labelMinRate: 1, labelMaxRate: 2, cropLabels: [] };
-  const usage = usageOf(files[0].rates[0], 10, job, null, (id) => ({ weedaway })[id]);
+  const usage = usageOf(files[0].rates[0], 10, job, null, productOf);
   assert.deepEqual(
     usage.map(({ highest, check, total, cost }) => [highest.rate, check, total.value, cost]),
     [
       [2.25, 'above', 18.75, 187.5],
       [0.2, 'unknown', 2.5, null],
     ],
+  );
+});
+
+test('varying the tank mix leaves seed and spread products at their own rates', () => {
+  const lines = [
+    line('weedaway', 1.5, 'L/ha'),
+    line('urea', 100, 'kg/ha'),
+    line('bait', 4, 'kg/ha'),
+    line('maize', 80000, 'seeds/ha'),
+  ];
+  const files = [fileOf({ unit: 'L/ha', mixedProductIds: lines.map(({ productId }) => productId) })];
+  const started = linesFromPrescriptions({ id: 'job', waterRateLha: 100, lines }, 'north', files, productOf);
+  assert.deepEqual(ratesOf(started), ['1.875 L/ha', '100 kg/ha', '4 kg/ha', '80000 seeds/ha']);
+});
+
+test('two lines of one product in a tank mix are checked together', () => {
+  const job = { waterRateLha: 100, lines: [line('weedaway', 1, 'L/ha'), line('weedaway', 800, 'mL/ha')] };
+  const usage = usageOf(fileRate({ unit: 'L/ha', mixedProductIds: ['weedaway'] }), 10, job, null, productOf);
+  assert.deepEqual(
+    usage.map(({ check }) => check),
+    ['above', 'above'],
   );
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openFieldIds } from '../../../domain/jobs/chain';
 import { actualFrom } from '../../../domain/jobs/steps';
+import type { ProductOf } from '../../../domain/prescriptions/doses';
 import { linesFromPrescriptions, waterFromPrescriptions } from '../../../domain/prescriptions/prefill';
 import type { ControllerFile, Job } from '../../../domain/records';
 import { controllerFilesTag } from '../../../domain/rules/controller-file';
@@ -19,10 +20,16 @@ import { NothingToResume, Resumable } from './unfinished/Resumable';
 export type RecordActualParams = { jobId: string; fieldIds?: string[] };
 
 /** A prescription gives each field rates of its own, so fields are recorded together only where their rates agree. */
-function firstBatch(plan: Job, open: string[], wanted: string[], files: readonly ControllerFile[]) {
+function firstBatch(
+  plan: Job,
+  open: string[],
+  wanted: string[],
+  files: readonly ControllerFile[],
+  productOf: ProductOf,
+) {
   const mixOn = (fieldId: string) => ({
-    lines: linesFromPrescriptions(plan, fieldId, files),
-    waterRateLha: waterFromPrescriptions(plan, fieldId, files),
+    lines: linesFromPrescriptions(plan, fieldId, files, productOf),
+    waterRateLha: waterFromPrescriptions(plan, fieldId, files, productOf),
   });
   const [first = ''] = wanted;
   const mix = mixOn(first);
@@ -40,11 +47,17 @@ export function RecordActualScreen({ route: { params } }: ScreenProps<RecordActu
   const navigation = useNavigation();
   const jobs = useTable('job');
   const files = useTable('controllerFile');
+  const products = useTable('product');
   // Fixed when the screen opens: work that was done stands, whatever becomes of its plan meanwhile.
   const [plan] = useState(jobs.get(params.jobId));
   const [batch] = useState(() => {
     const open = plan ? openFieldIds(plan, chainOf(jobs, plan)) : [];
-    return plan && firstBatch(plan, open, params.fieldIds ?? open, files.tagged(controllerFilesTag(plan.id)));
+    return (
+      plan &&
+      firstBatch(plan, open, params.fieldIds ?? open, files.tagged(controllerFilesTag(plan.id)), (id) =>
+        products.get(id),
+      )
+    );
   });
 
   function moveOn() {
