@@ -3,7 +3,7 @@ export const scaleColours = ['#FDE725', '#A0DA39', '#4AC16D', '#1FA187', '#277F8
 
 export const NO_DATA_COLOUR = '#D3D6CE';
 
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
 
 const stops = scaleColours.map((colour) => parseInt(colour.slice(1), 16));
 

@@ -14,3 +14,6 @@ export const dateIn = (timeZone: string, instant: Date | string = new Date()) =>
   toCalendarDate(new TZDate(new Date(instant), timeZone));
 
 export const daysAfter = (date: string, days: number) => toCalendarDate(addDays(fromCalendarDate(date), days));
+
+/** ISO dates and instants sort as plain text. `localeCompare` is many times slower on phones. */
+export const compareDates = (a: string, b: string) => (a < b ? -1 : Number(a > b));

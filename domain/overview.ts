@@ -1,3 +1,4 @@
+import { compareDates } from './dates';
 import { isLive, isPlan } from './jobs/chain';
 import { isOverdue, openWork } from './jobs/todo';
 import type { Field, Job } from './records';
@@ -23,13 +24,10 @@ export function areaByCrop(fields: readonly Field[], seasonId: string): CropArea
   return [...crops.values()].sort((a, b) => Number(!a.crop) - Number(!b.crop) || b.areaHa - a.areaHa);
 }
 
-/** Dates sort as plain text. `localeCompare` is many times slower on phones. */
-const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-
 const NEVER = '9999';
 
 export const soonestFirst = (a: Job, b: Job) =>
-  ascending(a.dueDate ?? NEVER, b.dueDate ?? NEVER) || ascending(b.createdAt, a.createdAt);
+  compareDates(a.dueDate ?? NEVER, b.dueDate ?? NEVER) || compareDates(b.createdAt, a.createdAt);
 
 /** What is still to do, soonest first, and what was applied or observed, latest first. */
 export function summariseWork(jobs: readonly Job[], today: string) {
@@ -39,6 +37,6 @@ export function summariseWork(jobs: readonly Job[], today: string) {
     overdue: open.filter((job) => isOverdue(job, today)).length,
     recent: jobs
       .filter((job) => isLive(job) && !isPlan(job))
-      .sort((a, b) => ascending(b.appliedOn ?? b.createdAt, a.appliedOn ?? a.createdAt)),
+      .sort((a, b) => compareDates(b.appliedOn ?? b.createdAt, a.appliedOn ?? a.createdAt)),
   };
 }

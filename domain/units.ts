@@ -62,7 +62,7 @@ export interface Rate {
 }
 
 /** What some conversions need: the water for concentrations, the bag size for seed. */
-export interface RateContext {
+interface RateContext {
   waterRateLha?: number | null;
   seedsPerBag?: number | null;
 }

@@ -17,7 +17,7 @@ export interface Operation {
   growthStage?: string;
 }
 
-export interface Plan {
+interface Plan {
   id: string;
   operation: Operation;
   content: { fieldIds: string[] } & Record<string, unknown>;

@@ -36,7 +36,7 @@ export const wound = (boundary: Boundary, outer: 'clockwise' | 'anticlockwise') 
     return signedArea(ring) < 0 === wantsClockwise ? ring : [...ring].reverse();
   });
 
-export function ringAreaHa(ring: Position[]): number {
+function ringAreaHa(ring: Position[]): number {
   const polygon = geodesic.Geodesic.WGS84.Polygon(false);
   for (const [longitude, latitude] of ring) polygon.AddPoint(latitude, longitude);
   return Math.abs(polygon.Compute(false, true).area ?? 0) / 10_000;

@@ -4,7 +4,7 @@ import type { Boundary, Position } from '../records/parts';
 import { partsOf, wound } from './boundary';
 import { writeShapefile } from './shapefile';
 
-export interface ExportedField {
+interface ExportedField {
   name: string;
   crop: string | null;
   areaHa: number;

@@ -1,4 +1,5 @@
 import { limits } from '../limits';
+import { sumBy } from '../lists';
 import type { Boundary } from '../records/parts';
 import { Refusal } from '../refusal';
 import { areaHaOf, closed, mapRings, partsOf } from './boundary';
@@ -18,7 +19,7 @@ export function measureField(given: Boundary): { boundary: Boundary; areaHa: num
   const boundary = mapRings(given, closed);
   const rings = partsOf(boundary).flat();
   const max = limits.boundaryVertices;
-  if (rings.reduce((sum, ring) => sum + ring.length, 0) > max) {
+  if (sumBy(rings, (ring) => ring.length) > max) {
     throw new Refusal('boundary_too_detailed', `A boundary can have at most ${max} points.`, { max });
   }
   if (!rings.length || rings.some((ring) => ring.length < 4)) throw tooFewPoints();

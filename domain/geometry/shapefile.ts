@@ -1,15 +1,16 @@
 import { strToU8 } from 'fflate';
+import { sumBy } from '../lists';
 import type { Boundary } from '../records/parts';
 import { boundsAround, closed, extentOf, partsOf, wound, type Bounds } from './boundary';
 
-export interface ShapeColumn {
+interface ShapeColumn {
   /** At most 10 ASCII characters. */
   name: string;
   /** Makes the column numeric. Without it, the column holds text. */
   decimals?: number;
 }
 
-export interface ShapeRow {
+interface ShapeRow {
   boundary: Boundary;
   /** One for each column. */
   values: (string | number | null)[];
@@ -40,11 +41,11 @@ function withHeader(bodyBytes: number, bounds: Bounds) {
 function writeShapes(rows: readonly ShapeRow[]) {
   const records = rows.map(({ boundary }) => {
     const rings = partsOf(wound(boundary, 'clockwise')).flat().map(closed);
-    const points = rings.reduce((sum, ring) => sum + ring.length, 0);
+    const points = sumBy(rings, (ring) => ring.length);
     return { rings, points, bounds: extentOf(boundary), bytes: 44 + rings.length * 4 + points * 16 };
   });
   const all = boundsAround(rows) ?? [0, 0, 0, 0];
-  const bodyBytes = records.reduce((sum, { bytes }) => sum + 8 + bytes, 0);
+  const bodyBytes = sumBy(records, ({ bytes }) => 8 + bytes);
   const [shp, shx] = [withHeader(bodyBytes, all), withHeader(records.length * 8, all)];
 
   let at = HEADER_BYTES;

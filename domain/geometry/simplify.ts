@@ -1,7 +1,7 @@
 import type { Position } from '../records/parts';
 import { planeAround, type Point } from './plane';
 
-export function distanceToSegment([x, y]: Point, [fromX, fromY]: Point, [toX, toY]: Point): number {
+function distanceToSegment([x, y]: Point, [fromX, fromY]: Point, [toX, toY]: Point): number {
   const [dx, dy] = [toX - fromX, toY - fromY];
   const along = Math.min(Math.max(((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy || 1), 0), 1);
   return Math.sqrt((x - fromX - along * dx) ** 2 + (y - fromY - along * dy) ** 2);

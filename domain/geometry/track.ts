@@ -32,7 +32,7 @@ export interface Gap {
   wayBack?: Position[];
 }
 
-export interface Track {
+interface Track {
   path: Position[];
   gaps: Gap[];
 }

@@ -24,7 +24,7 @@ export interface BoundaryPreview {
 
 type Shape = Pick<ImportedField, 'name' | 'boundary' | 'areaHa'>;
 
-export interface Clash {
+interface Clash {
   kind: 'same' | 'overlap' | 'name';
   /** The name of the field that is already there. */
   name: string;

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import type { Job, Payload } from '../records';
 import type { JobStatus } from '../records/job';
 import { exceeds } from '../units';
@@ -14,7 +15,7 @@ export const isLive = (job: Pick<Job, 'status'>) => job.status === 'todo' || job
 export const liveWorkOrder = <J extends Job>(chain: readonly J[]) =>
   chain.find((job) => job.stage === 'work_order' && isLive(job));
 
-export const liveActuals = <J extends Job>(chain: readonly J[]) =>
+const liveActuals = <J extends Job>(chain: readonly J[]) =>
   chain.filter((job) => job.stage === 'actual' && isLive(job));
 
 export const actualsOn = <J extends Job>(chain: readonly J[], fieldId: string) =>
@@ -60,13 +61,5 @@ export function rivalsOf(job: JobContent, others: readonly Job[]): Job[] {
   return job.fieldIds.flatMap((fieldId) => actualsOn(others, fieldId)).filter((other) => !other.moreToDo);
 }
 
-export function groupByChain<J extends Job>(jobs: Iterable<J>): Map<string, J[]> {
-  const chains = new Map<string, J[]>();
-  for (const job of jobs) {
-    const key = job.chainId ?? job.id;
-    const chain = chains.get(key);
-    if (chain) chain.push(job);
-    else chains.set(key, [job]);
-  }
-  return chains;
-}
+export const groupByChain = <J extends Job>(jobs: Iterable<J>): Map<string, J[]> =>
+  groupBy(jobs, (job) => job.chainId ?? job.id);

@@ -1,3 +1,4 @@
+import { compareDates } from '../dates';
 import type { Job } from '../records';
 import { groupByChain, isPlan, liveWorkOrder } from './chain';
 
@@ -21,11 +22,10 @@ function supersededIds(jobs: readonly Job[]): Set<string> {
   return ids;
 }
 
-/** Plain comparison is right for ISO dates, and many times faster than a collator. */
 const sortedBy = (jobs: Job[], keyOf: (job: Job) => string, direction: 1 | -1) =>
   jobs
     .map((job) => ({ job, key: keyOf(job) }))
-    .sort((a, b) => (a.key < b.key ? -direction : a.key > b.key ? direction : 0))
+    .sort((a, b) => compareDates(a.key, b.key) * direction)
     .map(({ job }) => job);
 
 /** The date that a finished job is known by. */

@@ -84,7 +84,7 @@ export function checkLimit(job: Job, scope: LabelScope, lookup: Lookup, withPlan
   return { ...scope, use, passed };
 }
 
-export const isFlaggedFor = (job: Pick<Job, 'overLimit'> | undefined, { fieldId, productId, limit }: Breach) =>
+const isFlaggedFor = (job: Pick<Job, 'overLimit'> | undefined, { fieldId, productId, limit }: Breach) =>
   !!job?.overLimit?.breaches.some(
     (other) => other.fieldId === fieldId && other.productId === productId && other.limit === limit,
   );

@@ -1,4 +1,5 @@
 import { actualsOn, isPlan, openFieldIds, remainingAreaHa } from '../jobs/chain';
+import { sumBy } from '../lists';
 import type { Field, Job, Product } from '../records';
 import { convertRate } from '../units';
 
@@ -85,6 +86,6 @@ export function seasonUse(
       if (rate === null) complete = false;
       return sum + (rate ?? 0);
     }, 0);
-  const total = passes.reduce((sum, pass) => sum + Math.max(...pass.map(rateOf)), 0);
+  const total = sumBy(passes, (pass) => Math.max(...pass.map(rateOf)));
   return { uses: passes.length, total, complete };
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import type { Position } from '../records/parts';
 import { spanInMetres } from './grid';
 
@@ -24,5 +25,5 @@ export const filledValues = ({ values }: SampleMeasure) => values.filter((value)
 
 export function meanOf(measure: SampleMeasure): number {
   const filled = filledValues(measure);
-  return filled.reduce((sum, value) => sum + value, 0) / filled.length;
+  return sumOf(filled) / filled.length;
 }

@@ -1,5 +1,5 @@
 /** The values at the two ends of the colour scale. */
-export interface ValueRange {
+interface ValueRange {
   low: number;
   high: number;
 }

@@ -7,7 +7,7 @@ export interface Sum {
   complete: boolean;
 }
 
-export interface PricedLine extends Rate {
+interface PricedLine extends Rate {
   costPerUnit: number | null;
   costUnit: AmountUnit | null;
   product?: { seedsPerBag: number | null } | null;

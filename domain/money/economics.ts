@@ -1,4 +1,5 @@
 import { isLive } from '../jobs/chain';
+import { sumBy } from '../lists';
 import type { Field, FieldFinance, Job } from '../records';
 import { fold } from '../search';
 import { cropIn } from '../seasons';
@@ -73,7 +74,7 @@ export function farmTotal(fields: readonly FieldEconomics[], figure: MoneyFigure
   const having = fields.filter((each) => each[figure]);
   return {
     sum: having.length ? having.flatMap((each) => each[figure] ?? []).reduce(addSums) : null,
-    areaHa: having.reduce((area, each) => area + each.field.areaHa, 0),
+    areaHa: sumBy(having, (each) => each.field.areaHa),
     fieldCount: having.length,
   };
 }

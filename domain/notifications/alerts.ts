@@ -16,7 +16,7 @@ export interface Alert {
   at: string;
 }
 
-export interface Recipient {
+interface Recipient {
   userId: string;
   role: Role;
   /** The farm's operators that are linked to this user. */

@@ -4,7 +4,7 @@ export const setpoints = [
   { ddi: '0006', unit: 'kg/ha', steps: 100, decimals: 2 },
   { ddi: '000B', unit: 'seeds/ha', steps: 0.1, decimals: 0 },
 ] as const;
-export type Setpoint = (typeof setpoints)[number];
+type Setpoint = (typeof setpoints)[number];
 
 export const rateOfSteps = (raw: number, { steps }: Setpoint) => (steps < 1 ? Math.round(raw / steps) : raw / steps);
 

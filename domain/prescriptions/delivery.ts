@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import { fileSafe } from '../file-names';
 import type { ControllerFile } from '../records';
 import type { Lookup } from '../rules/types';
 import type { Delivery, Display } from './displays';
@@ -15,7 +16,7 @@ export const fileStem = ({ id, name }: Pick<ControllerFile, 'id' | 'name'>) =>
 /** The name under which a file is passed on untouched. */
 export function originalName(file: ControllerFile): string {
   const extension = /^(shapefile|shp|isoxml)$/i.test(file.format) ? 'zip' : plainName(file.format, 8).toLowerCase();
-  return file.fileName.replace(/^\.+|[\p{Cc}/\\:*?"<>|]/gu, '_') || `${fileStem(file)}.${extension || 'bin'}`;
+  return fileSafe(file.fileName, '_').replace(/^\.+/, '_') || `${fileStem(file)}.${extension || 'bin'}`;
 }
 
 export const shapefileFor = (folder: readonly string[], file: Described, map: RateMap): Delivery => ({

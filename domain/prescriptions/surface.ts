@@ -1,5 +1,6 @@
 import { planeAround } from '../geometry/plane';
 import { valueAt, type Grid } from '../layers/grid';
+import { sumOf } from '../lists';
 import type { Position } from '../records/parts';
 import { positionIn } from './raster';
 import type { Frame } from './rate-map';
@@ -31,7 +32,7 @@ function blurred(values: number[], { columns, rows }: Frame, gapsOnly: boolean):
 const eachCell = ({ columns, rows }: Frame, value: (column: number, row: number) => number) =>
   Array.from({ length: columns * rows }, (_, cell) => value(cell % columns, Math.floor(cell / columns)));
 
-export const meanOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const meanOf = (values: number[]) => sumOf(values) / values.length;
 
 /** Smoothed, because a machine cannot follow a yield monitor's noise from one pass to the next. */
 function fromGrid(grid: Grid, frame: Frame) {

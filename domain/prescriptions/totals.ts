@@ -1,4 +1,5 @@
 import { areaHaOf } from '../geometry/boundary';
+import { sumOf } from '../lists';
 import type { Field } from '../records';
 import { cellsOver, rasterise, rectangle } from './raster';
 import { boundsOfZones, NO_ZONE, rangeOf, type Zones } from './rate-map';
@@ -19,7 +20,7 @@ function areasOfCells(cells: number[], areaHa: number) {
   return new Map([...counts].map(([zone, count]) => [zone, (count / cells.length) * areaHa]));
 }
 
-const sumOf = (areas: Map<number, number>) => [...areas.values()].reduce((sum, area) => sum + area, 0);
+const hectaresIn = (areas: Map<number, number>) => sumOf([...areas.values()]);
 
 /** How much of a field each zone takes. Ground beyond the boundary is not treated, so it is not counted. */
 export function spreadOver(zones: Zones, field: Pick<Field, 'boundary' | 'areaHa'>): Spread {
@@ -29,13 +30,13 @@ export function spreadOver(zones: Zones, field: Pick<Field, 'boundary' | 'areaHa
   const sampled = rasterise(zones, frame).cells.filter((_, cell) => inField[cell] !== NO_ZONE);
   const onField = areasOfCells(sampled, field.areaHa);
   if (onField.size)
-    return { zoneAreas: onField, areaHa: field.areaHa, coverage: Math.min(1, sumOf(onField) / field.areaHa) };
+    return { zoneAreas: onField, areaHa: field.areaHa, coverage: Math.min(1, hectaresIn(onField) / field.areaHa) };
 
   const zoneAreas =
     'grid' in zones
       ? areasOfCells(zones.grid.cells, areaHaOf(rectangle(boundsOfZones(zones))))
       : new Map(zones.boundaries.map((boundary, zone) => [zone, areaHaOf(boundary)]));
-  return { zoneAreas, areaHa: sumOf(zoneAreas), coverage: 0 };
+  return { zoneAreas, areaHa: hectaresIn(zoneAreas), coverage: 0 };
 }
 
 /** A column's lowest, highest and average rate. Ground with no zone counts as zero in the average. */

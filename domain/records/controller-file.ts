@@ -2,7 +2,7 @@ import Type from 'typebox';
 import { isConcentration, rateUnits } from '../units';
 import { Amount, Id, Instant, listOf, LongText, Name, nullable, shape, ShortText, Signature } from './parts';
 
-export const MAX_RATE_COLUMNS = 50;
+const MAX_RATE_COLUMNS = 50;
 
 /** A machine meters an amount per area, never a concentration. */
 export const machineUnits = rateUnits.filter((unit) => !isConcentration(unit));

@@ -39,7 +39,6 @@ export type RecordOf<E extends Entity = Entity> = Payloads[E] & RecordMeta;
 
 export type Member = RecordOf<'member'>;
 export type Season = RecordOf<'season'>;
-export type Operator = RecordOf<'operator'>;
 export type Asset = RecordOf<'asset'>;
 export type Field = RecordOf<'field'>;
 export type Layer = RecordOf<'layer'>;

@@ -1,5 +1,7 @@
+import { compareDates } from '../dates';
 import { isLive } from '../jobs/chain';
 import { isSeed, labelFactsOf } from '../labels/facts';
+import { groupBy, sumBy } from '../lists';
 import { lineTotal } from '../money/cost';
 import type { Field, Job } from '../records';
 import type { JobLine } from '../records/job';
@@ -32,7 +34,6 @@ export interface RegisterRow {
 const linesIn = (actual: Job, { productId }: RegisterFilter) =>
   actual.lines.filter((line) => !isSeed(line) && (!productId || line.productId === productId));
 
-const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 const timeOf = ({ spray, createdAt }: Job) => spray?.startedAt ?? spray?.endedAt ?? createdAt;
 
 /** The applications that a filter takes, voided ones too, oldest first. */
@@ -50,17 +51,12 @@ export function applicationsIn(jobs: readonly Job[], filter: RegisterFilter): Jo
         (!fieldId || job.fieldIds.includes(fieldId)) &&
         linesIn(job, filter).length > 0,
     )
-    .sort((a, b) => compare(a.appliedOn ?? '', b.appliedOn ?? '') || compare(timeOf(a), timeOf(b)));
+    .sort((a, b) => compareDates(a.appliedOn ?? '', b.appliedOn ?? '') || compareDates(timeOf(a), timeOf(b)));
 }
 
 function grouped(rows: RegisterRow[], groupOf: (row: RegisterRow) => { key: string; name: string }) {
-  const groups = new Map<string, { name: string; first: RegisterRow; rows: RegisterRow[] }>();
-  for (const row of rows) {
-    const { key, name } = groupOf(row);
-    if (!groups.has(key)) groups.set(key, { name, first: row, rows: [] });
-    groups.get(key)?.rows.push(row);
-  }
-  return [...groups.values()].sort(byName);
+  const groups = groupBy(rows, (row) => groupOf(row).key);
+  return Array.from(groups.values(), (own) => ({ name: groupOf(own[0]).name, first: own[0], rows: own })).sort(byName);
 }
 
 const groupings = {
@@ -92,7 +88,7 @@ export function productTotals(rows: RegisterRow[]) {
     return {
       facts: first.facts,
       applications: actuals.length,
-      areaHa: actuals.reduce((sum, actual) => sum + (actual.treatedAreaHa ?? 0), 0),
+      areaHa: sumBy(actuals, (actual) => actual.treatedAreaHa ?? 0),
       amounts: Array.from(amounts, ([dimension, value]): Quantity => ({ dimension, value })),
       complete: own.every(({ total }) => total),
     };

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { daysAfter } from '../dates';
 
 /** The instant at which a farm's clocks show `HH:mm` on a date. */
-export function instantAt(date: string, time: string, timeZone: string): string {
+function instantAt(date: string, time: string, timeZone: string): string {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   return new Date(+new TZDate(year, month - 1, day, hours, minutes, timeZone)).toISOString();

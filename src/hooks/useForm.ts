@@ -7,7 +7,7 @@ export const failedSubmits = createStore(() => 0);
 
 export const moveToFirstError = () => failedSubmits.setState(Date.now(), true);
 
-export type FormErrors<V> = Partial<Record<keyof V, string | undefined | false>>;
+type FormErrors<V> = Partial<Record<keyof V, string | undefined | false>>;
 
 const asMessage = (error: string | false | undefined) => error || undefined;
 

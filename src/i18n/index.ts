@@ -11,7 +11,7 @@ declare module 'i18next' {
 }
 
 export const languages = { en: 'English', es: 'Español', 'pt-BR': 'Português (Brasil)' };
-export type Language = keyof typeof languages;
+type Language = keyof typeof languages;
 
 /** Each area's file may translate refusals by code. They are gathered into one namespace. */
 const withRefusals = (areas: Record<string, object>) => ({

@@ -5,7 +5,7 @@ import { queueMail } from '../../backend/src/mail/queue';
 import { readSettings } from '../../backend/src/settings';
 import { startBackend } from '../../backend/src/start';
 import { startTestBackend } from '../support/backend';
-import { eventually } from '../support/mail';
+import { eventually } from '../support/eventually';
 
 describe('the mail queue', () => {
   const tried = [];
@@ -38,7 +38,7 @@ describe('the mail queue', () => {
 
   const send = (name) => queueMail(backend.pool, `${name}@example.test`, { subject: 'Hello', body: 'Hello' }, '1 hour');
   const emptied = () =>
-    eventually(async () => !(await backend.pool.query('SELECT FROM mail_queue')).rowCount, 'an empty queue');
+    eventually(async () => assert.equal((await backend.pool.query('SELECT FROM mail_queue')).rowCount, 0));
 
   it('tries again after a passing failure, but not for an address that does not exist', async () => {
     await Promise.all([send('busy'), send('unknown')]);
@@ -49,7 +49,7 @@ describe('the mail queue', () => {
 
   it('forgets mail that expired while it could not be sent', async () => {
     await send('full');
-    await eventually(() => count(tried, 'full'), 'the first attempt');
+    await eventually(() => assert.ok(count(tried, 'full')));
     await backend.pool.query('UPDATE mail_queue SET expires_at = now()');
     await emptied();
     assert.equal(count(delivered, 'full'), 0);

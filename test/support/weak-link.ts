@@ -3,7 +3,7 @@ import { createServer, request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 export const faultKinds = ['lose request', 'lose reply', 'cut reply', 'duplicate', 'time out', '401'] as const;
-export type Fault = (typeof faultKinds)[number];
+type Fault = (typeof faultKinds)[number];
 
 /** A loopback relay in front of a test's own backend. `decide` chooses what goes wrong with each request. */
 export async function startWeakLink(target: string) {

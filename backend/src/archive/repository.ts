@@ -7,7 +7,7 @@ import { rowsById } from '../sync/repository';
 
 const BATCH = 500;
 
-export type RecordReader = <E extends Entity>(entity: E) => AsyncIterable<RecordOf<E>[]>;
+type RecordReader = <E extends Entity>(entity: E) => AsyncIterable<RecordOf<E>[]>;
 
 /**
  * Reads a farm's records in batches, as one member may see them. The ids are listed first, so edits
@@ -28,7 +28,7 @@ export async function openRecords(db: Queryable, farmId: string, viewer: Actor):
   };
 }
 
-export interface StoredFile {
+interface StoredFile {
   fileKey: string;
   name: string;
   mimeType: string;

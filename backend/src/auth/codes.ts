@@ -12,7 +12,7 @@ import { allowances, spend } from './throttle';
 const MAX_GUESSES = 5;
 const CODE_LIFE = `${CODE_MINUTES} minutes`;
 
-export type Purpose = 'signUp' | 'reset';
+type Purpose = 'signUp' | 'reset';
 
 const codeExpired = () => new Refusal('code_expired', 'This code has expired. Ask for a new one.');
 const codeUsed = () => new Refusal('code_used', 'This code has already been used. Sign in, or ask for a new one.');

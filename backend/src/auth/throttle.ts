@@ -4,7 +4,7 @@ import type { Queryable } from '../database/pool';
 import { digest } from './sessions';
 
 /** At most `limit` events under `key` in a window. Counts are in PostgreSQL, so every process shares them. */
-export interface Allowance {
+interface Allowance {
   key: string;
   limit: number;
   minutes: number;

@@ -17,7 +17,7 @@ const nameColumns = [
 ];
 const cropColumn = /^(crop(name|type)?|cultivo|cultura)$/;
 
-export interface Column {
+interface Column {
   name: string;
   values: string[];
 }

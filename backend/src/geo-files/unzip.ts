@@ -1,5 +1,6 @@
 import { crc32, inflateRawSync } from 'node:zlib';
 import { limits } from '../../../domain/limits';
+import { sumBy } from '../../../domain/lists';
 import { Refusal } from '../../../domain/refusal';
 
 export interface NamedFile {
@@ -84,7 +85,7 @@ export function unzip(zip: Uint8Array, maxBytes: number = limits.unzippedBytes):
       if (!notContent.test(entry.path)) wanted.push(entry);
     }
     // Entries that share their bytes would have the same work done many times over.
-    if (wanted.reduce((sum, { packed }) => sum + packed.length, 0) > archive.length) throw damaged();
+    if (sumBy(wanted, ({ packed }) => packed.length) > archive.length) throw damaged();
     return wanted.flatMap(({ path, deflated, packed, size, checksum }) => {
       const bytes = deflated ? inflateRawSync(packed, { maxOutputLength: size || 1, chunkSize: size + 64 }) : packed;
       if (bytes.length !== size || crc32(bytes) !== checksum) throw damaged();

@@ -7,7 +7,7 @@ import type { Queryable } from '../database/pool';
 import { fileTag } from '../sync/repository';
 import { plainName, plainType } from './labels';
 
-export interface MediaFile {
+interface MediaFile {
   fileKey: string;
   farmId: string;
   uploaderId: string;

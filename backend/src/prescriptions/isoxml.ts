@@ -1,4 +1,5 @@
 import { boundaryOf } from '../../../domain/geometry/boundary';
+import { sumBy } from '../../../domain/lists';
 import { MAX_STEPS, rateOfSteps, setpoints } from '../../../domain/prescriptions/ddi';
 import type { Zones } from '../../../domain/prescriptions/rate-map';
 import { Refusal } from '../../../domain/refusal';
@@ -95,7 +96,7 @@ function readTask(task: IsoElement, data: TaskData): ReadTask[] {
 export function readRateTasks(sets: TaskData[]): ReadTask[] {
   const tasks = sets.flatMap((data) => childrenOf(data.root, 'TSK').map((task) => ({ task, data })));
   const grids = tasks.flatMap(({ task }) => childrenOf(task, 'GRD'));
-  if (grids.reduce((sum, grid) => sum + cellCount(grid), 0) > MAX_CELLS) {
+  if (sumBy(grids, (grid) => cellCount(grid)) > MAX_CELLS) {
     const millions = MAX_CELLS / 1e6;
     const message = `The grids have more than ${millions} million cells. Export one task, or use larger cells.`;
     throw new Refusal('prescription_grid_too_large', message, { millions }, 413);

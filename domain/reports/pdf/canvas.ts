@@ -1,4 +1,5 @@
 import type { Point } from '../../geometry/plane';
+import { sumBy } from '../../lists';
 import type { Ink, Stationery, Weight } from '../paper';
 import type { Typeface } from './typeface';
 
@@ -118,4 +119,4 @@ export class Canvas {
   }
 }
 
-export const heightOf = (lines: Line[]) => lines.reduce((sum, line) => sum + line.height, 0);
+export const heightOf = (lines: Line[]) => sumBy(lines, (line) => line.height);

@@ -1,3 +1,4 @@
+import { sumBy } from '../../lists';
 import type { Cell, TableBlock } from '../paper';
 import { heightOf, type Box, type TextStyle } from './canvas';
 import type { Flow, Strip } from './flow';
@@ -15,7 +16,7 @@ export async function drawTable(flow: Flow, { columns, rows }: TableBlock) {
     columns.length > MANY_COLUMNS
       ? [styles.dense, styles.denseStrong, styles.tiny]
       : [styles.body, styles.strong, styles.small];
-  const unit = area.width / columns.reduce((sum, column) => sum + column.width, 0);
+  const unit = area.width / sumBy(columns, (column) => column.width);
   let left = area.x;
   const places = columns.map(({ width, numeric }) => {
     const room = width * unit - 2 * GUTTER;

@@ -5,7 +5,7 @@ import type { Format } from '../../i18n/format';
 
 const worstFirst = ['error', 'warning', 'neutral', 'success'] as const;
 
-export interface Finding {
+interface Finding {
   /** `neutral` is for what is unknown, which must never look like a pass. */
   tone: (typeof worstFirst)[number];
   text: string;

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { useTranslation } from 'react-i18next';
 import { dateIn } from '../../../domain/dates';
+import { fileSafe } from '../../../domain/file-names';
 import type { CsvValue } from '../../../domain/reports/csv';
 import type { Paper } from '../../../domain/reports/paper';
 import { fontAssets } from '../../assets/fonts';
@@ -16,7 +17,7 @@ import { useLookup } from './useLookup';
 const NAME_LENGTH = 70;
 
 export const datedFileName = (name: string, timeZone: string, extension: string) =>
-  `${[...name.replace(/[\s/\\:*?"<>|·]+/g, ' ')].slice(0, NAME_LENGTH).join('').trim()} ${dateIn(timeZone)}.${extension}`;
+  `${[...fileSafe(name, ' ').replace(/[\s·]+/g, ' ')].slice(0, NAME_LENGTH).join('').trim()} ${dateIn(timeZone)}.${extension}`;
 
 /** Makes documents on the device and hands them to the share sheet. The writers are loaded on first use. */
 export function useDocuments() {

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paperOf } from '../../../domain/library';
 import { IconButton } from '../../components/Button';
+import { GonePage } from '../../components/GonePage';
 import { useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
-import { GonePage } from '../jobs/GonePage';
 import { PaperPage } from '../library/PaperPage';
 import { DocumentOptions } from './DocumentOptions';
 

@@ -5,6 +5,7 @@ import { extentOf } from '../../../domain/geometry/boundary';
 import type { Field } from '../../../domain/records';
 import { fieldRules } from '../../../domain/rules/field';
 import { Button, IconButton } from '../../components/Button';
+import { GonePage } from '../../components/GonePage';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useFarm, useTable } from '../../hooks/useFarm';
@@ -16,14 +17,14 @@ import { SyncNotice } from '../sync/SyncNotice';
 import { FieldPanels } from './FieldPanels';
 import { FieldPills } from './FieldPills';
 import { ExportFieldsSheet } from './files/ExportFieldsSheet';
-import { MissingField } from './MissingField';
 import { NextStepButton } from './NextStepButton';
 import { RetireField } from './RetireField';
 import { useNeighbours } from './useNeighbours';
 
 export function FieldDetailScreen({ route }: ScreenProps<{ fieldId: string }>) {
+  const { t } = useTranslation();
   const field = useTable('field').get(route.params.fieldId);
-  return field ? <FieldDetail field={field} /> : <MissingField />;
+  return field ? <FieldDetail field={field} /> : <GonePage title={t('fields.field')} />;
 }
 
 function FieldDetail({ field }: { field: Field }) {

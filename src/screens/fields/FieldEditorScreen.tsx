@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Field } from '../../../domain/records';
 import { cropIn, withCrop } from '../../../domain/seasons';
 import { Button } from '../../components/Button';
+import { GonePage } from '../../components/GonePage';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { TextBox } from '../../components/TextBox';
@@ -12,11 +13,11 @@ import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { CropBox } from './CropBox';
-import { MissingField } from './MissingField';
 
 export function FieldEditorScreen({ route }: ScreenProps<{ fieldId: string }>) {
+  const { t } = useTranslation();
   const [opened] = useState(useTable('field').get(route.params.fieldId));
-  return opened ? <FieldEditor field={opened} /> : <MissingField />;
+  return opened ? <FieldEditor field={opened} /> : <GonePage title={t('fields.field')} />;
 }
 
 function FieldEditor({ field }: { field: Field }) {

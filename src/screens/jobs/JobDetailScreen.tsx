@@ -5,6 +5,7 @@ import { actionsOn } from '../../../domain/jobs/actions';
 import { openFieldIds } from '../../../domain/jobs/chain';
 import type { Job } from '../../../domain/records';
 import { Button, IconButton } from '../../components/Button';
+import { GonePage } from '../../components/GonePage';
 import { Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { useFarm, useTable } from '../../hooks/useFarm';
@@ -23,7 +24,6 @@ import { FieldsPanel } from './detail/FieldsPanel';
 import { HistoryPanel } from './detail/HistoryPanel';
 import { ProductsPanel } from './detail/ProductsPanel';
 import { Outcome, SummaryPanel } from './detail/SummaryPanel';
-import { GonePage } from './GonePage';
 import { jobTitle } from './JobCard';
 import { JobPills } from './JobPills';
 

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInSeason } from '../../../domain/layers/field-yield';
 import type { Layer } from '../../../domain/records';
-import { Blank, Busy } from '../../components/Blank';
+import { Busy } from '../../components/Blank';
 import { Button, IconButton } from '../../components/Button';
 import { Fact } from '../../components/Fact';
+import { GonePage } from '../../components/GonePage';
 import { Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -56,11 +57,7 @@ export function LayerDetailScreen({ route }: ScreenProps<{ layerId: string }>) {
   const { open, data, loading, error, retry } = useLayerData(layer);
   const [editing, setEditing] = useState(false);
   if (!layer) {
-    return (
-      <Page title={t('layers.title')}>
-        <Blank icon="help-outline" tone="neutral" title={t('common.gone')} />
-      </Page>
-    );
+    return <GonePage title={t('layers.title')} />;
   }
 
   async function deleteLayer() {

@@ -5,12 +5,12 @@ import { sheetsOf } from '../../../domain/library';
 import { Button } from '../../components/Button';
 import { IconFact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useOpenChains, useTable } from '../../hooks/useFarm';
 import { useSession } from '../../hooks/useSession';
 import { colours, radii, space } from '../../theme';
 import { CopyPill } from './CopyPill';
-import { ProgressBar } from './ProgressBar';
 import { useCopy } from './useCopy';
 
 /** Downloads the label and sheet of every product in a job that is still to do. */

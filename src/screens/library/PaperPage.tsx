@@ -6,11 +6,11 @@ import { Blank, Busy } from '../../components/Blank';
 import { Button, IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useServices } from '../../hooks/useServices';
 import { explain } from '../../i18n/explain';
 import { space } from '../../theme';
 import { FileView } from './FileView';
-import { ProgressBar } from './ProgressBar';
 import { usePaperFile } from './usePaperFile';
 
 interface Props {

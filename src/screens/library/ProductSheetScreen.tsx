@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { sheetOf, type SheetKind } from '../../../domain/library';
 import { PDF } from '../../../domain/media';
+import { GonePage } from '../../components/GonePage';
 import { useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
-import { GonePage } from '../jobs/GonePage';
 import { PaperPage } from './PaperPage';
 
 export function ProductSheetScreen({ route }: ScreenProps<{ productId: string; kind: SheetKind }>) {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { sumOf } from '../../../domain/lists';
 import { Busy } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';
@@ -41,7 +42,7 @@ export function StoragePanel() {
   }, [session, held, farms, outbox]);
 
   const { used, error } = survey;
-  const total = [...held.values()].reduce((sum, bytes) => sum + bytes, 0);
+  const total = sumOf([...held.values()]);
 
   async function free(bytes: number, remove: typeof freeSpareFiles) {
     await remove(session);

@@ -9,7 +9,7 @@ export const copyLooks = {
   waiting: { icon: 'time-outline', tone: 'neutral' },
   absent: { icon: 'cloud-outline', tone: 'neutral' },
 } as const;
-export type CopyState = keyof typeof copyLooks;
+type CopyState = keyof typeof copyLooks;
 
 /** How some papers stand on this device, taken together. */
 export function useCopy(papers: Paper[]): { state: CopyState; held: number; fraction: number } {

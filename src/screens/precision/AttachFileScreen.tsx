@@ -4,6 +4,7 @@ import type { PrescriptionPreview } from '../../../domain/prescriptions/rate-map
 import { Refusal } from '../../../domain/refusal';
 import { Blank, Busy } from '../../components/Blank';
 import { Button } from '../../components/Button';
+import { GonePage } from '../../components/GonePage';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { pickFile } from '../../hooks/pickFile';
@@ -13,7 +14,6 @@ import { useSession } from '../../hooks/useSession';
 import { explain } from '../../i18n/explain';
 import type { ScreenProps } from '../../navigation/types';
 import type { LocalFile } from '../../services/device';
-import { GonePage } from '../jobs/GonePage';
 import { AttachForm } from './AttachForm';
 import type { PickedFile } from './useAttachForm';
 

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sumBy } from '../../../domain/lists';
 import { lineTotal } from '../../../domain/money/cost';
 import { colouredZones } from '../../../domain/prescriptions/drawing';
 import type { RateMap } from '../../../domain/prescriptions/rate-map';
@@ -48,7 +49,7 @@ export function RatesPanel({ file, column, job, field, map, index = 0, children 
   const at = (rate: number, digits?: number) => rateText({ rate, unit: column.unit }, digits);
   const total = lineTotal({ rate: column.mean, unit: column.unit }, areaHa, null);
   const priced = products.length > 0 && products.every(({ cost }) => cost !== null);
-  const cost = products.reduce((sum, product) => sum + (product.cost ?? 0), 0);
+  const cost = sumBy(products, (product) => product.cost ?? 0);
   const isMix = column.mixedProductIds.length > 0;
 
   return (

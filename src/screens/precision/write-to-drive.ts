@@ -2,7 +2,7 @@ import equal from 'fast-deep-equal/es6';
 import { TASK_FOLDER, type Delivery } from '../../../domain/prescriptions/displays';
 import type { DriveFolder } from '../../services/drive';
 
-export type DriveResult =
+type DriveResult =
   { outcome: 'written'; backup?: string } | { outcome: 'declined' | 'noDrive' | 'insideFolder' | 'failed' };
 
 /** What stands in the way: a folder of task data, or other files by the same names. */

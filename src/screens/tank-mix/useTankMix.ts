@@ -10,7 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ReadNumber } from '../../i18n/format';
 import { readLines, type TypedLine } from '../catalogue/ProductLines';
 
-export interface MixLine extends TypedLine {
+interface MixLine extends TypedLine {
   /** Set once the user has overruled what the product and its rate suggest. */
   inTank?: boolean;
 }

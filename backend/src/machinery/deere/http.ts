@@ -8,7 +8,7 @@ const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 30_000;
 export const REQUEST_MS = 20_000;
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   text: string;

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../../domain/lists';
 import { farmTotal, yieldsByCrop, type FieldEconomics, type MoneyFigure } from '../../../../domain/money/economics';
 import { yieldUnit } from '../../../../domain/money/yield';
 import type { CsvValue } from '../../../../domain/reports/csv';
@@ -17,7 +18,7 @@ const figures: MoneyFigure[] = [
 export function marginPaper(fields: FieldEconomics[], seasonName: string, desk: Desk): Paper {
   const { t, format, farm } = desk;
   const economics = createEconomicsFormat(t, format);
-  const areaHa = fields.reduce((sum, { field }) => sum + field.areaHa, 0);
+  const areaHa = sumBy(fields, ({ field }) => field.areaHa);
   const title = (figure: MoneyFigure) => t(`economics.figures.${figure}`);
 
   function money(figure: MoneyFigure, sum: FieldEconomics[MoneyFigure], overHa: number) {

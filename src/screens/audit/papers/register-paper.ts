@@ -81,7 +81,7 @@ function locationsTable(rows: RegisterRow[], { t, format }: Desk): Block {
   };
 }
 
-export interface RegisterExtract {
+interface RegisterExtract {
   rows: RegisterRow[];
   /** The filter, in words. */
   scope: string;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sumBy } from '../../../../domain/lists';
 import { areaByCrop, summariseWork } from '../../../../domain/overview';
 import { Chip, ChipStrip } from '../../../components/Chip';
 import { FigureCard } from '../../../components/FigureCard';
@@ -23,7 +24,7 @@ export function OverviewScreen() {
   const seasonId = season?.id ?? '';
   const crops = useMemo(() => areaByCrop(fields.counted(), seasonId), [fields, seasonId]);
   const work = useMemo(() => summariseWork(jobs.counted(), today), [jobs, today]);
-  const total = (figure: 'areaHa' | 'fieldCount') => crops.reduce((sum, crop) => sum + crop[figure], 0);
+  const total = (figure: 'areaHa' | 'fieldCount') => sumBy(crops, (crop) => crop[figure]);
 
   return (
     <Page title={t('farm.overview.title')} subtitle={farm.name}>

@@ -17,6 +17,7 @@ import { measureField } from '../../../../domain/geometry/measure';
 import type { Field } from '../../../../domain/records';
 import type { Position } from '../../../../domain/records/parts';
 import { Button } from '../../../components/Button';
+import { GonePage } from '../../../components/GonePage';
 import { Row, Stack } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { Text } from '../../../components/Text';
@@ -32,7 +33,6 @@ import { MapButton } from '../../map/MapButton';
 import { useOwnPosition } from '../../map/useOwnPosition';
 import { Reading } from '../drive/Readings';
 import { measured } from '../measured';
-import { MissingField } from '../MissingField';
 import { NameFieldSheet } from '../NameFieldSheet';
 import { useNeighbours } from '../useNeighbours';
 import { Workbench } from '../Workbench';
@@ -42,8 +42,9 @@ import { handlesIn } from './handles';
 export type DrawFieldParams = { fieldId?: string };
 
 export function DrawFieldScreen({ route: { params } }: ScreenProps<DrawFieldParams>) {
+  const { t } = useTranslation();
   const [opened] = useState(useTable('field').get(params.fieldId));
-  return params.fieldId && !opened ? <MissingField /> : <Drawing field={opened} />;
+  return params.fieldId && !opened ? <GonePage title={t('fields.field')} /> : <Drawing field={opened} />;
 }
 
 function draw(sketch: Sketch) {

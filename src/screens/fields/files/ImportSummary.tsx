@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NO_DATA_COLOUR } from '../../../../domain/colour-scale';
 import { boundsAround } from '../../../../domain/geometry/boundary';
 import type { BoundaryPreview } from '../../../../domain/imports/boundaries';
+import { sumBy } from '../../../../domain/lists';
 import { Choice } from '../../../components/Choice';
 import { Row, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -38,7 +39,7 @@ export function ImportSummary({ preview, choices }: { preview: BoundaryPreview; 
       .join(', '),
   }));
   const repeats = rows.filter(({ clash }) => clash?.kind === 'same').length;
-  const areaHa = rows.reduce((sum, row) => sum + (ticked.has(row.id) ? row.areaHa : 0), 0);
+  const areaHa = sumBy(rows, (row) => (ticked.has(row.id) ? row.areaHa : 0));
 
   if (!rows.length) return <Skipped skipped={preview.skipped} />;
   return (

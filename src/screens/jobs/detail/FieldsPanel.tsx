@@ -9,16 +9,17 @@ import {
   openFieldIds,
   remainingAreaHa,
 } from '../../../../domain/jobs/chain';
+import { totalAreaHa } from '../../../../domain/lists';
 import type { Job } from '../../../../domain/records';
 import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListCard';
 import { Panel } from '../../../components/Panel';
 import { Pill } from '../../../components/Pill';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTable } from '../../../hooks/useFarm';
 import { useFormat } from '../../../hooks/useFormat';
-import { ProgressBar } from '../../library/ProgressBar';
 import { FieldsMap } from '../../map/FieldsMap';
 import { useNavigateTo } from '../../map/useNavigateTo';
 import { MAP_HEIGHT, usePinsAt } from '../../scouting/PointMap';
@@ -48,7 +49,7 @@ export function FieldsPanel({ job, chain, mayRecord }: Props) {
   const ordered = [...job.fieldIds.filter((id) => !finished.has(id)), ...done];
   const [destination] = job.location && !tapped ? [] : table.pick(tapped ?? ordered);
   const open = new Set(mayRecord ? openFieldIds(job, chain) : []);
-  const areaHa = fields.reduce((sum, field) => sum + field.areaHa, 0);
+  const areaHa = totalAreaHa(fields);
   const progress = t('jobs.progress', { done: done.length, count: job.fieldIds.length });
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { totalAreaHa } from '../../../../domain/lists';
 import type { Job } from '../../../../domain/records';
 import { goesInTank } from '../../../../domain/tank-mix/plan';
 import { Button } from '../../../components/Button';
@@ -23,7 +24,7 @@ export function ProductsPanel({ job }: { job: Job }) {
   const format = useFormat();
   const products = useTable('product');
   const fields = useTable('field').pick(job.fieldIds);
-  const areaHa = job.treatedAreaHa ?? fields.reduce((sum, field) => sum + field.areaHa, 0);
+  const areaHa = job.treatedAreaHa ?? totalAreaHa(fields);
   const { waterRateLha } = job;
   const ahead = job.status === 'todo' || job.status === 'draft';
   const toMix = ahead && job.lines.some((line) => goesInTank(line, products.get(line.productId)));

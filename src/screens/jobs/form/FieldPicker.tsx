@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { totalAreaHa } from '../../../../domain/lists';
 import { byName, matcher } from '../../../../domain/search';
 import { cropIn } from '../../../../domain/seasons';
 import { Blank } from '../../../components/Blank';
@@ -51,7 +52,7 @@ export function FieldPicker({ value, onChange, among, single, seasonId, onClose 
   const toggle = (id: string) => onChange(single ? [id] : toggled(value, id));
   const toggleFound = (on: boolean) =>
     onChange(on ? [...new Set([...value, ...foundIds])] : value.filter((id) => !foundIds.has(id)));
-  const areaHa = table.pick(value).reduce((sum, field) => sum + field.areaHa, 0);
+  const areaHa = totalAreaHa(table.pick(value));
   const tabs = views.map((each) => ({ value: each, label: t(`jobs.picker.${each}`) }));
 
   return (

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { derivedId } from '../../../../domain/ids';
 import { Busy } from '../../../components/Blank';
 import { Button } from '../../../components/Button';
+import { GonePage } from '../../../components/GonePage';
 import { Notice } from '../../../components/Notice';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useProvided } from '../../../hooks/useServices';
-import { GonePage } from '../GonePage';
 import { useUnfinishedForms } from './useUnfinishedForms';
 
 interface Slot {

@@ -10,7 +10,7 @@ import type { FarmView } from '../../../store/farm-view';
 import type { Shelf } from '../../../store/shelf';
 
 /** A form as it was last typed, with the route that opens it again. */
-export interface UnfinishedForm {
+interface UnfinishedForm {
   route: { name: string; params?: object };
   label: string;
   values: unknown;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 // Inside the sheet, Android gives sideways drags only to this library's own scroll view.
 import { ScrollView } from 'react-native-gesture-handler';
+import { sumBy } from '../../../../domain/lists';
 import { fold } from '../../../../domain/search';
 import { Chip } from '../../../components/Chip';
 import { Row, Stack } from '../../../components/Layout';
@@ -54,7 +55,7 @@ export function ComparisonHead({ comparison: { metric, rows, scale, loading }, l
         <Text kind="heading" role="heading" aria-level={2}>
           {t('map.fieldCount', { count: rows.length })}
         </Text>
-        <Text colour="soft">{format.area(rows.reduce((sum, { field }) => sum + field.areaHa, 0))}</Text>
+        <Text colour="soft">{format.area(sumBy(rows, ({ field }) => field.areaHa))}</Text>
       </Row>
       <View role="radiogroup" aria-label={t('map.colourBy')}>
         <Line>{chips}</Line>

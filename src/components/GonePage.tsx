@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { Blank } from './Blank';
+import { Page } from './Page';
 
 /** Stands for a record that was deleted while its screen was open. */
 export function GonePage({ title }: { title: string }) {

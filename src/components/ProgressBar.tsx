@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, radii, space } from '../../theme';
+import { colours, radii, space } from '../theme';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const percent = Math.round(fraction * 100);
