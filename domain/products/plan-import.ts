@@ -38,10 +38,13 @@ const likelyUnit = ({ costUnit, seedsPerBag }: ImportedProduct, unitSystem: Unit
 function planProduct(
   given: ImportedProduct,
   existing: Product | undefined,
-  unitSystem: UnitSystem,
+  { farm, unitSystem }: Importer,
   prices: PriceChoices,
 ): PlannedProduct {
-  const update = prices.leaveOut ? { ...given, ...noPrice } : given;
+  const update =
+    prices.leaveOut || given.costPerUnit === null
+      ? { ...given, ...noPrice }
+      : { ...given, costCurrency: farm.currency };
   const merged = existing ? mergeProduct(existing, update) : update;
   let product = { ...merged, unit: merged.unit ?? likelyUnit(merged, unitSystem) };
   checkLabelRanges(product);
@@ -70,7 +73,7 @@ export function planImport(
   importer: Importer,
   prices: PriceChoices = {},
 ) {
-  const { actor, farm, unitSystem } = importer;
+  const { actor, farm } = importer;
   const own = visible.filter((product) => product.orgId === catalogueOf(actor, farm));
   const byName = new Map(own.map((product) => [nameKey(product.name), product]));
   const planned: PlannedProduct[] = [];
@@ -79,7 +82,7 @@ export function planImport(
     const existing = byName.get(nameKey(given.name));
     try {
       if (existing && !mayEditProduct(actor, existing, farm)) throw forbidden();
-      planned.push(planProduct(given, existing, unitSystem, prices));
+      planned.push(planProduct(given, existing, importer, prices));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refused.push({ name: given.name, problem: error.toProblem() });

@@ -14,6 +14,8 @@ export const ProductSchema = shape({
   seedsPerBag: nullable(Type.Integer({ minimum: 1, maximum: 1e12 })),
   costPerUnit: nullable(Amount),
   costUnit: nullable(AmountUnitName),
+  /** The price's ISO 4217 code. Left out, it is that of the farm on which the price is set. */
+  costCurrency: Type.Optional(Type.String({ pattern: '^[A-Z]{3}$' })),
   labelDocKey: nullable(Id),
   sdsDocKey: nullable(Id),
   ...LabelFacts.properties,

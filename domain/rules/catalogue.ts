@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { Farm } from '../account';
 import { can, ownsOr, type Actor } from '../permissions';
 import type { Payload, Product } from '../records';
@@ -29,9 +30,11 @@ export const productRules: RecordRules<'product'> = {
   reveal: (product) => ({ ...product, ...noPrice }),
   files: (product) => [product.labelDocKey, product.sdsDocKey],
   tags: (product) => [productTag(product.id)],
-  settle(product) {
+  settle(product, { farm, stored }) {
     checkLabelRanges(product);
-    return { ...product, ...priceOf(product) };
+    const price = priceOf(product);
+    const kept = equal(price, priceOf(stored)) ? stored?.costCurrency : undefined;
+    return { ...product, ...price, costCurrency: price && (product.costCurrency ?? kept ?? farm.currency) };
   },
 };
 

@@ -5,7 +5,7 @@ import type { JobLine } from '../records/job';
 import type { ProductFacts } from '../records/label';
 import { Refusal } from '../refusal';
 import { cropIn } from '../seasons';
-import { noPrice, priceOf, seesMoney } from './prices';
+import { cataloguePrice, noPrice, priceOf, seesMoney } from './prices';
 import type { WriteContext } from './types';
 
 export const factsOf = (product: Product, crop: string | null): ProductFacts => ({
@@ -42,7 +42,7 @@ function reasonGiven(line: JobLine, earlier: Counterpart[]): string {
 export function settleLines(
   job: Payload<'job'>,
   parent: Job | undefined,
-  { actor, now, stored, find }: WriteContext<'job'>,
+  { actor, farm, now, stored, find }: WriteContext<'job'>,
 ): JobLine[] {
   const fields = job.fieldIds.map((id) => find('field', id));
   const crops = [...new Set(fields.map((field) => (field ? cropIn(field, job.seasonId) : null)))];
@@ -63,7 +63,8 @@ export function settleLines(
     const checkedNow = product ? checkLine(line, job, product, crops) : (unchanged[0]?.rateCheck ?? 'unknown');
     const rateCheck = kept?.sameDose ? kept.rateCheck : checkedNow;
     const typedPrice = seesMoney(actor) ? priceOf(line) : undefined;
-    const price = typedPrice ?? priceOf(before) ?? priceOf(planned) ?? priceOf(product) ?? noPrice;
+    const price =
+      typedPrice ?? priceOf(before) ?? priceOf(planned) ?? cataloguePrice(product, farm.currency) ?? noPrice;
 
     // Work done as planned stands, flagged, even if the label was tightened while the operator had no signal.
     const doneAsPlanned = onPlannedField && planned?.sameDose && planned.rateCheck !== 'above';

@@ -1,4 +1,5 @@
 import { can, type Actor } from '../permissions';
+import type { Payload } from '../records';
 import { splitRateUnit, type AmountUnit, type RateUnit } from '../units';
 
 interface Price {
@@ -15,3 +16,7 @@ export function priceOf(priced: (Price & { unit: RateUnit }) | undefined) {
   if (!priced || priced.costPerUnit === null) return undefined;
   return { costPerUnit: priced.costPerUnit, costUnit: priced.costUnit ?? splitRateUnit(priced.unit).amount };
 }
+
+/** A product's price on a farm. Catalogues travel between farms, and a price in another currency is no price. */
+export const cataloguePrice = (product: Payload<'product'> | undefined, currency: string) =>
+  (product?.costCurrency ?? currency) === currency ? priceOf(product) : undefined;

@@ -61,6 +61,25 @@ describe('cost to date', () => {
     await assertCost(200);
   });
 
+  it('is incomplete where the catalogue’s price was set in another currency, until one is typed on the line', async () => {
+    const abroad = await makeFarm(backend);
+    await backend.pool.query("UPDATE farms SET currency = 'AUD' WHERE id = $1", [abroad.id]);
+    const adviser = await openDevice(backend.url, abroad.users.consultant, abroad.id);
+    const cost = () => costsToDate(adviser.table('job').counted()).get(abroad.seasonId).get(abroad.fieldIds[0]);
+    // A program that knows nothing of currencies sends the same price back without one.
+    await adviser.save('product', { id: abroad.productId, name: 'Renamed', costCurrency: undefined });
+    const plan = await adviser.save('job', abroad.job({ lines: [abroad.line(2)] }));
+    const actual = await adviser.save('job', { ...actualFrom(plan, abroad.fieldIds[0]), treatedAreaHa: 10 });
+    assert.deepEqual(cost(), { amount: 0, complete: false });
+    await adviser.sync();
+    assert.deepEqual([cost(), adviser.outbox.length], [{ amount: 0, complete: false }, 0]);
+    assert.equal(adviser.table('product').get(abroad.productId).costCurrency, 'USD');
+
+    await adviser.save('job', { id: actual.id, lines: [{ ...actual.lines[0], costPerUnit: 15, costUnit: 'L' }] });
+    await adviser.sync();
+    assert.deepEqual(cost(), { amount: 300, complete: true });
+  });
+
   it('includes what staff record, though they are sent no money', async () => {
     const plan = await recommend(farm.line(2));
     await device.save('fieldFinance', { fieldId, seasonId: farm.seasonId, plannedCost: 500 });

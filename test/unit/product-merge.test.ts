@@ -33,6 +33,20 @@ describe('importing over a catalogue', () => {
     assert.deepEqual([outcome, product], ['updated', { ...stored, costPerUnit: 42 }]);
   });
 
+  it('gives a price from the file the farm’s currency, and leaves a kept price its own', async () => {
+    const importer = {
+      actor: { role: 'consultant', orgId: 'agency' },
+      farm: { currency: 'USD' },
+      unitSystem: 'metric',
+    };
+    const currencyAfter = async (text) => {
+      const { products } = await readProducts(Buffer.from(text));
+      return planImport(products, [{ ...stored, costCurrency: 'AUD' }], importer).planned[0].product.costCurrency;
+    };
+    assert.equal(await currencyAfter('Name,Price\nWeedaway,40'), 'USD');
+    assert.equal(await currencyAfter('Name,Max (L/ha)\nWeedaway,3'), 'AUD');
+  });
+
   it('has nothing to save when the file agrees', async () => {
     assert.equal((await plan('Name,Crop,Rate,Price unit\nWeedaway,wheat,1-1.5 L/ha,L')).outcome, 'unchanged');
   });

@@ -46,6 +46,12 @@ function ProductForm({ opened }: { opened: Product | undefined }) {
   const form = useProductForm(opened);
   const { unit, documents } = form.values;
   const priceUnits = amountUnits.filter((each) => countsIn(unit, each) || each === form.costUnit);
+  const priceHint = form.foreignPrice
+    ? t('catalogue.product.foreignPrice', {
+        price: `${format.number(form.foreignPrice.costPerUnit, 6)} ${opened?.costCurrency}/${singleUnit(t, form.foreignPrice.costUnit)}`,
+        currency: format.currency,
+      })
+    : t('catalogue.product.priceHint');
 
   return (
     <Page {...useRecordEditor('product', opened, form)}>
@@ -75,7 +81,7 @@ function ProductForm({ opened }: { opened: Product | undefined }) {
           />
         )}
       </Panel>
-      <Panel icon="pricetag-outline" title={t('catalogue.product.cost')} hint={t('catalogue.product.priceHint')}>
+      <Panel icon="pricetag-outline" title={t('catalogue.product.cost')} hint={priceHint}>
         <Row>
           <NumberBox fill label={t('catalogue.columns.price')} unit={format.currency} {...form.bind('costPerUnit')} />
           <Choice

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Payload } from '../../../domain/records';
-import { priceOf } from '../../../domain/rules/prices';
+import { cataloguePrice } from '../../../domain/rules/prices';
 import type { AmountUnit, RateUnit } from '../../../domain/units';
 import type { Format } from '../../i18n/format';
 
@@ -22,7 +22,7 @@ export const singleUnit = (t: TFunction, unit: AmountUnit) =>
   unit === 'bags' || unit === 'seeds' ? t(`catalogue.single.${unit}`) : unit;
 
 export function priceText(t: TFunction, format: Format, product: Payload<'product'>) {
-  const price = priceOf(product);
+  const price = cataloguePrice(product, format.currency);
   if (!price) return '';
   const { costPerUnit, costUnit } = price;
   // A price per gram or per seed is a fraction of a cent.

@@ -4,6 +4,7 @@ import { nameKey } from '../../../domain/products/merge';
 import { countsIn, isSeedUnit, tradeUnit } from '../../../domain/products/units';
 import type { Payload, Product } from '../../../domain/records';
 import { catalogueOf } from '../../../domain/rules/catalogue';
+import { cataloguePrice, priceOf } from '../../../domain/rules/prices';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -18,7 +19,7 @@ const startingValues = (product: Product | undefined, format: Format) => ({
   labelMinRate: format.input(product?.labelMinRate),
   labelMaxRate: format.input(product?.labelMaxRate),
   seedsPerBag: format.input(product?.seedsPerBag),
-  costPerUnit: format.input(product?.costPerUnit),
+  costPerUnit: format.input(cataloguePrice(product, format.currency)?.costPerUnit),
   /** Until one is chosen, it follows the rate's unit. */
   costUnit: product?.costUnit ?? null,
   documents: { labelDocKey: product?.labelDocKey ?? null, sdsDocKey: product?.sdsDocKey ?? null },
@@ -67,6 +68,8 @@ export function useProductForm(opened: Product | undefined) {
     };
   });
   const costUnit = form.values.costUnit ?? tradeUnit(form.values.unit, format.unitSystem);
+  /** A price set in another currency. It stays as it is unless one is typed here. */
+  const foreignPrice = cataloguePrice(opened, farm.currency) ? undefined : priceOf(opened);
 
   function read(): Payload<'product'> | null {
     if ([form.validate(), label.validate()].includes(false)) return null;
@@ -82,9 +85,11 @@ export function useProductForm(opened: Product | undefined) {
       seedsPerBag: bag.value,
       costPerUnit: price.value,
       costUnit: price.value === null ? null : costUnit,
+      costCurrency: farm.currency,
+      ...(foreignPrice && price.value === null && { ...foreignPrice, costCurrency: opened?.costCurrency }),
       ...documents,
       ...label.read(),
     };
   }
-  return { ...form, changed: form.changed || label.changed, label, costUnit, read };
+  return { ...form, changed: form.changed || label.changed, label, costUnit, foreignPrice, read };
 }

@@ -89,14 +89,19 @@ export function differences(
       .join('\n');
   }
 
+  const shown = (record: Record<string, unknown>, key: string) =>
+    key === 'costPerUnit' && record.costCurrency && record.costCurrency !== format.currency
+      ? `${format.number(Number(record[key]), 6)} ${record.costCurrency}`
+      : show(key, record[key]) || '–';
+
   const [left, right] = [mine, theirs] as [Record<string, unknown>, Record<string, unknown>];
   return Object.keys(schemas[entity].properties)
     .filter((key) => !derived.has(key) && !equal(left[key], right[key]))
     .map((key) => ({
       key,
       label: labelOf(key),
-      mine: show(key, left[key]) || '–',
-      theirs: show(key, right[key]) || '–',
+      mine: shown(left, key),
+      theirs: shown(right, key),
     }))
     .filter((row) => row.key !== 'lines' || row.mine !== row.theirs);
 }

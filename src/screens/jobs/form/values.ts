@@ -1,7 +1,7 @@
 import { doseKey } from '../../../../domain/jobs/rate-check';
 import type { Job, Product, Template } from '../../../../domain/records';
 import { MAX_LINES, type JobLine, type RateCheck, type Stage } from '../../../../domain/records/job';
-import { priceOf } from '../../../../domain/rules/prices';
+import { cataloguePrice, priceOf } from '../../../../domain/rules/prices';
 import type { Rate } from '../../../../domain/units';
 import type { Format, Measure } from '../../../i18n/format';
 import type { Table } from '../../../store/table';
@@ -67,7 +67,7 @@ export const areaEntry = (format: Format, areaHa: number): Entry => ({
 });
 
 export function newLine({ format, newId }: FormTools, product: Product, templateRate?: Rate): LineValues {
-  const price = priceOf(product);
+  const price = cataloguePrice(product, format.currency);
   return {
     id: newId(),
     productId: product.id,
@@ -85,7 +85,7 @@ export function newLine({ format, newId }: FormTools, product: Product, template
 function linesOf({ format, products }: FormTools, { lines = [], waterRateLha = null }: JobSource): LineValues[] {
   return lines.map((line) => {
     const product = products.get(line.productId);
-    const price = priceOf(line) ?? priceOf(product);
+    const price = priceOf(line) ?? cataloguePrice(product, format.currency);
     const dose = doseKey(line, { lines, waterRateLha }, product);
     return {
       id: line.id,
