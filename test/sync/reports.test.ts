@@ -14,6 +14,7 @@ import { deskFor, wholeRegister } from '../support/desk';
 import { openDevice } from '../support/device';
 import { makeFarm } from '../support/farm';
 import { readCsv, readPdf, stationery } from '../support/paper';
+import { addControllerFile, fileRate } from '../support/prescriptions';
 
 const NOTE = '=SUM(A1:A9) <b>bold</b> ) Tj (x -> y';
 
@@ -188,6 +189,43 @@ describe('documents made on a device', () => {
     );
     assert.match(text, /South Wheat [\d.]+ ha Done/);
     assert.doesNotMatch(text, /\$/);
+  });
+
+  /** A work order for 1.5 L/ha in 100 L/ha, with 10 ha of North and 5 ha of South left, and a file for North. */
+  async function printPrescribed(column) {
+    const { payload } = await addControllerFile(backend, farm);
+    const sprayer = await farm.add('manager', 'asset', { name: 'Rig', kind: 'sprayer', tankSizeL: 1000 });
+    const order = farm.job({ stage: 'work_order', waterRateLha: 100, assignments: [{ assetId: sprayer }] });
+    const jobId = await farm.add('precision', 'job', order);
+    await farm.add('precision', 'controllerFile', {
+      ...payload,
+      jobId,
+      rates: [fileRate({ unit: 'L/ha', ...column })],
+    });
+    await device.sync();
+    for (const [index, field] of device.table('field').pick(farm.fieldIds).entries()) {
+      const part = { appliedOn: '2026-06-02', treatedAreaHa: field.areaHa - [10, 5][index], moreToDo: true };
+      await device.save('job', { ...actualFrom(device.table('job').get(jobId), field.id), ...part });
+    }
+    return (await printJob(device.table('job').get(jobId))).text;
+  }
+
+  it('totals and loads a field at the average of the file that varies its tank mix', async () => {
+    holds(
+      await printPrescribed({ mixedProductIds: [farm.productId], min: 100, max: 130, mean: 120 }),
+      'Weedaway By field 25.5 L',
+      'North: 1.8 L/ha on average',
+      'South: 1.5 L/ha',
+      'Weedaway 15 L 3 L 18 L',
+      '1,000 L 200 L 1,200 L',
+      'Weedaway 7.5 L 7.5 L',
+    );
+  });
+
+  it('keeps a product that a file varies by itself out of the tank', async () => {
+    const text = await printPrescribed({ productId: farm.productId, min: 1, max: 2, mean: 1.2 });
+    holds(text, 'Weedaway By field 19.5 L', 'Weedaway is injected', 'Weedaway 7.5 L 7.5 L');
+    assert.doesNotMatch(text, /Weedaway 1[25] L/);
   });
 
   it('runs a long note over pages without losing a word or leaving the paper', async () => {

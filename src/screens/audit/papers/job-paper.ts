@@ -2,12 +2,14 @@ import { isSeed } from '../../../../domain/labels/facts';
 import type { Asset, Field, Job } from '../../../../domain/records';
 import { groundOf, type Ground } from '../../../../domain/reports/job-sheet';
 import type { Block, Paper } from '../../../../domain/reports/paper';
+import { roundsOf } from '../../../../domain/reports/rounds';
 import { isApplication } from '../../../../domain/spray/record';
 import { waitKinds, type Restriction } from '../../../../domain/spray/restrictions';
 import { aboveLabelText, breachText } from '../breach-text';
 import { joined, letterhead, NOTHING, type Desk } from './desk';
-import { productBlocks, tankBlocks } from './job-products';
+import { productBlocks } from './job-products';
 import { blankRecordBlocks, recordBlocks, versionBlocks } from './job-record';
+import { tankBlocks } from './job-tanks';
 
 /** The rest of the farm, as far as a job's sheet shows it. */
 interface Surroundings {
@@ -110,6 +112,7 @@ export function jobPaper(job: Job, surroundings: Surroundings, desk: Desk): Pape
   const { t, farm, lookup } = desk;
   const ground = groundOf(job, lookup);
   const areaHa = ground.reduce((sum, part) => sum + part.areaHa, 0);
+  const rounds = roundsOf(job, ground, lookup);
   const kind = t(`common.stages.${job.stage}`);
   const notes: Block[] = job.notes.trim()
     ? [
@@ -134,8 +137,8 @@ export function jobPaper(job: Job, surroundings: Surroundings, desk: Desk): Pape
       ...notices(job, ground, surroundings, desk),
       ...notes,
       fieldMap(job, ground, surroundings, desk),
-      ...productBlocks(job, areaHa, [...new Set(ground.map(({ crop }) => crop))], desk),
-      ...(job.stage === 'actual' ? [] : tankBlocks(job, areaHa, surroundings.assets, desk)),
+      ...productBlocks(job, rounds, [...new Set(ground.map(({ crop }) => crop))], desk),
+      ...(job.stage === 'actual' ? [] : tankBlocks(job, rounds, surroundings.assets, desk)),
       ...(isApplication(job) ? recordBlocks(job, desk) : []),
       ...fieldBlocks(job, ground, desk),
       ...(forTheCab ? blankRecordBlocks(desk) : []),

@@ -1,26 +1,44 @@
 import { cropLabelFor } from '../../../../domain/jobs/rate-check';
 import { isSeed, labelFactsOf } from '../../../../domain/labels/facts';
 import { lineTotal } from '../../../../domain/money/cost';
-import type { Asset, Job } from '../../../../domain/records';
+import type { Job } from '../../../../domain/records';
 import type { JobLine } from '../../../../domain/records/job';
-import { tanksFor } from '../../../../domain/reports/job-sheet';
 import type { Block, Cell } from '../../../../domain/reports/paper';
-import { goesInTank, planTanks, wholeNeeded } from '../../../../domain/tank-mix/plan';
-import { amountIn, LITRES_PER_GALLON } from '../../../../domain/units';
+import type { Round } from '../../../../domain/reports/rounds';
+import { wholeNeeded } from '../../../../domain/tank-mix/plan';
+import { amountIn, type Quantity } from '../../../../domain/units';
 import { joined, NOTHING, type Desk } from './desk';
 import { intervalWords } from './intervals';
 
 /** What to buy and what the labels say. There are no prices, since the sheet goes to operators and resellers. */
-export function productBlocks(job: Job, areaHa: number, crops: (string | null)[], desk: Desk): Block[] {
+export function productBlocks(job: Job, rounds: Round[], crops: (string | null)[], desk: Desk): Block[] {
   const { t, format, lookup } = desk;
   const { hours, days } = intervalWords(desk);
 
+  const usesOf = ({ id }: JobLine) =>
+    rounds.flatMap((round) => round.lines.flatMap((dose) => (dose.id === id ? { round, dose } : [])));
+
   function total(line: JobLine): Cell {
-    const amount = lineTotal(line, areaHa, job.waterRateLha);
-    if (!amount) return t('audit.unknown');
-    const bags = amountIn(amount, 'bags', line.product?.seedsPerBag);
+    // A file may meter by weight what the job gives by volume, and those do not add up.
+    const sums = new Map<Quantity['dimension'], number>();
+    for (const { round, dose } of usesOf(line)) {
+      const amount = lineTotal(dose, round.areaHa, round.waterRateLha);
+      if (!amount) return t('audit.unknown');
+      sums.set(amount.dimension, (sums.get(amount.dimension) ?? 0) + amount.value);
+    }
+    const amounts = [...sums].map(([dimension, value]) => ({ dimension, value }));
+    const bags = amounts.reduce((sum, amount) => sum + (amountIn(amount, 'bags', line.product?.seedsPerBag) ?? NaN), 0);
     const toOrder = bags && job.stage !== 'actual' ? t('audit.job.bags', { count: wholeNeeded(bags) }) : '';
-    return [format.quantity(amount), toOrder];
+    return [amounts.map(format.quantity).join(' + ') || NOTHING, toOrder];
+  }
+  /** Each field's rate, where a file gives any of them another than the job's. */
+  function byField(line: JobLine): string | undefined {
+    const uses = usesOf(line).map(({ round, dose }) => {
+      const varies = dose.rate !== line.rate || dose.unit !== line.unit || round.injected.includes(line.productId);
+      const rate = varies ? t('audit.job.average', { rate: format.rate(dose) }) : format.rate(dose);
+      return { varies, text: `${round.fieldNames.join(', ')}: ${rate}` };
+    });
+    return uses.some(({ varies }) => varies) ? joined(uses.map(({ text }) => text)) : undefined;
   }
   function withholding(line: JobLine, saved: number | null): Cell {
     if (crops.length < 2) return days(saved);
@@ -40,7 +58,9 @@ export function productBlocks(job: Job, areaHa: number, crops: (string | null)[]
     const waits = isSeed(line)
       ? [NOTHING, NOTHING]
       : [hours(facts.reentryHours), withholding(line, facts.withholdingDays)];
-    return { cells: [[facts.name, identity], format.rate(line), total(line), ...waits] };
+    const note = byField(line);
+    const rate = note ? t('audit.job.byField') : format.rate(line);
+    return { cells: [[facts.name, identity], rate, total(line), ...waits], note };
   });
   const columns = [
     { title: t('audit.paper.product'), width: 4.2 },
@@ -55,54 +75,4 @@ export function productBlocks(job: Job, areaHa: number, crops: (string | null)[]
         { kind: 'table', columns, rows },
       ]
     : [];
-}
-
-/** Where no tank is known, loads are given for a round size that is easy to scale. */
-const ROUND_TANK_L = { metric: 1000, imperial: 100 * LITRES_PER_GALLON };
-
-export function tankBlocks(job: Job, areaHa: number, assets: readonly Asset[], { t, format, lookup }: Desk): Block[] {
-  const lines = job.lines.filter((line) => goesInTank(line, lookup.find('product', line.productId)));
-  const { waterRateLha } = job;
-  if (!lines.length) return [];
-  const text = t('audit.job.tankLoads');
-  if (!waterRateLha) return [{ kind: 'heading', text, hint: t('audit.job.noWater') }];
-
-  const known = tanksFor(job, assets);
-  const tanks = known.length ? known : [{ name: t('audit.job.noTank'), tankL: ROUND_TANK_L[format.unitSystem] }];
-  return tanks.flatMap(({ name, tankL }): Block[] => {
-    const plan = planTanks({ tankL, waterRateLha, areaHa, lines });
-    if (!plan) return [];
-    const loads = [
-      ...(plan.fullTanks ? [{ ...plan.full, title: t('audit.job.fullTank', { tanks: plan.fullTanks }) }] : []),
-      ...(plan.tanks > plan.fullTanks ? [{ ...plan.last, title: t('audit.job.partTank') }] : []),
-      { ...plan.total, title: t('audit.paper.total') },
-    ];
-    const products = lines.map((line, index) => ({
-      cells: [line.product?.name ?? '', ...loads.flatMap((load) => load.products[index] ?? []).map(format.quantity)],
-    }));
-    const warnings: Block[] = plan.overfilled ? [{ kind: 'notice', title: t('audit.job.overfilled'), text: '' }] : [];
-    return [
-      {
-        kind: 'heading',
-        text,
-        hint: joined([name, t('audit.job.tanks', { count: plan.tanks, size: format.measure('volume', tankL) })]),
-      },
-      ...warnings,
-      {
-        kind: 'table',
-        columns: [
-          { title: t('audit.job.intoTank'), width: 2 },
-          ...loads.map(({ title }) => ({ title, width: 1, numeric: true })),
-        ],
-        rows: [
-          ...products,
-          {
-            total: true,
-            cells: [t('audit.job.fillTo'), ...loads.map((load) => format.measure('volume', load.mixL, 1))],
-          },
-          { cells: [t('audit.job.covers'), ...loads.map((load) => format.area(load.areaHa))] },
-        ],
-      },
-    ];
-  });
 }
