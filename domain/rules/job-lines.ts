@@ -1,5 +1,6 @@
 import { isLive } from '../jobs/chain';
 import { checkLine, cropLabelFor, doseKey } from '../jobs/rate-check';
+import { cropMovedTo } from '../labels/facts';
 import type { Job, Payload, Product } from '../records';
 import type { JobLine } from '../records/job';
 import type { ProductFacts } from '../records/label';
@@ -39,14 +40,12 @@ function reasonGiven(line: JobLine, earlier: Counterpart[]): string {
 }
 
 /** Gives each line its rate check, price and product facts, and demands a reason above the label. */
-export function settleLines(
-  job: Payload<'job'>,
-  parent: Job | undefined,
-  { actor, farm, now, stored, find }: WriteContext<'job'>,
-): JobLine[] {
+export function settleLines(job: Payload<'job'>, parent: Job | undefined, context: WriteContext<'job'>): JobLine[] {
+  const { actor, farm, now, stored, find } = context;
   const fields = job.fieldIds.map((id) => find('field', id));
   const crops = [...new Set(fields.map((field) => (field ? cropIn(field, job.seasonId) : null)))];
   const recorded = stored?.stage === 'actual' && stored.status !== 'draft';
+  const sameCrop = cropMovedTo(job, context) === undefined;
   const onPlannedField =
     job.stage === 'actual' && parent?.status !== 'draft' && job.fieldIds.every((id) => parent?.fieldIds.includes(id));
 
@@ -57,11 +56,12 @@ export function settleLines(
     const earlier = [before, planned].filter((other) => other !== undefined);
     const unchanged = earlier.filter((other) => other.sameDose);
 
-    // A recorded actual keeps the label and price that were in force when it was applied.
+    // A recorded actual keeps the price, and its crop's label, that were in force when it was applied.
     const kept = recorded ? before : undefined;
-    const facts = kept?.product ?? (product ? factsOf(product, crops[0] ?? null) : (earlier[0] ?? line).product);
+    const keptLabel = sameCrop ? kept : undefined;
+    const facts = keptLabel?.product ?? (product ? factsOf(product, crops[0] ?? null) : (earlier[0] ?? line).product);
     const checkedNow = product ? checkLine(line, job, product, crops) : (unchanged[0]?.rateCheck ?? 'unknown');
-    const rateCheck = kept?.sameDose ? kept.rateCheck : checkedNow;
+    const rateCheck = keptLabel?.sameDose ? keptLabel.rateCheck : checkedNow;
     const typedPrice = seesMoney(actor) ? priceOf(line) : undefined;
     const price =
       typedPrice ?? priceOf(before) ?? priceOf(planned) ?? cataloguePrice(product, farm.currency) ?? noPrice;

@@ -6,7 +6,7 @@ import { correctionsOf } from '../../domain/spray/revisions';
 import { startTestBackend } from '../support/backend';
 import { deskFor } from '../support/desk';
 import { openDevice } from '../support/device';
-import { makeFarm } from '../support/farm';
+import { makeFarm, square } from '../support/farm';
 import { item, signIn } from '../support/http';
 
 describe('a spray record', () => {
@@ -85,6 +85,29 @@ describe('a spray record', () => {
     assert.deepEqual(genuine.was, { notes: '' });
     assert.equal(await push({}, 'delete'), 'job_not_draft');
     assert.equal(await push({ status: 'cancelled' }), 'void_reason_required');
+  });
+
+  it('takes the crop, rate check and withholding days of a field that it is moved to', async () => {
+    const { farm, stored, push } = await recorded();
+    const cropLabels = [
+      { crop: 'Wheat', maxRate: 2, withholdingDays: 7 },
+      { crop: 'Canola', maxRate: 1, withholdingDays: 42 },
+    ];
+    const productId = await farm.add('manager', 'product', { name: 'Rustward', cropLabels });
+    const east = await farm.add('manager', 'field', {
+      name: 'East',
+      seasonId: farm.seasonId,
+      crop: 'Canola',
+      boundary: square(900, 400),
+    });
+    async function corrected(change) {
+      assert.equal(await push({ ...change, correctionReason: 'Slip' }), 'ok');
+      const { spray, lines } = await stored();
+      return [spray.crop, lines[0].rateCheck, lines[0].product.withholdingDays];
+    }
+    assert.deepEqual(await corrected({ lines: [farm.line(1.5, { productId })] }), ['Wheat', 'ok', 7]);
+    assert.deepEqual(await corrected({ fieldIds: [farm.fieldIds[1]] }), ['Wheat', 'ok', 7]);
+    assert.deepEqual(await corrected({ fieldIds: [east] }), ['Canola', 'above', 42]);
   });
 
   it('keeps earlier prices from staff', async () => {
