@@ -13,18 +13,5 @@ export const squareRing = (side: number, east = 0, north = 0) =>
 
 export const polygon = (...rings) => ({ type: 'Polygon' as const, coordinates: rings });
 
-/** The points, in metres, of a drive along straight lines between corners. */
-export const along = (corners: number[][], step = 5) => [
-  ...corners.slice(1).flatMap(([x, y], index) => {
-    const [fromX, fromY] = corners[index];
-    const steps = Math.ceil(Math.hypot(x - fromX, y - fromY) / step);
-    return Array.from({ length: steps }, (_, n) => [
-      fromX + ((x - fromX) * n) / steps,
-      fromY + ((y - fromY) * n) / steps,
-    ]);
-  }),
-  corners.at(-1),
-];
-
 /** Corners written as `x,y x,y …`. */
 export const route = (text: string) => text.split(' ').map((corner) => corner.split(',').map(Number));

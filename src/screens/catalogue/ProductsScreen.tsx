@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byName, matcher } from '../../../domain/search';
@@ -11,20 +11,15 @@ import { SearchBox } from '../../components/TextBox';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import { ProductCard } from './ProductCard';
 
-/** In a browser, a list behind another screen has rows of no height, and so draws all of them. */
-const MOST_KEPT_HIDDEN = 200;
-
 export function ProductsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mayEdit = useFarm().can('editProducts');
   const table = useTable('product');
-  const focused = useIsFocused();
   const [query, setQuery] = useState('');
   const all = useMemo(() => [...table.all()].sort(byName), [table]);
   const matches = matcher(query);
   const openImport = () => navigation.navigate('ImportProducts');
-  if (!focused && all.length > MOST_KEPT_HIDDEN) return <Page title={t('catalogue.products')}>{null}</Page>;
 
   return (
     <Page
