@@ -192,6 +192,30 @@ describe('whose catalogue a farm sees', () => {
     assert.deepEqual(await founder.names(otherFarm, 'product'), ['Earlier', 'Later']);
   });
 
+  it('goes on counting towards seasonal limits when the farm takes copies of its products', async () => {
+    const farm = await makeFarm(backend);
+    const [founder, heir] = [await as(farm.users.manager), await newcomer('Heir')];
+    const productId = await farm.add('manager', 'product', {
+      name: 'Once',
+      cropLabels: [{ crop: 'Wheat', maxUses: 1 }],
+    });
+    const use = (id, rest = {}) =>
+      farm.job({ fieldIds: [farm.fieldIds[0]], lines: [farm.line(1, { productId: id })], ...rest });
+    await farm.add('manager', 'job', use(productId, { stage: 'actual', status: 'done' }));
+    await heir.accept(await founder.invite(farm, heir, 'manager'));
+    const { cursor } = await heir.pull(farm.id);
+    for (const role of ['grower', 'staff', 'manager']) await heir.remove(farm, farm.users[role]);
+
+    const { product, job } = (await heir.pull(farm.id, { since: cursor })).records;
+    const copy = product.find(({ name }) => name === 'Once');
+    assert.notEqual(copy.id, productId);
+    assert.deepEqual(
+      job.map(({ lines, version }) => [lines[0].productId, version]),
+      [[copy.id, 1]],
+    );
+    assert.equal((await heir.push(item(farm.id, 'job', use(copy.id))))[0].error.code, 'limit_reason_required');
+  });
+
   it('keeps the very same products when its founder deletes their account', async () => {
     const [founder, heir] = [await newcomer('Founder'), await newcomer('Heir')];
     const farm = await founder.createFarm();

@@ -5,6 +5,7 @@ import { copyProducts, moveRecords } from '../organisations/catalogue';
 import { refreshCatalogues, spreadCatalogue } from '../sync/catalogues';
 import { recordsOf } from '../sync/repository';
 import { announceToMembers, membersOf } from './members';
+import { repointProducts } from './repoint';
 
 /** Gives a farm to another organisation. Products that the farm would lose sight of come with it. */
 export async function transferFarm(tx: Queryable, farmId: string, toOrgId: string, departingId: string | null = null) {
@@ -22,10 +23,10 @@ export async function transferFarm(tx: Queryable, farmId: string, toOrgId: strin
   );
   if (stillSeen) return;
   const products = await recordsOf(tx, fromOrgId, 'product');
-  const ids = await (stillUsed
-    ? copyProducts(tx, products, toOrgId)
-    : moveRecords(tx, 'product', products, fromOrgId, toOrgId));
-  await spreadCatalogue(tx, toOrgId, ids);
+  if (!stillUsed) return spreadCatalogue(tx, toOrgId, await moveRecords(tx, 'product', products, fromOrgId, toOrgId));
+  const successors = await copyProducts(tx, products, toOrgId);
+  await spreadCatalogue(tx, toOrgId, [...successors.values()]);
+  await repointProducts(tx, farmId, successors);
 }
 
 /**

@@ -4,7 +4,7 @@ import { fold } from '../../../domain/search';
 import type { Queryable } from '../database/pool';
 import { lockSpace, recordsOf, saveLedger } from '../sync/repository';
 
-// Both functions give the ids that the receiving catalogue gained, which its farms have yet to be sent.
+// The caller spreads the receiving catalogue to its farms afterwards.
 
 type CatalogueEntity = 'product' | 'template';
 
@@ -29,11 +29,17 @@ export async function moveRecords(
   return ids;
 }
 
-/** Leaves out products whose names the receiving catalogue already has. */
+/** Gives each product's id in the receiving catalogue: its copy's, or that of a product of that name already there. */
 export async function copyProducts(tx: Queryable, products: Product[], toOrgId: string) {
-  const held = new Set((await recordsOf(tx, toOrgId, 'product')).map(({ name }) => fold(name)));
-  const copies = products
-    .filter(({ name }) => !held.has(fold(name)))
-    .map((product) => ({ ...product, id: randomUUID() }));
-  return addTo(tx, 'product', copies, toOrgId);
+  const held = new Map((await recordsOf(tx, toOrgId, 'product')).map(({ id, name }) => [fold(name), id]));
+  const successors = new Map<string, string>();
+  const copies = [];
+  for (const product of products) {
+    const heldId = held.get(fold(product.name));
+    const id = heldId ?? randomUUID();
+    successors.set(product.id, id);
+    if (!heldId) copies.push({ ...product, id });
+  }
+  await addTo(tx, 'product', copies, toOrgId);
+  return successors;
 }
