@@ -36,10 +36,15 @@ export function arrangeJobs(jobs: readonly Job[], ownOperatorIds: ReadonlySet<st
   const under: Record<ListTab, Job[]> = { todo: [], done: [], draft: [] };
   for (const job of jobs) under[job.status === 'cancelled' ? 'done' : job.status].push(job);
   const urgency = (job: Job) => `${isAssignedTo(job, ownOperatorIds) ? 0 : 1} ${job.dueDate ?? 'undated'}`;
+  let done: Job[] | undefined;
   const newestFirst = sortedBy(under.todo, (job) => job.createdAt, -1);
   return {
     todo: sortedBy(newestFirst, urgency, 1),
-    done: sortedBy(under.done, endedAt, -1),
+    /** Nine jobs in ten are done, so they are sorted only when someone looks. */
+    get done() {
+      return (done ??= sortedBy(under.done, endedAt, -1));
+    },
+    doneInAnyOrder: under.done,
     draft: sortedBy(under.draft, (job) => job.updatedAt, -1),
     superseded: supersededIds(jobs),
   };

@@ -59,9 +59,17 @@ export function restrictionsByField(
   for (const job of jobs) {
     const [fieldId] = job.fieldIds;
     if (job.stage !== 'actual' || !isLive(job) || !fieldId) continue;
-    const end = endOf(job, timeZone);
+    // No zone's day ends later than this, which spares most actuals the slow zone arithmetic.
+    const latestEnd = Date.parse(job.spray?.endedAt ?? job.appliedOn ?? job.createdAt) + 2 * DAY_MS;
     for (const line of job.lines) {
       const facts = labelFactsOf(line, job, lookup);
+      const longest = Math.max(
+        DOUBT_MS.harvest,
+        (facts.reentryHours ?? 0) * HOUR_MS,
+        (facts.withholdingDays ?? 0) * DAY_MS,
+      );
+      if (latestEnd + longest < now) continue;
+      const end = endOf(job, timeZone);
       const ends = waitEnds(job, facts, timeZone);
       for (const kind of waitKinds) {
         const until = ends[kind];

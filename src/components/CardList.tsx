@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { sizes, space } from '../theme';
 import { Stack } from './Layout';
 import { Scroller } from './Page';
@@ -16,17 +14,8 @@ interface Props<T> {
   empty: ReactNode;
 }
 
-const ROWS_WHILE_HIDDEN = 10;
-
-/** A list of any length, for a Page whose body is `list`. Only the rows in view are drawn, and rows are reused. */
+/** A list of any length, for a Page whose body is `list`. Only the rows near the view are drawn. */
 export function CardList<T>({ items, keyOf, render, controls, empty }: Props<T>) {
-  // In a browser, rows behind another screen measure as empty, and FlashList would then draw every one of them.
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  const list = useRef<FlashListRef<T>>(null);
-  const topRow = useRef(0);
-  useEffect(() => {
-    if (!hidden && topRow.current) void list.current?.scrollToIndex({ index: topRow.current, animated: false });
-  }, [hidden]);
   return (
     <>
       {!!controls && (
@@ -35,16 +24,14 @@ export function CardList<T>({ items, keyOf, render, controls, empty }: Props<T>)
         </Stack>
       )}
       {items.length ? (
-        <FlashList
-          ref={list}
-          data={hidden ? items.slice(0, ROWS_WHILE_HIDDEN) : items}
-          onScroll={() => {
-            if (!hidden) topRow.current = list.current?.getFirstVisibleIndex() ?? 0;
-          }}
+        <FlatList
+          data={items}
+          initialNumToRender={6}
+          maxToRenderPerBatch={6}
+          windowSize={5}
           keyExtractor={keyOf}
           renderItem={({ item }) => <View style={styles.row}>{render(item)}</View>}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
       ) : (

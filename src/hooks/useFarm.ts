@@ -1,5 +1,5 @@
-import { createContext, use, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Farm } from '../../domain/account';
 import { dateIn } from '../../domain/dates';
 import type { Ability, Actor } from '../../domain/permissions';
@@ -29,21 +29,36 @@ export const FarmContext = createContext<OpenFarm | null>(null);
 
 export const useFarm = () => useProvided(FarmContext);
 
+/** A screen that is out of sight ignores changes, and catches up when it comes back. */
+function useTableAsItStands<E extends Entity>(entity: E) {
+  const { view } = useFarm();
+  const { workspace } = useSession();
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        workspace.state.subscribe(() => screen?.isFocused() !== false && onChange()),
+        screen?.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [workspace, screen],
+  );
+  return useSyncExternalStore(subscribe, () => view.table(entity));
+}
+
 /**
  * The open farm's records of one kind. The table is a new object whenever any of them changes.
  * For jobs it suspends until the history is read, so no total is ever worked out from part of them.
  */
 export function useTable<E extends Entity>(entity: E) {
-  const { view, history } = useFarm();
+  const { history } = useFarm();
   if (entity === 'job') use(history);
-  return useStore(useSession().workspace.state, () => view.table(entity));
+  return useTableAsItStands(entity);
 }
 
 /** Every chain that has an open job, at once. Closed chains join the table a moment later. */
-export function useOpenChains() {
-  const { view } = useFarm();
-  return useStore(useSession().workspace.state, () => view.table('job'));
-}
+export const useOpenChains = () => useTableAsItStands('job');
 
 export const useToday = () => dateIn(useFarm().farm.timeZone);
 

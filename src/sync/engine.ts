@@ -128,7 +128,6 @@ export class SyncEngine {
       item.farmId === farmId && progress === 'accepted' ? item : [],
     );
     for (const item of items) workspace.outbox.update(item.id, { progress: 'landed' });
-    if (items.length) workspace.showOutbox(items);
-    await clearFinished(this.parts);
+    await clearFinished(this.parts, items);
   }
 }

@@ -87,7 +87,10 @@ export async function pushOutbox(parts: SyncParts) {
       );
       throw error;
     } finally {
-      workspace.showOutbox(items);
+      // Only a verdict changes what the screens show.
+      workspace.showOutbox(
+        items.filter((item) => workspace.outbox.entriesFor(item.entityId).some((entry) => entry.verdict)),
+      );
     }
   }
 }

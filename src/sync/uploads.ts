@@ -1,20 +1,20 @@
 import { fileKeysOf } from '../../domain/rules';
 import { isFinal } from '../http/client';
-import type { OutboxEntry } from '../store/outbox';
+import type { OutboxEntry, OutboxItem } from '../store/outbox';
 import { toProblem, type SyncParts } from './parts';
 
 const waitingFiles = ({ media }: SyncParts, { item }: OutboxEntry) =>
   fileKeysOf(item.entity, item.payload).filter((fileKey) => media.isWaiting(fileKey));
 
 /** Takes out of the outbox every item whose record is back from the server and whose files are up. */
-export async function clearFinished(parts: SyncParts) {
+export async function clearFinished(parts: SyncParts, justLanded: OutboxItem[] = []) {
   const { workspace } = parts;
   const finished = workspace.outbox.entries.filter(
     (entry) => entry.progress === 'landed' && !waitingFiles(parts, entry).length,
   );
-  if (!finished.length) return;
-  await workspace.outbox.remove(finished.map(({ item }) => item.id));
-  workspace.showOutbox(finished.map(({ item }) => item));
+  const changed = [...justLanded, ...finished.map(({ item }) => item)];
+  if (!changed.length) return;
+  await workspace.outbox.remove(finished.map(({ item }) => item.id)).finally(() => workspace.showOutbox(changed));
 }
 
 /** Uploads the files of records that the server has accepted. */

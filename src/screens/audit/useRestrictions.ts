@@ -1,23 +1,15 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { restrictionsByField, type Restriction } from '../../../domain/spray/restrictions';
+import type { Restriction } from '../../../domain/spray/restrictions';
+import { trackRestrictions } from '../../../domain/spray/track-restrictions';
 import { useFarm, useTable } from '../../hooks/useFarm';
-import type { Table } from '../../store/table';
+import type { FarmView } from '../../store/farm-view';
 import { useLookup } from './useLookup';
 
 const TICK_MS = 30_000;
-const DAY_MS = 86_400_000;
 
-interface Worked {
-  products: Table<'product'>;
-  timeZone: string;
-  /** When the first of these waits ends. */
-  staleAt: number;
-  byField: Map<string, Restriction>;
-}
-
-/** The map, a field and a job can be open at once. They share one pass over the jobs. */
-const worked = new WeakMap<Table<'job'>, Worked>();
+/** The map, a field and a job can be open at once. They share one farm's workings. */
+const trackers = new WeakMap<FarmView, ReturnType<typeof trackRestrictions>>();
 
 function watchClock(onTick: () => void) {
   const timer = setInterval(onTick, TICK_MS);
@@ -30,22 +22,13 @@ function watchClock(onTick: () => void) {
 
 /** The re-entry and harvest waits of each field that has any, kept up to date as they end. */
 export function useRestrictions(): Map<string, Restriction> {
-  const { timeZone } = useFarm().farm;
-  const jobs = useTable('job');
-  const products = useTable('product');
+  const { view, farm } = useFarm();
+  const [jobs, products, fields] = [useTable('job'), useTable('product'), useTable('field')];
   const lookup = useLookup();
-
-  const read = useCallback(() => {
-    const now = Date.now();
-    const last = worked.get(jobs);
-    if (last?.products === products && last.timeZone === timeZone && now < last.staleAt) return last.byField;
-    // An actual that is held up in the outbox was still sprayed, so every record on the device counts.
-    const byField = restrictionsByField(jobs.all(), lookup, timeZone, now);
-    const ends = [...byField.values()].flatMap(({ entry, harvest }) => [entry.until, harvest.until]);
-    const staleAt = ends.reduce((first, end) => (end ? Math.min(first, Date.parse(end)) : first), now + DAY_MS);
-    worked.set(jobs, { products, timeZone, staleAt, byField });
-    return byField;
-  }, [jobs, products, lookup, timeZone]);
-
-  return useSyncExternalStore(watchClock, read);
+  const read = trackers.get(view) ?? trackRestrictions();
+  trackers.set(view, read);
+  // An actual that is held up in the outbox was still sprayed, so every record on the device counts.
+  return useSyncExternalStore(watchClock, () =>
+    read({ jobs: jobs.all(), labelSources: [products, fields], lookup, timeZone: farm.timeZone }, Date.now()),
+  );
 }

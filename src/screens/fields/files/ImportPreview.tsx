@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { BoundaryPreview } from '../../../../domain/imports/boundaries';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
@@ -56,12 +55,11 @@ export function ImportPreview({ fileName, preview, onCancel }: Props) {
         </>
       }
     >
-      <FlashList
+      <FlatList
         data={rows}
         extraData={ticked}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<ImportSummary preview={preview} choices={choices} />}
         renderItem={({ item: { id, name, crop, areaHa, clash, mended } }) => (
           <View style={styles.row}>

@@ -46,14 +46,16 @@ export function useJobList(tab: ListTab, stages: Stage[], query: string) {
       return words.every((word) => text.includes(word));
     };
     const search = (list: Job[]) => (words.length ? list.filter(matches) : list);
-    return { todo: search(arranged.todo), done: search(arranged.done), draft: search(arranged.draft) };
-  }, [arranged, textOf, query]);
+    // Years of finished jobs are searched only on their own tab.
+    const done = tab === 'done' ? search(arranged.done) : words.length ? undefined : arranged.doneInAnyOrder;
+    return { todo: search(arranged.todo), done, draft: search(arranged.draft) };
+  }, [arranged, textOf, query, tab]);
 
   return useMemo(() => {
     const shown = (job: Job) => (stages.length ? stages.includes(job.stage) : !arranged.superseded.has(job.id));
-    const byTab = { todo: found.todo.filter(shown), done: found.done.filter(shown), draft: found.draft.filter(shown) };
+    const byTab = { todo: found.todo.filter(shown), done: found.done?.filter(shown), draft: found.draft.filter(shown) };
     const stageCounts = { observation: 0, recommendation: 0, work_order: 0, actual: 0 };
-    for (const job of found[tab]) stageCounts[job.stage] += 1;
+    for (const job of found[tab] ?? []) stageCounts[job.stage] += 1;
     // Closed jobs are read a moment after the farm opens, and Done shows nothing rather than part of them.
     return { byTab: { ...byTab, done: hasHistory ? byTab.done : undefined }, stageCounts };
   }, [arranged, found, tab, stages, hasHistory]);

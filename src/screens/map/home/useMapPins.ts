@@ -6,6 +6,7 @@ import { planeAround } from '../../../../domain/geometry/plane';
 import { openFieldIds } from '../../../../domain/jobs/chain';
 import { openWork } from '../../../../domain/jobs/todo';
 import type { Job } from '../../../../domain/records';
+import { stages } from '../../../../domain/records/job';
 import { chainTag } from '../../../../domain/rules/job-tags';
 import { useOpenChains, useSeason, useTable } from '../../../hooks/useFarm';
 import { tones } from '../../../theme';
@@ -42,9 +43,10 @@ export function useMapPins(toggles: readonly Toggle[]) {
       ({ stage, status }) => stage === 'observation' && (status === 'todo' || status === 'done'),
     );
 
+    const stageNames = new Map(stages.map((stage) => [stage, t(`common.stages.${stage}`)]));
     const jobPins = [...work, ...(withObservations ? seen : [])].flatMap((job): MapPin[] => {
       const [position, { icon, tone }] = [placeOf(job), stageLooks[job.stage]];
-      const label = `${t(`common.stages.${job.stage}`)}: ${jobTitle(t, job)}`;
+      const label = `${stageNames.get(job.stage)}: ${jobTitle(t, job)}`;
       return position ? [{ id: job.id, position, icon, label, colour: tones[tone].ink }] : [];
     });
     const notePins = (withObservations ? dropped.all() : []).map(({ id, point, note }): MapPin => ({
