@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { matcher } from '../../domain/search';
-import { colours, fonts, radii, shadows, sizes, space, typeScale } from '../theme';
+import { colours, radii, sizes, space } from '../theme';
 import { Icon } from './Icon';
 import { boxStyles, Labelled, type LabelledProps } from './Labelled';
 import { Row, Stack } from './Layout';
+import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { SearchBox } from './TextBox';
 
@@ -28,92 +29,110 @@ interface Props<T> extends LabelledProps {
 
 const LONG_LIST = 8;
 
-/** One of a list, from a dropdown. */
-export function Choice<T extends string>({ options, value, onChange, placeholder, searchable, ...labelled }: Props<T>) {
+export const wordsOf = ({ label, detail = '' }: Option<string>) => `${label} ${detail}`;
+
+/** One of a list, which opens in a sheet. */
+export function Choice<T extends string>(props: Props<T>) {
+  const { label, hint, error, fill, options, value, placeholder } = props;
   const { t } = useTranslation();
-  const [picks, setPicks] = useState(0);
-  const data = options.map((option) => ({ ...option, words: `${option.label} ${option.detail ?? ''}` }));
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? placeholder ?? t('common.choose');
   return (
-    <Labelled {...labelled}>
-      <Stack role="group" aria-label={labelled.label}>
-        <Dropdown
-          // The dropdown remembers its last pick. Remounting it leaves `value` in sole charge of what shows.
-          key={picks}
-          data={data}
-          labelField="label"
-          valueField="value"
-          searchField="words"
-          value={value}
-          onChange={(option: Option<T>) => {
-            setPicks(picks + 1);
-            onChange(option.value);
+    <Labelled label={label} hint={hint} error={error} fill={fill}>
+      <Stack role="group" aria-label={label}>
+        <Tappable
+          aria-label={`${label}: ${shown}`}
+          aria-expanded={open}
+          onPress={() => {
+            Keyboard.dismiss();
+            setOpen(true);
           }}
-          search={searchable ?? options.length > LONG_LIST}
-          searchQuery={(query, words) => matcher(query)(words)}
-          renderInputSearch={(search) => <Search onSearch={search} />}
-          placeholder={placeholder ?? t('common.choose')}
-          autoScroll={false}
-          fontFamily={fonts.regular}
-          activeColor={colours.primaryLight}
-          style={[boxStyles.box, styles.box, !!labelled.error && boxStyles.wrong]}
-          containerStyle={styles.list}
-          selectedTextStyle={styles.value}
-          selectedTextProps={{ numberOfLines: 1 }}
-          placeholderStyle={[styles.value, styles.placeholder]}
-          renderRightIcon={() => <Icon name="chevron-down" size={18} colour={colours.muted} />}
-          flatListProps={{
-            ListEmptyComponent: (
-              <Text colour="muted" style={styles.option}>
-                {t('common.noMatches')}
-              </Text>
-            ),
-          }}
-          renderItem={(option: Option<T>) => (
-            <Row style={styles.option}>
-              <Stack fill gap="none">
-                <Text>{option.label}</Text>
-                {!!option.detail && (
-                  <Text kind="small" colour="soft">
-                    {option.detail}
-                  </Text>
-                )}
-              </Stack>
-            </Row>
-          )}
-        />
+          style={[boxStyles.box, styles.box, !!error && boxStyles.wrong]}
+        >
+          <Stack fill>
+            <Text colour={chosen ? 'text' : 'muted'} numberOfLines={2}>
+              {shown}
+            </Text>
+          </Stack>
+          <Icon name="chevron-down" size={18} colour={colours.muted} />
+        </Tappable>
       </Stack>
+      {open && <OptionSheet {...props} onClose={() => setOpen(false)} />}
     </Labelled>
   );
 }
 
-function Search({ onSearch }: { onSearch(query: string): void }) {
+function OptionSheet<T extends string>(props: Props<T> & { onClose(): void }) {
+  const { label, options, value, onChange, onClose, searchable = options.length > LONG_LIST } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const matches = matcher(query);
+  const line = (option: Option<T>) => (
+    <Tappable
+      key={option.value}
+      role="radio"
+      aria-checked={option.value === value}
+      onPress={() => {
+        onClose();
+        onChange(option.value);
+      }}
+    >
+      <OptionLine option={option} chosen={option.value === value} />
+    </Tappable>
+  );
   return (
-    <Stack style={styles.search}>
-      <SearchBox
-        label={t('common.search')}
-        value={query}
-        onChange={(typed) => {
-          setQuery(typed);
-          onSearch(typed);
-        }}
-      />
-    </Stack>
+    <Sheet title={label} tall={searchable} onClose={onClose}>
+      {searchable ? (
+        <Stack fill gap="sm" style={styles.searching}>
+          <SearchBox label={t('common.search')} value={query} onChange={setQuery} />
+          <FlatList
+            role="radiogroup"
+            data={options.filter((option) => matches(wordsOf(option)))}
+            keyExtractor={(option) => option.value}
+            renderItem={({ item }) => line(item)}
+            initialNumToRender={LONG_LIST * 2}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={NoOptions}
+          />
+        </Stack>
+      ) : (
+        <Stack role="radiogroup" gap="none">
+          {options.length ? options.map(line) : <NoOptions />}
+        </Stack>
+      )}
+    </Sheet>
+  );
+}
+
+export function OptionLine({ option, chosen }: { option: Option<string>; chosen?: boolean }) {
+  return (
+    <Row testID="option" style={[styles.option, chosen && styles.chosen]}>
+      <Stack fill gap="none">
+        <Text>{option.label}</Text>
+        {!!option.detail && (
+          <Text kind="small" colour="soft">
+            {option.detail}
+          </Text>
+        )}
+      </Stack>
+      {chosen && <Icon name="checkmark" size={20} colour={colours.primary} />}
+    </Row>
+  );
+}
+
+export function NoOptions() {
+  const { t } = useTranslation();
+  return (
+    <Text colour="muted" style={styles.option}>
+      {t('common.noMatches')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', paddingHorizontal: space.md },
-  list: {
-    minWidth: 160,
-    borderRadius: radii.md,
-    borderColor: colours.borderStrong,
-    overflow: 'hidden',
-    ...shadows.mid,
-  },
-  search: { padding: space.sm },
-  value: { ...typeScale.body, color: colours.text, paddingVertical: space.md + 1 },
-  placeholder: { color: colours.muted },
-  option: { minHeight: sizes.touch, paddingHorizontal: space.md, paddingVertical: space.sm },
+  box: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+  searching: { paddingHorizontal: space.lg, paddingTop: space.md },
+  option: { minHeight: sizes.touch, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radii.md },
+  chosen: { backgroundColor: colours.primaryLight },
 });

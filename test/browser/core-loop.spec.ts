@@ -96,9 +96,9 @@ test('acceptance 12: "spr" in the asset picker lists the sprayer', async ({ devi
   await startRecommendation(page, ['North'], '1.5');
   await group(page, 'Assets').click();
   const picker = page.getByRole('dialog');
-  await expect(picker.getByRole('option')).toHaveCount(3);
+  await expect(picker.getByTestId('option')).toHaveCount(3);
   await picker.getByRole('textbox').fill('spr');
-  await expect(picker.getByRole('option')).toContainText(['Big boom', 'Spot sprayer']);
+  await expect(picker.getByTestId('option')).toContainText(['Big boom', 'Spot sprayer']);
   await expect(picker.getByText('Header')).toBeHidden();
 
   await picker.getByText('Big boom').click();

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Job } from '../../../../domain/records';
 import { byName } from '../../../../domain/search';
 import { Chip } from '../../../components/Chip';
-import { Choice } from '../../../components/Choice';
 import { Row, Stack } from '../../../components/Layout';
+import { SearchDropdown } from '../../../components/SearchDropdown';
 import { useTable } from '../../../hooks/useFarm';
 
 interface Props {
@@ -39,14 +39,12 @@ export function AssignmentPicker({ entity, value, onChange }: Props) {
 
   return (
     <Stack gap="none">
-      <Choice
-        searchable
+      <SearchDropdown
         label={t(`jobs.${entity}.title`)}
         placeholder={t(`jobs.${entity}.search`)}
         hint={options.length ? undefined : t(`jobs.${entity}.none`)}
         options={options.filter((option) => !chosenIds.has(option.value))}
-        value={null}
-        onChange={(id) => onChange([...value, { operatorId: null, assetId: null, [key]: id }])}
+        onPick={(id) => onChange([...value, { operatorId: null, assetId: null, [key]: id }])}
       />
       <Row wrap style={styles.chips}>
         {table.pick(chosenIds).map(({ id, name }) => (
