@@ -28,7 +28,11 @@ export function Blank({ icon, tone, title, text, children }: Props) {
           {text}
         </Text>
       )}
-      {children}
+      {!!children && (
+        <Stack gap="sm" style={styles.actions}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -55,4 +59,5 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     padding: space.xl,
   },
+  actions: { alignSelf: 'stretch', alignItems: 'center', marginTop: space.sm },
 });

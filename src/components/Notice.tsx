@@ -36,7 +36,11 @@ export function Notice({ tone = 'info', icon, title, text, children }: Props) {
           </Text>
         )}
         {!!text && <Text kind="small">{text}</Text>}
-        {children}
+        {!!children && (
+          <Stack gap="xs" style={!!text && styles.below}>
+            {children}
+          </Stack>
+        )}
       </Stack>
     </Row>
   );
@@ -44,4 +48,5 @@ export function Notice({ tone = 'info', icon, title, text, children }: Props) {
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radii.md },
+  below: { marginTop: space.xs },
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { use, useCallback, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,15 +24,24 @@ export interface PageProps extends TopBarProps {
 /** The frame of every screen. */
 export function Page({ children, footer, floating, body = 'scroll', tab, ...bar }: PageProps) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { bottom, left, right } = useSafeAreaInsets();
   const signedIn = use(SessionContext) !== null;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      testID={`screen-${route.name}`}
+      behavior="padding"
+      style={[styles.page, { paddingLeft: left, paddingRight: right }]}
+    >
       <TopBar {...bar} onBack={!tab && navigation.canGoBack() ? navigation.goBack : undefined} />
       {signedIn && <SyncStrip />}
       <View role="main" style={[styles.fill, body === 'list' && styles.column]}>
         {body === 'scroll' ? <Scroller roomForButton={!!floating}>{children}</Scroller> : children}
-        {floating}
+        {!!floating && (
+          <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+            <View style={[styles.fill, styles.column, styles.untouchable]}>{floating}</View>
+          </View>
+        )}
       </View>
       <View style={[!!footer && styles.footer, { paddingBottom: tab ? 0 : bottom }]}>
         {!!footer && (
@@ -78,6 +87,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  untouchable: { pointerEvents: 'box-none' },
   aboveButton: { paddingBottom: sizes.touch * 2 },
   footer: { borderTopWidth: 1, borderColor: colours.border, backgroundColor: colours.card },
   buttons: { paddingHorizontal: space.lg, paddingVertical: space.md },

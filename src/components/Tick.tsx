@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: sizes.touch,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
 });

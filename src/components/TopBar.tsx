@@ -16,6 +16,9 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
+/** About as many characters as fit on one line of a phone, between the buttons. */
+const SHORT_TITLE = 16;
+
 export function TopBar({ title, subtitle, actions, onBack }: TopBarProps & { onBack?: () => void }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
@@ -27,7 +30,7 @@ export function TopBar({ title, subtitle, actions, onBack }: TopBarProps & { onB
         <Logo size={sizes.tile} />
       )}
       <Stack fill gap="none" style={styles.titles}>
-        <Text kind="title" role="heading" numberOfLines={1}>
+        <Text kind={title.length > SHORT_TITLE ? 'heading' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (

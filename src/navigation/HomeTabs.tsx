@@ -34,6 +34,7 @@ export function HomeTabs() {
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: colours.primary,
         tabBarInactiveTintColor: colours.muted,
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           ...typeScale.tiny,
           fontWeight: 'normal',

@@ -52,7 +52,7 @@ function SheetButton({ product, kind }: { product: Product; kind: SheetKind }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1 },
+  row: { flexShrink: 1, rowGap: 0 },
   target: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
   button: {
     paddingHorizontal: space.md,

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: WIDEST_LABEL },
   caption: { maxWidth: WIDEST_LABEL, marginTop: -2, fontFamily: fonts.regular },
-  target: { minWidth: sizes.tile, height: sizes.tile, alignItems: 'center', justifyContent: 'center' },
+  target: { minWidth: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
   disc: {
     minWidth: 25,
     height: 25,

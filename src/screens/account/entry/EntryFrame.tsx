@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +24,10 @@ interface Props {
 /** The frame of the screens that come before a session. */
 export function EntryFrame({ title, text, onBack, children }: Props) {
   const { t } = useTranslation();
+  const route = useRoute();
   const online = useOnline();
   return (
-    <LinearGradient colors={gradients.wash} style={styles.fill}>
+    <LinearGradient testID={`screen-${route.name}`} colors={gradients.wash} style={styles.fill}>
       <SafeAreaView role="main" style={styles.fill}>
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} style={styles.back} />}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -49,7 +49,7 @@ export function ImportFieldsScreen() {
         <Busy text={t('fields.import.reading', { name: attempt.fileName })} />
       ) : (
         <Blank icon="folder-open-outline" title={t('fields.import.intro')} text={t('fields.import.formats')}>
-          <Button label={t('common.chooseFile')} disabled={!online} onPress={choose} />
+          <Button icon="folder-open-outline" label={t('common.chooseFile')} disabled={!online} onPress={choose} />
         </Blank>
       )}
     </Page>

@@ -14,7 +14,7 @@ import { stageLooks } from '../looks';
 import { useOpenJob } from '../useOpenJob';
 
 /** The top bar has room for about this many characters on a phone. */
-const TITLE_THAT_FITS = 18;
+const TITLE_THAT_FITS = 28;
 
 const namesOf = (records: { name: string }[]) => [...new Set(records)].map(({ name }) => name).join(', ');
 
