@@ -6,7 +6,7 @@ import { roles, type Role } from '../../domain/permissions';
 import type { Entity } from '../../domain/records';
 import type { Position } from '../../domain/records/parts';
 import type { User } from '../../domain/account';
-import accounts from '../accounts.json';
+import accounts from '../accounts.json' with { type: 'json' };
 import { HOMESTEAD, paddocks } from './paddocks';
 import { products } from './products';
 import { addFarm, addRecords, addUser, outline, shifted } from './tools';
