@@ -14,7 +14,8 @@ export function openPool(connectionString: string): pg.Pool {
 export async function inTransaction<T>(pool: pg.Pool, work: (tx: Queryable) => Promise<T>): Promise<T> {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
+    // The planner overestimates lookups by tag, and would spend far longer compiling them than running them.
+    await client.query('BEGIN; SET LOCAL jit = off');
     const result = await work(client);
     await client.query('COMMIT');
     client.release();
