@@ -41,6 +41,32 @@ test('a product is added offline, with a message at each wrong value', async ({ 
   await expect.poll(() => catalogue(farm)).toContain('Thistlebane: 700 mL/ha, 21.5/L');
 });
 
+test('a price in another currency is not shown as this farm’s, and stays until one is typed', async ({
+  backend,
+  device,
+  farm,
+}) => {
+  await backend.pool.query("UPDATE farms SET currency = 'EUR' WHERE id = $1", [farm.id]);
+  const stored = async () =>
+    (await farm.stored('product')).map((each) => [each.labelMaxRate, each.costPerUnit, each.costCurrency]);
+  const page = await device(farm.users.consultant);
+  await openTool(page, 'Products');
+  await expect(card(page, 'Weedaway')).toContainText('1–2 L/ha');
+  await expect(card(page, 'Weedaway')).not.toContainText('10');
+  await card(page, 'Weedaway').click();
+  await expect(page.getByText(/10 USD\/L is not used on this farm/)).toBeVisible();
+  await expect(textbox(page, 'Price')).toHaveValue('');
+  await textbox(page, 'Maximum rate').fill('3');
+  await button(page, 'Save').click();
+  await expect.poll(stored).toEqual([[3, 10, 'USD']]);
+
+  await card(page, 'Weedaway').click();
+  await textbox(page, 'Price').fill('10');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Weedaway')).toContainText('€10.00/L');
+  await expect.poll(stored).toEqual([[3, 10, 'EUR']]);
+});
+
 test('importing twice updates, never duplicates, and keeps what the file leaves out', async ({ device, farm }) => {
   const page = await device(farm.users.consultant);
   await openTool(page, 'Products');
