@@ -3,6 +3,7 @@ import { LayerChoice } from '../../../domain/layers/import';
 import { Id } from '../../../domain/records/parts';
 import { requireMember } from '../farms/repository';
 import { IdParams, type Routes } from '../http/context';
+import { repeat } from '../http/repeat';
 import { receiveFile, wholeStream } from '../http/uploads';
 import { deleteOldImports, requireImport } from './repository';
 import { beginImport, finishImport } from './service';
@@ -15,12 +16,7 @@ const ImportParams = Type.Object({ id: Id, importId: Id });
 export const layerRoutes: Routes = async (app, parts) => {
   const { pool, settings } = parts;
 
-  const sweeper = setInterval(() => {
-    Promise.all([deleteOldImports(pool), removeOldSpools(settings.MEDIA_DIR)]).catch((error: unknown) =>
-      app.log.warn({ err: error }, 'old layer imports were not removed'),
-    );
-  }, SWEEP_MS).unref();
-  app.addHook('onClose', async () => clearInterval(sweeper));
+  repeat(app, SWEEP_MS, () => Promise.all([deleteOldImports(pool), removeOldSpools(settings.MEDIA_DIR)]));
 
   app.post(
     '/farms/:id/imports/layer',
