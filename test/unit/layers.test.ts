@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { decimalInText } from '../../backend/src/layers/read/decimal';
 import { outline } from '../../dev/demo/tools';
 import { contains } from '../../domain/geometry/boundary';
 import { yieldsFromLayers } from '../../domain/layers/field-yield';
@@ -28,6 +30,17 @@ test('a mask agrees with the exact test on a field with a hole and two parts', (
     const y = north - ((Math.floor(cell / frame.columns) + 0.5) / frame.rows) * (north - south);
     assert.equal(!!inside, contains(boundary, [x, y]));
   });
+});
+
+test('a plain decimal reads exactly as Number reads it, and nothing else reads at all', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^-?\d{1,5}(\.\d{0,8})?$/), (text) => {
+      assert.equal(decimalInText(text, '.'), Number(text));
+      assert.equal(decimalInText(text.replace('.', ','), ','), Number(text));
+    }),
+  );
+  for (const text of ['', '-', '.', '1,500', '1.2.3', '1-2', '1e3', '1ı']) assert.equal(decimalInText(text, '.'), NaN);
+  assert.equal(decimalInText('1.500', null), NaN);
 });
 
 test('a grid reads back with its gaps, and a foreign file is refused', () => {

@@ -25,12 +25,14 @@ export const notATable = () =>
 
 export function eachCsvRow(bytes: Uint8Array, visit: (cells: string[], rowNumber: number) => void) {
   // Files joined from several sources mix their line endings.
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   if (text.includes('\0')) throw notATable();
   let row = 0;
   Papa.parse<string[]>(text, {
     delimiter: separatorOf(text),
     newline: '\n',
+    // Fast mode splits the whole file into lines first, which takes twice as long.
+    fastMode: false,
     step({ data, errors }) {
       row += 1;
       // A stray quote swallows the rows after it, so reading on would lose them silently.

@@ -1,6 +1,7 @@
 import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
 import { textOf, type Cell } from '../../tables/read';
 import { splitHeading } from '../headings';
+import { decimalInText } from './decimal';
 import { resultIn } from './results';
 
 /** The unit that follows every number of a column, as in `12 ppm`, or ''. */
@@ -17,14 +18,20 @@ export function columnReader(heading: string, sample: Cell[], fileMark: DecimalM
   const mark = decimalMarkOf(sample) ?? fileMark;
   const unit = unitInCells(sample);
   const isClock = sample.length > 0 && sample.every(isDateOrTime);
-  // Most of a monitor's columns repeat the row before.
+  // A monitor's columns of text mostly repeat the row before.
   const last = { cell: '' as Cell, value: NaN };
+  function readAny(cell: Cell): number {
+    if (cell === last.cell) return last.value;
+    last.cell = cell;
+    return (last.value = resultIn(unit && typeof cell === 'string' ? textOf(cell).replace(unit, '') : cell, mark));
+  }
   return {
     name: unit && !splitHeading(heading).unit ? `${heading} (${unit})` : heading,
-    read(cell: Cell): number {
-      if (isClock || cell === last.cell) return last.value;
-      last.cell = cell;
-      return (last.value = resultIn(unit && typeof cell === 'string' ? textOf(cell).replace(unit, '') : cell, mark));
+    /** It stores the number itself, because V8 allocates for each one that is returned. */
+    readInto(values: Float64Array, row: number, cell: Cell) {
+      const plain = isClock || typeof cell !== 'string' ? NaN : decimalInText(cell, mark);
+      values[row] = plain;
+      if (!isClock && Number.isNaN(plain)) values[row] = readAny(cell);
     },
   };
 }

@@ -1,18 +1,15 @@
 import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
 import { textOf } from '../../tables/read';
 import { checkSize } from '../points';
+import { decimalInBytes } from './decimal';
 import { resultIn } from './results';
 
 const SPACE = 0x20;
 /** Marks a deleted row, and fills a blank number. */
 const STAR = 0x2a;
-const MINUS = 0x2d;
-const POINT = 0x2e;
-const ZERO = 0x30;
 const TEXT_SAMPLE = 200;
 /** Few enough rows to stay in the processor's cache while each of their fields is read. */
 const BLOCK_ROWS = 256;
-const powersOfTen = Float64Array.from({ length: 256 }, (_, power) => Number(`1e${power}`));
 
 interface DbfField {
   name: string;
@@ -32,20 +29,9 @@ function readPlain(bytes: Uint8Array, { start, width, values }: DbfField, rowByt
     let at = start + row * rowBytes;
     const end = at + width;
     while (at < end && bytes[at] === SPACE) at++;
-    if (at < end && bytes[at] === STAR) at = end;
-    const negative = at < end && bytes[at] === MINUS;
-    if (negative) at++;
-    const length = end - at;
-    let digits = 0;
-    let decimals = -1;
-    for (; at < end; at++) {
-      const digit = (bytes[at] ?? 0) - ZERO;
-      if (digit >= 0 && digit <= 9) digits = digits * 10 + digit;
-      else if (digit === POINT - ZERO && decimals < 0) decimals = end - at - 1;
-      else return row;
-    }
-    const size = length > (decimals < 0 ? 0 : 1) ? digits / (powersOfTen[Math.max(0, decimals)] ?? NaN) : NaN;
-    values[row] = negative ? -size : size;
+    const value = decimalInBytes(bytes, at, end);
+    if (Number.isNaN(value) && at < end && bytes[at] !== STAR) return row;
+    values[row] = value;
   }
   return to;
 }

@@ -27,7 +27,7 @@ function gatherer(opening: Row[]) {
     ),
   );
   const names = found.map(({ name }) => name);
-  const readers = found.map(({ read }) => read);
+  const readers = found.map(({ readInto }) => readInto);
   const written: Cell[][] = [];
   const geometries: string[] = [];
   let capacity = 4096;
@@ -50,10 +50,11 @@ function gatherer(opening: Row[]) {
     }
     for (let column = 0; column < columns.length; column++) {
       const values = columns[column];
-      if (values) values[count] = readers[column]?.(cells[column] ?? '') ?? NaN;
+      if (values) readers[column]?.(values, count, cells[column] ?? '');
     }
     if ('wkt' in place) geometries.push(textOf(cells[place.wkt]));
-    if (count++ < layerLimits.samples) written.push(cells);
+    // A copy, since V8 would otherwise learn that the parser's rows live long, and collect all later ones slowly.
+    if (count++ < layerLimits.samples) written.push(cells.slice());
   }
 
   function finish(): PointFile {
