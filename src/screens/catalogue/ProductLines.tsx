@@ -79,7 +79,7 @@ export function ProductLines<L extends TypedLine>({
             )}
           </Stack>
           <IconButton
-            icon="trash-outline"
+            icon="close"
             colour={colours.muted}
             label={t('catalogue.removeLine', { name: line.name })}
             onPress={() => onChange(lines.filter((other) => other !== line))}

@@ -10,7 +10,6 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useFarm, useTable } from '../../hooks/useFarm';
 import type { ScreenProps } from '../../navigation/types';
-import { RestrictionNotice } from '../audit/RestrictionNotice';
 import { FieldsMap } from '../map/FieldsMap';
 import { useNavigateTo } from '../map/useNavigateTo';
 import { SyncNotice } from '../sync/SyncNotice';
@@ -69,7 +68,6 @@ function FieldDetail({ field }: { field: Field }) {
     >
       <FieldPills field={field} />
       <SyncNotice recordId={id} />
-      <RestrictionNotice entryOnly fieldIds={fieldIds} />
       {field.status === 'draft' && (
         <Notice text={t(can('editFields') ? 'fields.draftToActivate' : 'fields.draftWaiting')} />
       )}

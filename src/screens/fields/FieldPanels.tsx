@@ -12,8 +12,8 @@ export function FieldPanels({ field }: { field: Field }) {
   const { season } = useSeason();
   return (
     <>
-      <CroppingPanel field={field} />
       <FieldRestrictionsPanel fieldId={field.id} />
+      <CroppingPanel field={field} />
       {season && <FieldEconomicsPanel field={field} seasonId={season.id} />}
       {season && <FieldJobs field={field} season={season} />}
       <FieldLayersPanel field={field} />
