@@ -15,8 +15,11 @@ async function place(name: string, fill: (scratch: File) => unknown) {
   return target.size;
 }
 
+/** Besides what file systems refuse, Android cannot parse a file's address that holds `[`, `]` or `^`. */
+const UNSAFE_IN_NAME = /[/\\:*?"<>|%#[\]^]/g;
+
 async function share(fileName: string, mimeType: string, fill: (file: File) => unknown) {
-  const file = new File(Paths.cache, 'shared', fileName.replace(/[/\\:*?"<>|%#]/g, '-'));
+  const file = new File(Paths.cache, 'shared', fileName.replace(UNSAFE_IN_NAME, '-'));
   file.create({ intermediates: true, overwrite: true });
   await fill(file);
   await shareAsync(file.uri, { mimeType });

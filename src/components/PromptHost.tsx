@@ -1,10 +1,11 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Modal, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { colours, radii, shadows, sizes, space, tones } from '../theme';
 import { Button } from './Button';
+import { Cover } from './Cover';
 import { Icon, IconTile } from './Icon';
 import { Row, Stack } from './Layout';
 import { noticeIcons, type NoticeTone } from './Notice';
@@ -50,6 +51,18 @@ function Flash({ flash }: { flash: { text: string; tone: NoticeTone } }) {
   );
 }
 
+function CoverInPlace({ children }: ComponentProps<typeof Cover>) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** An answer often closes the Sheet beneath. If two windows close at once, iOS leaves one behind, blocking the app. */
+const QuestionCover = Platform.OS === 'ios' ? CoverInPlace : Cover;
+
 function QuestionCard({
   title,
   text,
@@ -61,13 +74,7 @@ function QuestionCard({
 }: Question & { answer(yes: boolean): void }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <QuestionCover aria-label={title} onRequestClose={() => answer(false)}>
       <View style={styles.scrim}>
         <Stack style={styles.card}>
           <IconTile
@@ -90,7 +97,7 @@ function QuestionCard({
           </Row>
         </Stack>
       </View>
-    </Modal>
+    </QuestionCover>
   );
 }
 

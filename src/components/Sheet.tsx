@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../hooks/useWide';
 import { colours, radii, sizes, space } from '../theme';
 import { IconButton } from './Button';
+import { Cover } from './Cover';
 import { Row, Stack } from './Layout';
 import { Scroller } from './Page';
 import { PromptHost } from './PromptHost';
@@ -22,13 +23,17 @@ interface Props {
 /** A short task over the screen, open for as long as it is rendered. A stray tap outside does not close it. */
 export function Sheet({ title, onClose, footer, tall, children }: Props) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Cover aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}
+        style={[
+          styles.scrim,
+          wide && styles.centred,
+          { paddingTop: top + space.xl, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <View style={[styles.sheet, wide && styles.floating, tall && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.head}>
@@ -48,7 +53,7 @@ export function Sheet({ title, onClose, footer, tall, children }: Props) {
         </View>
       </KeyboardAvoidingView>
       <PromptHost />
-    </Modal>
+    </Cover>
   );
 }
 

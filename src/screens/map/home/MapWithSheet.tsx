@@ -6,8 +6,9 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Row, Stack } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useWide } from '../../../hooks/useWide';
-import { colours, radii, space } from '../../../theme';
+import { colours, radii, sizes, space } from '../../../theme';
 
 export interface SheetHandle {
   raise(): void;
@@ -64,6 +65,7 @@ function Stacked({ head, body, children, ref }: Props) {
     return movable ? [lowest, (lowest + highest) / 2, highest] : [lowest];
   }, [room, lowest, movable]);
   const atTop = level >= heights.length - 1;
+  useBackButton(level > 0, () => sheet.current?.collapse());
   useImperativeHandle(ref, () => ({
     raise: () => sheet.current?.expand(),
     lower() {
@@ -94,7 +96,6 @@ function Stacked({ head, body, children, ref }: Props) {
             {movable && (
               <Tappable
                 aria-label={t(atTop ? 'map.lowerSheet' : 'map.raiseSheet')}
-                hitSlop={space.md}
                 onPress={() => sheet.current?.snapToIndex(atTop ? 0 : level + 1)}
                 style={styles.handle}
               >
@@ -122,7 +123,7 @@ export function SheetList<T>(props: FlatListProps<T>) {
 export function SheetScroller({ children }: { children: ReactNode }) {
   const Scroller = useWide() ? ScrollView : BottomSheetScrollView;
   return (
-    <Scroller style={[styles.body, styles.page]}>
+    <Scroller keyboardShouldPersistTaps="handled" style={[styles.body, styles.page]}>
       <Stack style={styles.padded}>{children}</Stack>
     </Scroller>
   );
@@ -139,7 +140,16 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
     boxShadow: `0 -2px 12px ${colours.text}22`,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  // A full touch target that reaches down over the head, so that it takes no height from the map.
+  handle: {
+    zIndex: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: sizes.touch * 3,
+    height: sizes.touch,
+    paddingTop: space.sm,
+    marginBottom: HANDLE_HEIGHT - sizes.touch,
+  },
   grip: { width: 40, height: 5, borderRadius: radii.round, backgroundColor: colours.borderStrong },
   body: { borderTopWidth: 1, borderColor: colours.border },
   page: { backgroundColor: colours.page },
