@@ -11,16 +11,6 @@ import { openDirections } from '../../src/screens/map/directions';
 import { FieldsMap } from '../../src/screens/map/FieldsMap';
 import { ground, polygon, squareRing } from '../support/ground';
 
-jest.mock('react-native-maps', () => {
-  const names = ['Circle', 'Marker', 'Overlay', 'Polygon', 'Polyline'];
-  return { __esModule: true, default: 'MapView', ...Object.fromEntries(names.map((name) => [name, name])) };
-});
-jest.mock('expo-location', () => ({
-  Accuracy: jest.requireActual('expo-location').Accuracy,
-  hasServicesEnabledAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
-}));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('../../src/hooks/useSession', () => ({ useUser: () => ({ unitSystem: 'metric' }) }));
 beforeEach(() => void jest.useFakeTimers());

@@ -11,24 +11,6 @@ import { Shelf } from '../../src/store/shelf';
 import { Workspace } from '../../src/store/workspace';
 import { Listeners } from '../../src/sync/listeners';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(async () => {}),
-  unregisterTaskAsync: jest.fn(async () => {}),
-}));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  addNotificationResponseReceivedListener: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setBadgeCountAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
 jest.mock('../../platform/shared/live-socket', () => ({ liveSocket: () => ({ register: () => () => {} }) }));
 
 const permit = (status: string, canAskAgain = status !== 'denied') =>

@@ -6,8 +6,6 @@ import { ServicesContext } from '../../src/hooks/useServices';
 import { i18n } from '../../src/i18n';
 import { FileView } from '../../src/screens/library/FileView';
 
-jest.mock('react-native-pdf', () => 'Pdf');
-
 it('shows a kept PDF through react-native-pdf, and offers another app if it cannot', async () => {
   const onShare = jest.fn();
   render(
