@@ -65,12 +65,7 @@ const ActualVersion = shape({
 });
 export type ActualVersion = Type.Static<typeof ActualVersion>;
 
-// Type.Partial fails under the phones' Babel preset, which gives it a call to an `Object` that TypeBox has shadowed.
-const ReplacedValues = Type.Unsafe<Partial<ActualVersion>>(
-  shape(
-    Object.fromEntries(Object.entries(ActualVersion.properties).map(([key, value]) => [key, Type.Optional(value)])),
-  ),
-);
+const ReplacedValues = Type.Partial(ActualVersion, { additionalProperties: false });
 
 /** One correction: who made it, when and why, and the values that it replaced. */
 const Revision = shape({ ...Signature.properties, reason: LongText, was: ReplacedValues });
