@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import accounts from '../dev/accounts.json';
 import { expo } from './expo';
 
-// Exports the three release bundles and reads their source maps for anything that must not ship.
+// Exports the three release bundles and searches them for anything that must not ship.
 
 const OUTPUT = 'dist/bundles';
 const platforms = ['ios', 'android', 'web'];
@@ -23,13 +24,19 @@ expo(
   },
 );
 
-const maps = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.map'));
+const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' });
 for (const platform of platforms) {
-  const sources = maps
-    .filter((file) => file.split(path.sep).includes(platform))
-    .flatMap((file) => (JSON.parse(readFileSync(path.join(OUTPUT, file), 'utf8')) as { sources: string[] }).sources);
+  const read = (kind: RegExp) =>
+    files
+      .filter((file) => kind.test(file) && file.split(path.sep).includes(platform))
+      .map((file) => readFileSync(path.join(OUTPUT, file)));
+  const sources = read(/\.map$/).flatMap((map) => (JSON.parse(String(map)) as { sources: string[] }).sources);
   if (!sources.includes('/src/App.tsx')) throw new Error(`The ${platform} bundle does not hold the app`);
   const strays = sources.filter((source) => /^\/(dev|test|bench|backend)\//.test(source));
-  if (strays.length) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
-  console.log(`${platform}: ${sources.length} modules, none from dev/, test/, bench/ or backend/`);
+  // The source map of Hermes bytecode leaves out JSON files.
+  if (read(/\.(hbc|js)$/).some((code) => accounts.some(({ password }) => code.includes(password))))
+    strays.push('a test login');
+  if (strays.length) process.exitCode = 1;
+  const verdict = strays.length ? `must not hold ${strays.join(', ')}` : 'none from dev/, test/, bench/ or backend/';
+  console.log(`${platform}: ${sources.length} modules, ${verdict}`);
 }
