@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { matcher } from '../../domain/search';
 import { colours, fonts, radii, shadows, space, typeScale } from '../theme';
@@ -33,7 +33,7 @@ export function SearchDropdown({ options, placeholder, onPick, ...labelled }: Pr
           onChange={(option: Option<string>) => onPick(option.value)}
           search
           searchQuery={(query, words) => matcher(query)(words)}
-          renderInputSearch={(search) => <Search onSearch={search} />}
+          renderInputSearch={(search) => <Search label={labelled.label} onSearch={search} />}
           placeholder={placeholder}
           autoScroll={false}
           fontFamily={fonts.regular}
@@ -51,11 +51,17 @@ export function SearchDropdown({ options, placeholder, onPick, ...labelled }: Pr
   );
 }
 
-function Search({ onSearch }: { onSearch(query: string): void }) {
+/** The library gives its dialog no name and takes none, so in a browser it is named from inside. */
+function nameDialog(inside: View | null, name: string) {
+  if (Platform.OS === 'web')
+    (inside as unknown as Element | null)?.closest('[aria-modal]')?.setAttribute('aria-label', name);
+}
+
+function Search({ label, onSearch }: { label: string; onSearch(query: string): void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   return (
-    <Stack style={styles.search}>
+    <View ref={(view) => nameDialog(view, label)} style={styles.search}>
       <SearchBox
         label={t('common.search')}
         value={query}
@@ -64,7 +70,7 @@ function Search({ onSearch }: { onSearch(query: string): void }) {
           onSearch(typed);
         }}
       />
-    </Stack>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { button, expect, goOffline, goOnline, group, openTab, restart, test, text, textbox } from '../support/browser';
+import { inspect } from '../support/inspect';
 import { convertNextField, jobCard, startRecommendation, submitJob } from '../support/job-steps';
 
 test('acceptance 2: an offline draft is pending, then syncs to a second device', async ({ device, farm }) => {
@@ -100,6 +101,7 @@ test('acceptance 12: "spr" in the asset picker lists the sprayer', async ({ devi
   await picker.getByRole('textbox').fill('spr');
   await expect(picker.getByTestId('option')).toContainText(['Big boom', 'Spot sprayer']);
   await expect(picker.getByText('Header')).toBeHidden();
+  await inspect(page, 'Asset picker');
 
   await picker.getByText('Big boom').click();
   await submitJob(page);
