@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 import { addFarm } from '../../dev/demo/tools';
+import { extentOf } from '../../domain/geometry/boundary';
 import { contains } from '../../domain/geometry/boundary';
 import { button, expect, group, test, text, textbox } from '../support/browser';
 import { makeUser, square } from '../support/farm';
@@ -121,7 +122,8 @@ test('yield maps are switched on under Map layers', async ({ backend, device, fa
   const { body } = await uploader.upload('/media', 'yield.png', picture, { farmId: farm.id }, 'image/png');
   const [layer] = await farm.stored('layer');
   const update = { entityId: layer.id, op: 'update', baseVersion: layer.version };
-  await uploader.push(item(farm.id, 'layer', { ...layer, imageKey: body.fileKey }, update));
+  const imageBounds = extentOf((await farm.stored('field'))[0].boundary);
+  await uploader.push(item(farm.id, 'layer', { ...layer, imageKey: body.fileKey, imageBounds }, update));
   const page = await device(farm.users.grower);
   const pictures = page.getByRole('application').locator('img');
   await expect(fieldLabel(page, 'North')).toBeVisible();
