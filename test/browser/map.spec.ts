@@ -1,7 +1,6 @@
 import { PNG } from 'pngjs';
 import { addFarm } from '../../dev/demo/tools';
-import { extentOf } from '../../domain/geometry/boundary';
-import { contains } from '../../domain/geometry/boundary';
+import { contains, extentOf } from '../../domain/geometry/boundary';
 import { button, expect, group, test, text, textbox } from '../support/browser';
 import { makeUser, square } from '../support/farm';
 import { fieldLabel, openField, tapField } from '../support/field-steps';
