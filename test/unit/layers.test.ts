@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { decimalInText } from '../../backend/src/layers/read/decimal';
+import { markByte, readPlain } from '../../backend/src/layers/read/decimal';
 import { outline } from '../../dev/demo/tools';
 import { contains } from '../../domain/geometry/boundary';
 import { yieldsFromLayers } from '../../domain/layers/field-yield';
@@ -32,15 +32,35 @@ test('a mask agrees with the exact test on a field with a hole and two parts', (
   });
 });
 
-test('a plain decimal reads exactly as Number reads it, and nothing else reads at all', () => {
+function plain(text: string, mark) {
+  const [bytes, values] = [Buffer.from(`7${text}7`), Float64Array.of(7)];
+  return readPlain(bytes, 1, bytes.length - 1, markByte(mark), values, 0) ? values[0] : undefined;
+}
+
+test('a plain decimal reads exactly as Number reads it', () => {
+  const digits = (most: number) => fc.string({ unit: fc.constantFrom(...'0123456789'), maxLength: most, size: 'max' });
+  const anyDigits = fc.tuple(digits(12), digits(20)).map(([whole, part]) => `${whole || 0}.${part}`);
+  // Those that lie halfway between two numbers, or all but, are the hardest to round.
+  const halfway = fc
+    .tuple(fc.noBias(fc.bigInt(2n ** 52n, 2n ** 53n)), fc.bigInt(0n, 80n), fc.bigInt(0n, 1n))
+    .map(([bits, shift, nudge]) => String(((((2n * bits + 1n) * 10n ** 20n) << shift) >> 64n) + nudge))
+    .map((scaled) => scaled.padStart(21, '0').replace(/\d{20}$/, '.$&'));
   fc.assert(
-    fc.property(fc.stringMatching(/^-?\d{1,5}(\.\d{0,8})?$/), (text) => {
-      assert.equal(decimalInText(text, '.'), Number(text));
-      assert.equal(decimalInText(text.replace('.', ','), ','), Number(text));
+    fc.property(fc.constantFrom('', '-'), fc.oneof(anyDigits, halfway), (sign, unsigned) => {
+      const text = sign + unsigned.slice(0, 24);
+      assert.equal(plain(text, '.'), Number(text));
+      assert.equal(plain(`  ${text.replace('.', ',')} `, ','), Number(text));
     }),
+    { numRuns: 20_000 },
   );
-  for (const text of ['', '-', '.', '1,500', '1.2.3', '1-2', '1e3', '1ı']) assert.equal(decimalInText(text, '.'), NaN);
-  assert.equal(decimalInText('1.500', null), NaN);
+});
+
+test('a blank or a word is plainly no number, and any other spelling is left for the full reader', () => {
+  for (const text of ['', '  ', '****', 'Wheat', ' F1']) assert.equal(plain(text, '.'), NaN);
+  for (const text of ['-', '.', '1,500', '1.2.3', '1-2', '1e3', '1ı', '1 500', '<2', '−1', '+1', '9'.repeat(25)]) {
+    assert.equal(plain(text, '.'), undefined);
+  }
+  assert.equal(plain('1.500', null), undefined);
 });
 
 test('a grid reads back with its gaps, and a foreign file is refused', () => {

@@ -95,7 +95,7 @@ export function unzip(zip: Uint8Array, maxBytes: number = limits.unzippedBytes):
   return orRefuse(() => open(asBuffer(zip), ''), damaged);
 }
 
-const asBuffer = (bytes: Uint8Array) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+export const asBuffer = (bytes: Uint8Array) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** The files in an upload: those inside it if it is a zip, or else itself. */
 export const filesIn = (bytes: Uint8Array, fileName: string): NamedFile[] =>

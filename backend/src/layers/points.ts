@@ -17,11 +17,13 @@ export interface Column {
 /** A file as a reader gives it. */
 export interface PointFile extends Places {
   columns: Column[];
-  /** A cell as written. Only the first `layerLimits.samples` rows need be at hand. */
+  /** A cell as written. Only the first row, and the names of the first `layerLimits.samples`, need be at hand. */
   textAt(column: string, row: number): string;
   /** The name of the file inside an archive. */
   title?: string;
 }
+
+export const mostPoints = (columns: number) => Math.min(layerLimits.points, Math.floor(layerLimits.values / columns));
 
 /** Call it before making room for the points. */
 export function checkSize(points: number, columns: number) {
@@ -29,7 +31,7 @@ export function checkSize(points: number, columns: number) {
     const max = layerLimits.columns;
     throw new Refusal('layer_too_wide', `The file has more than ${max} columns.`, { max }, 413);
   }
-  const max = Math.min(layerLimits.points, Math.floor(layerLimits.values / columns));
+  const max = mostPoints(columns);
   if (points > max) {
     const message = `The file is too large: it has more than ${max} points. Export one field at a time.`;
     throw new Refusal('layer_too_many_points', message, { max }, 413);

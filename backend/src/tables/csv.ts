@@ -1,44 +1,124 @@
-import Papa from 'papaparse';
 import { Refusal } from '../../../domain/refusal';
+import type { Row } from './read';
 
+const QUOTE = 0x22;
+const LINE_FEED = 0x0a;
+const RETURN = 0x0d;
+const BYTE_ORDER_MARK = Buffer.from('\ufeff');
 /** The comma is last because it loses ties: it may be a decimal mark. */
-const separators = ['\t', ';', '|', ','];
-const SAMPLE_CHARS = 64_000;
-
-/** How many of the first lines a separator splits into the same number of cells. */
-function evenLines(sample: string, delimiter: string): number {
-  const counts = new Map<number, number>();
-  for (const { length } of Papa.parse<string[]>(sample, { delimiter, preview: 100 }).data) {
-    if (length > 1) counts.set(length, (counts.get(length) ?? 0) + 1);
-  }
-  return Math.max(0, ...counts.values());
-}
-
-/** Papa Parse's own guess is thrown by title rows and decimal commas. */
-function separatorOf(text: string): string {
-  const scores = separators.map((separator) => evenLines(text.slice(0, SAMPLE_CHARS), separator));
-  return separators[scores.indexOf(Math.max(...scores))] ?? ',';
-}
+const separators = [...Buffer.from('\t;|,')];
+const SAMPLE_BYTES = 64_000;
+const SAMPLE_ROWS = 100;
+/** Far more than any spreadsheet has in a row. */
+const MAX_CELLS = 1_000_000;
 
 export const notATable = () =>
   new Refusal('table_unreadable', 'This file cannot be read as a table. Save it as XLSX or as CSV UTF-8.');
 
-export function eachCsvRow(bytes: Uint8Array, visit: (cells: string[], rowNumber: number) => void) {
-  // Files joined from several sources mix their line endings.
-  const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  if (text.includes('\0')) throw notATable();
-  let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: separatorOf(text),
-    newline: '\n',
-    // Fast mode splits the whole file into lines first, which takes twice as long.
-    fastMode: false,
-    step({ data, errors }) {
-      row += 1;
-      // A stray quote swallows the rows after it, so reading on would lose them silently.
-      if (errors.length)
-        throw new Refusal('table_quotes', `Row ${row} has a quotation mark that is not closed.`, { row });
-      visit(data, row);
-    },
-  });
+/** Files joined from several sources mix their line endings, so any of them ends a row. */
+function cellEnd(bytes: Buffer, from: number, separator: number): number {
+  let at = from;
+  for (; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === separator || byte === LINE_FEED || byte === RETURN) break;
+  }
+  return at;
+}
+
+/** The first quotation mark that is not doubled, or else the end of the bytes. */
+function closingQuote(bytes: Buffer, from: number): number {
+  for (let at = from; at < bytes.length; at++) if (bytes[at] === QUOTE && bytes[++at] !== QUOTE) return at - 1;
+  return bytes.length;
+}
+
+/**
+ * Steps through a CSV's rows, noting where each cell lies. CSV libraries make a string of every cell,
+ * which for a harvest's millions takes longer than all the rest of reading it.
+ */
+export class CsvRow implements Row {
+  number = 0;
+  length = 0;
+  /** Each cell's bytes, inside any quotation marks. */
+  readonly starts: number[] = [];
+  readonly ends: number[] = [];
+  hasStrayQuote = false;
+  private nextRow = 0;
+
+  constructor(
+    readonly bytes: Buffer,
+    private readonly separator: number,
+  ) {}
+
+  /** False once there are no more rows. */
+  advance(): boolean {
+    const { bytes, separator, starts, ends } = this;
+    if (this.nextRow >= bytes.length) return false;
+    this.hasStrayQuote = false;
+    let length = 0;
+    let end = this.nextRow - 1;
+    do {
+      const start = end + 1;
+      if (bytes[start] === QUOTE) {
+        const close = closingQuote(bytes, start + 1);
+        end = cellEnd(bytes, close, separator);
+        if (end === close || (end > close + 1 && bytes.toString('utf8', close + 1, end).trim())) {
+          this.hasStrayQuote = true;
+        }
+        starts[length] = start + 1;
+        ends[length] = close;
+      } else {
+        starts[length] = start;
+        ends[length] = end = cellEnd(bytes, start, separator);
+      }
+      if (++length > MAX_CELLS) throw notATable();
+    } while (end < bytes.length && bytes[end] === separator);
+    this.nextRow = end + (end + 1 < bytes.length && bytes[end] === RETURN && bytes[end + 1] === LINE_FEED ? 2 : 1);
+    this.length = length;
+    this.number++;
+    return true;
+  }
+
+  at(column: number): string {
+    if (column >= this.length) return '';
+    const start = this.starts[column] ?? 0;
+    const text = this.bytes.toString('utf8', start, this.ends[column]);
+    return this.bytes[start - 1] === QUOTE ? text.replaceAll('""', '"').replace(/\r\n?/g, '\n') : text;
+  }
+
+  isBlank(): boolean {
+    for (let column = 0; column < this.length; column++) {
+      const start = this.starts[column] ?? 0;
+      if (start === this.ends[column]) continue;
+      const first = this.bytes[start] ?? 0;
+      const isPrintable = first > 0x20 && first < 0x7f;
+      if (isPrintable || this.at(column).trim()) return false;
+    }
+    return true;
+  }
+}
+
+/** How many of the first lines a separator splits into the same number of cells. */
+function evenLines(bytes: Buffer, separator: number): number {
+  const counts = new Map<number, number>();
+  const row = new CsvRow(bytes.subarray(0, SAMPLE_BYTES), separator);
+  while (row.number < SAMPLE_ROWS && row.advance()) {
+    if (row.length > 1 && !row.hasStrayQuote) counts.set(row.length, (counts.get(row.length) ?? 0) + 1);
+  }
+  return Math.max(0, ...counts.values());
+}
+
+export function eachCsvRow(file: Buffer, visit: (row: Row) => void) {
+  if (file.includes(0)) throw notATable();
+  let bytes = file;
+  while (BYTE_ORDER_MARK.equals(bytes.subarray(0, 3))) bytes = bytes.subarray(3);
+  const separator = separators.reduce((best, each) => (evenLines(bytes, each) > evenLines(bytes, best) ? each : best));
+  const row = new CsvRow(bytes, separator);
+  while (row.advance()) {
+    // A stray quote swallows the rows after it, so reading on would lose them silently.
+    if (row.hasStrayQuote) {
+      const message = `Row ${row.number} has a quotation mark that is not closed.`;
+      throw new Refusal('table_quotes', message, { row: row.number });
+    }
+    visit(row);
+  }
 }

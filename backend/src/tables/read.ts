@@ -1,11 +1,21 @@
 import { Refusal } from '../../../domain/refusal';
-import { isZip } from '../geo-files/unzip';
+import { asBuffer, isZip } from '../geo-files/unzip';
 import { eachCsvRow } from './csv';
 import type { Percentage } from './percentages';
 import { readSheets } from './xlsx';
 
 /** A CSV's cells are all text, untrimmed. A spreadsheet's numbers stay numbers. */
 export type Cell = string | number | Percentage;
+
+/** A row while it is being visited. To keep it, take `cellsIn(row)`. */
+export interface Row {
+  /** As a spreadsheet shows it. */
+  readonly number: number;
+  readonly length: number;
+  /** Blank beyond the last cell. */
+  at(column: number): Cell;
+  isBlank(): boolean;
+}
 
 export interface Table {
   /** Empty when the file starts straight with its data. */
@@ -30,6 +40,15 @@ export const textOf = (cell: Cell | undefined) =>
 
 const isFilled = (cell: Cell) => typeof cell !== 'string' || cell.trim() !== '';
 
+export const rowOf = (cells: Cell[], number: number): Row => ({
+  number,
+  length: cells.length,
+  at: (column) => cells[column] ?? '',
+  isBlank: () => !cells.some(isFilled),
+});
+
+export const cellsIn = (row: Row) => Array.from({ length: row.length }, (_, column) => row.at(column));
+
 const knownIn = (row: Cell[], knows: KnowsHeading) => new Set(row.map(textOf).filter(knows)).size;
 
 /** A header is mostly words. Headings that the caller knows count for far more than others. */
@@ -45,17 +64,13 @@ function headerScore(row: Cell[], knows: KnowsHeading): number {
  * Visits every row that is not empty, titles and header included, of a CSV with any usual separator or of an XLSX.
  * Of several sheets it takes the one with the most known headings, or else the longest.
  */
-export async function eachRow(
-  bytes: Uint8Array,
-  visit: (cells: Cell[], rowNumber: number) => void,
-  knows: KnowsHeading = () => false,
-) {
-  const visitFilled = (cells: Cell[], rowNumber: number) => cells.some(isFilled) && visit(cells, rowNumber);
-  if (!isZip(bytes)) return eachCsvRow(bytes, visitFilled);
+export async function eachRow(bytes: Uint8Array, visit: (row: Row) => void, knows: KnowsHeading = () => false) {
+  const visitFilled = (row: Row) => row.isBlank() || visit(row);
+  if (!isZip(bytes)) return eachCsvRow(asBuffer(bytes), visitFilled);
   const [best] = (await readSheets(bytes))
     .map((rows) => ({ rows, known: Math.max(0, ...rows.slice(0, HEADER_ROWS).map((row) => knownIn(row, knows))) }))
     .sort((a, b) => b.known - a.known || b.rows.length - a.rows.length);
-  best?.rows.forEach((cells, index) => visitFilled(cells, index + 1));
+  best?.rows.forEach((cells, index) => visitFilled(rowOf(cells, index + 1)));
 }
 
 export async function readTable(
@@ -65,10 +80,11 @@ export async function readTable(
 ): Promise<Table> {
   const rows: Cell[][] = [];
   const rowNumbers: number[] = [];
-  function keep(cells: Cell[], rowNumber: number) {
+  function keep(row: Row) {
+    const cells = cellsIn(row);
     if (rows.length > most.rows || cells.slice(most.columns).some(isFilled)) throw tooLarge(most);
     rows.push(cells.slice(0, most.columns));
-    rowNumbers.push(rowNumber);
+    rowNumbers.push(row.number);
   }
   await eachRow(bytes, keep, knows);
   const scores = rows.slice(0, HEADER_ROWS).map((row) => headerScore(row, knows));

@@ -1,7 +1,8 @@
+import { CsvRow } from '../../tables/csv';
 import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
-import { textOf, type Cell } from '../../tables/read';
+import { textOf, type Cell, type Row } from '../../tables/read';
 import { splitHeading } from '../headings';
-import { decimalInText } from './decimal';
+import { markByte, readPlain } from './decimal';
 import { resultIn } from './results';
 
 /** The unit that follows every number of a column, as in `12 ppm`, or ''. */
@@ -13,25 +14,55 @@ function unitInCells(cells: Cell[]): string {
 
 const isDateOrTime = (cell: Cell) => /^\d+[-/:]\d+[-/:]\d/.test(textOf(cell));
 
-/** A column's name, and how to read its cells as numbers, going by its first cells. */
-export function columnReader(heading: string, sample: Cell[], fileMark: DecimalMark) {
-  const mark = decimalMarkOf(sample) ?? fileMark;
-  const unit = unitInCells(sample);
-  const isClock = sample.length > 0 && sample.every(isDateOrTime);
-  // A monitor's columns of text mostly repeat the row before.
-  const last = { cell: '' as Cell, value: NaN };
-  function readAny(cell: Cell): number {
-    if (cell === last.cell) return last.value;
-    last.cell = cell;
-    return (last.value = resultIn(unit && typeof cell === 'string' ? textOf(cell).replace(unit, '') : cell, mark));
+/** Gathers a table's column as numbers. Its first cells show how to read the rest. */
+export class ColumnReader {
+  readonly name: string;
+  values = new Float64Array();
+  private readonly mark: DecimalMark;
+  private readonly markByte: number;
+  private readonly unit: string;
+  private readonly isClock: boolean;
+  /** A monitor's columns of text mostly repeat the row before. */
+  private lastCell: Cell = '';
+  private lastValue = NaN;
+
+  constructor(
+    readonly column: number,
+    heading: string,
+    sample: Cell[],
+    fileMark: DecimalMark,
+  ) {
+    this.mark = decimalMarkOf(sample) ?? fileMark;
+    this.markByte = markByte(this.mark);
+    this.unit = unitInCells(sample);
+    this.isClock = sample.length > 0 && sample.every(isDateOrTime);
+    this.name = this.unit && !splitHeading(heading).unit ? `${heading} (${this.unit})` : heading;
   }
-  return {
-    name: unit && !splitHeading(heading).unit ? `${heading} (${unit})` : heading,
-    /** It stores the number itself, because V8 allocates for each one that is returned. */
-    readInto(values: Float64Array, row: number, cell: Cell) {
-      const plain = isClock || typeof cell !== 'string' ? NaN : decimalInText(cell, mark);
-      values[row] = plain;
-      if (!isClock && Number.isNaN(plain)) values[row] = readAny(cell);
-    },
-  };
+
+  makeRoom(capacity: number) {
+    const longer = new Float64Array(capacity);
+    longer.set(this.values);
+    this.values = longer;
+  }
+
+  read(row: Row, index: number) {
+    const { column, values } = this;
+    if (this.isClock || column >= row.length) values[index] = NaN;
+    else if (
+      this.unit ||
+      !(row instanceof CsvRow) ||
+      !readPlain(row.bytes, row.starts[column] ?? 0, row.ends[column] ?? 0, this.markByte, values, index)
+    ) {
+      values[index] = this.resultIn(row.at(column));
+    }
+  }
+
+  private resultIn(cell: Cell): number {
+    if (cell !== this.lastCell) {
+      const { unit, mark } = this;
+      this.lastCell = cell;
+      this.lastValue = resultIn(unit && typeof cell === 'string' ? textOf(cell).replace(unit, '') : cell, mark);
+    }
+    return this.lastValue;
+  }
 }

@@ -1,12 +1,10 @@
 import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
 import { textOf } from '../../tables/read';
 import { checkSize } from '../points';
-import { decimalInBytes } from './decimal';
+import { markByte, readPlain } from './decimal';
 import { resultIn } from './results';
 
-const SPACE = 0x20;
-/** Marks a deleted row, and fills a blank number. */
-const STAR = 0x2a;
+const DELETED = 0x2a;
 const TEXT_SAMPLE = 200;
 /** Few enough rows to stay in the processor's cache while each of their fields is read. */
 const BLOCK_ROWS = 256;
@@ -18,22 +16,6 @@ interface DbfField {
   start: number;
   width: number;
   values: Float64Array;
-}
-
-/**
- * Reads a field's plain decimals straight from their bytes, since making a string of each of millions
- * would take most of an import. It stops at the first row that holds anything else, and gives that row.
- */
-function readPlain(bytes: Uint8Array, { start, width, values }: DbfField, rowBytes: number, from: number, to: number) {
-  for (let row = from; row < to; row++) {
-    let at = start + row * rowBytes;
-    const end = at + width;
-    while (at < end && bytes[at] === SPACE) at++;
-    const value = decimalInBytes(bytes, at, end);
-    if (Number.isNaN(value) && at < end && bytes[at] !== STAR) return row;
-    values[row] = value;
-  }
-  return to;
 }
 
 /** Reads a shapefile's table into columns. It throws a RangeError if the table is cut short. */
@@ -71,12 +53,14 @@ export function readDbf(dbf: Buffer, codePage = '') {
 
   function readRows(field: DbfField, mark: DecimalMark | undefined, from: number, to: number) {
     if (mark === undefined) return void field.values.fill(NaN, from, to);
+    const { start, width, values } = field;
+    const point = markByte(mark);
     for (let row = from; row < to; row++) {
-      if (mark === '.') row = readPlain(dbf, field, rowBytes, row, to);
-      if (row === to) break;
+      const at = start + row * rowBytes;
+      if (readPlain(dbf, at, at + width, point, values, row)) continue;
       // A numeric field never groups thousands, so a comma in one is a decimal mark.
       const text = textIn(field, row);
-      field.values[row] = resultIn(field.numeric ? text.replace(',', '.') : text, mark);
+      values[row] = resultIn(field.numeric ? text.replace(',', '.') : text, mark);
     }
   }
 
@@ -88,7 +72,7 @@ export function readDbf(dbf: Buffer, codePage = '') {
   return {
     count,
     columns: fields,
-    isDeleted: (row: number) => dbf[firstRow + row * rowBytes] === STAR,
+    isDeleted: (row: number) => dbf[firstRow + row * rowBytes] === DELETED,
     textAt(column: string, row: number) {
       const field = fields.find(({ name }) => name === column);
       return field ? textIn(field, row) : '';
