@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { CsvRow } from '../../backend/src/tables/csv';
-import { cellsIn, eachRow } from '../../backend/src/tables/read';
+import { CsvRows } from '../../backend/src/tables/csv';
+import { cellsIn, openTable } from '../../backend/src/tables/read';
 
 async function rowsOf(text: string) {
   const rows = [];
-  await eachRow(Buffer.from(text), (row) => rows.push([row.number, ...cellsIn(row)]));
+  const row = await openTable(Buffer.from(text));
+  while (row.advance()) rows.push([row.number, ...cellsIn(row)]);
   return rows;
 }
 
@@ -17,9 +18,9 @@ test('any text splits into the cells that Papa Parse finds, and has a stray quot
     fc.property(fc.string({ unit, maxLength: 20, size: 'max' }), (start) => {
       const text = `${start}\nend`;
       const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), { delimiter: ',', newline: '\n' });
-      const row = new CsvRow(Buffer.from(text), ','.charCodeAt(0));
+      const row = new CsvRows(Buffer.from(text), ','.charCodeAt(0));
       const rows = [];
-      while (row.advance() && !row.hasStrayQuote) rows.push(cellsIn(row));
+      while (row.splitNext() && !row.hasStrayQuote) rows.push(cellsIn(row));
       assert.equal(row.hasStrayQuote, errors.length > 0);
       assert.deepEqual(rows, data.slice(0, errors[0]?.row));
     }),

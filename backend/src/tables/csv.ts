@@ -1,5 +1,5 @@
 import { Refusal } from '../../../domain/refusal';
-import type { Row } from './read';
+import type { Rows } from './read';
 
 const QUOTE = 0x22;
 const LINE_FEED = 0x0a;
@@ -14,6 +14,9 @@ const MAX_CELLS = 1_000_000;
 
 export const notATable = () =>
   new Refusal('table_unreadable', 'This file cannot be read as a table. Save it as XLSX or as CSV UTF-8.');
+
+const strayQuote = (row: number) =>
+  new Refusal('table_quotes', `Row ${row} has a quotation mark that is not closed.`, { row });
 
 /** Files joined from several sources mix their line endings, so any of them ends a row. */
 function cellEnd(bytes: Buffer, from: number, separator: number): number {
@@ -35,7 +38,7 @@ function closingQuote(bytes: Buffer, from: number): number {
  * Steps through a CSV's rows, noting where each cell lies. CSV libraries make a string of every cell,
  * which for a harvest's millions takes longer than all the rest of reading it.
  */
-export class CsvRow implements Row {
+export class CsvRows implements Rows {
   number = 0;
   length = 0;
   /** Each cell's bytes, inside any quotation marks. */
@@ -49,8 +52,17 @@ export class CsvRow implements Row {
     private readonly separator: number,
   ) {}
 
-  /** False once there are no more rows. */
   advance(): boolean {
+    while (this.splitNext()) {
+      // A stray quote swallows the rows after it, so reading on would lose them silently.
+      if (this.hasStrayQuote) throw strayQuote(this.number);
+      if (!this.isBlank()) return true;
+    }
+    return false;
+  }
+
+  /** Moves on one row, whatever it holds. */
+  splitNext(): boolean {
     const { bytes, separator, starts, ends } = this;
     if (this.nextRow >= bytes.length) return false;
     this.hasStrayQuote = false;
@@ -85,7 +97,7 @@ export class CsvRow implements Row {
     return this.bytes[start - 1] === QUOTE ? text.replaceAll('""', '"').replace(/\r\n?/g, '\n') : text;
   }
 
-  isBlank(): boolean {
+  private isBlank(): boolean {
     for (let column = 0; column < this.length; column++) {
       const start = this.starts[column] ?? 0;
       if (start === this.ends[column]) continue;
@@ -100,25 +112,17 @@ export class CsvRow implements Row {
 /** How many of the first lines a separator splits into the same number of cells. */
 function evenLines(bytes: Buffer, separator: number): number {
   const counts = new Map<number, number>();
-  const row = new CsvRow(bytes.subarray(0, SAMPLE_BYTES), separator);
-  while (row.number < SAMPLE_ROWS && row.advance()) {
+  const row = new CsvRows(bytes.subarray(0, SAMPLE_BYTES), separator);
+  while (row.number < SAMPLE_ROWS && row.splitNext()) {
     if (row.length > 1 && !row.hasStrayQuote) counts.set(row.length, (counts.get(row.length) ?? 0) + 1);
   }
   return Math.max(0, ...counts.values());
 }
 
-export function eachCsvRow(file: Buffer, visit: (row: Row) => void) {
+export function openCsv(file: Buffer): Rows {
   if (file.includes(0)) throw notATable();
   let bytes = file;
   while (BYTE_ORDER_MARK.equals(bytes.subarray(0, 3))) bytes = bytes.subarray(3);
-  const separator = separators.reduce((best, each) => (evenLines(bytes, each) > evenLines(bytes, best) ? each : best));
-  const row = new CsvRow(bytes, separator);
-  while (row.advance()) {
-    // A stray quote swallows the rows after it, so reading on would lose them silently.
-    if (row.hasStrayQuote) {
-      const message = `Row ${row.number} has a quotation mark that is not closed.`;
-      throw new Refusal('table_quotes', message, { row: row.number });
-    }
-    visit(row);
-  }
+  const scored = separators.map((separator) => ({ separator, score: evenLines(bytes, separator) }));
+  return new CsvRows(bytes, scored.reduce((best, each) => (each.score > best.score ? each : best)).separator);
 }

@@ -1,20 +1,22 @@
 import { Refusal } from '../../../domain/refusal';
 import { asBuffer, isZip } from '../geo-files/unzip';
-import { eachCsvRow } from './csv';
+import { openCsv } from './csv';
 import type { Percentage } from './percentages';
 import { readSheets } from './xlsx';
 
 /** A CSV's cells are all text, untrimmed. A spreadsheet's numbers stay numbers. */
 export type Cell = string | number | Percentage;
 
-/** A row while it is being visited. To keep it, take `cellsIn(row)`. */
-export interface Row {
-  /** As a spreadsheet shows it. */
+/** Steps through a table's rows, and stands at one of them. */
+export interface Rows {
+  /** Moves to the next row that is not empty. False if there is none. */
+  advance(): boolean;
+  /** The row's number, as a spreadsheet shows it. */
   readonly number: number;
+  /** How many cells it has. */
   readonly length: number;
   /** Blank beyond the last cell. */
   at(column: number): Cell;
-  isBlank(): boolean;
 }
 
 export interface Table {
@@ -40,14 +42,32 @@ export const textOf = (cell: Cell | undefined) =>
 
 const isFilled = (cell: Cell) => typeof cell !== 'string' || cell.trim() !== '';
 
-export const rowOf = (cells: Cell[], number: number): Row => ({
-  number,
-  length: cells.length,
-  at: (column) => cells[column] ?? '',
-  isBlank: () => !cells.some(isFilled),
-});
+export const cellsIn = (row: Rows) => Array.from({ length: row.length }, (_, column) => row.at(column));
 
-export const cellsIn = (row: Row) => Array.from({ length: row.length }, (_, column) => row.at(column));
+/** Rows that are already in memory. Without `numbers`, they count from 1. */
+export class ListedRows implements Rows {
+  number = 0;
+  length = 0;
+  private index = -1;
+
+  constructor(
+    private readonly rows: Cell[][],
+    private readonly numbers: number[] = [],
+  ) {}
+
+  advance(): boolean {
+    let cells;
+    do cells = this.rows[++this.index];
+    while (cells && !cells.some(isFilled));
+    this.number = this.numbers[this.index] ?? this.index + 1;
+    this.length = cells?.length ?? 0;
+    return !!cells;
+  }
+
+  at(column: number): Cell {
+    return this.rows[this.index]?.[column] ?? '';
+  }
+}
 
 const knownIn = (row: Cell[], knows: KnowsHeading) => new Set(row.map(textOf).filter(knows)).size;
 
@@ -61,16 +81,15 @@ function headerScore(row: Cell[], knows: KnowsHeading): number {
 }
 
 /**
- * Visits every row that is not empty, titles and header included, of a CSV with any usual separator or of an XLSX.
+ * The rows, titles and header included, of a CSV with any usual separator or of an XLSX.
  * Of several sheets it takes the one with the most known headings, or else the longest.
  */
-export async function eachRow(bytes: Uint8Array, visit: (row: Row) => void, knows: KnowsHeading = () => false) {
-  const visitFilled = (row: Row) => row.isBlank() || visit(row);
-  if (!isZip(bytes)) return eachCsvRow(asBuffer(bytes), visitFilled);
+export async function openTable(bytes: Uint8Array, knows: KnowsHeading = () => false): Promise<Rows> {
+  if (!isZip(bytes)) return openCsv(asBuffer(bytes));
   const [best] = (await readSheets(bytes))
     .map((rows) => ({ rows, known: Math.max(0, ...rows.slice(0, HEADER_ROWS).map((row) => knownIn(row, knows))) }))
     .sort((a, b) => b.known - a.known || b.rows.length - a.rows.length);
-  best?.rows.forEach((cells, index) => visitFilled(rowOf(cells, index + 1)));
+  return new ListedRows(best?.rows ?? []);
 }
 
 export async function readTable(
@@ -80,13 +99,13 @@ export async function readTable(
 ): Promise<Table> {
   const rows: Cell[][] = [];
   const rowNumbers: number[] = [];
-  function keep(row: Row) {
+  const row = await openTable(bytes, knows);
+  while (row.advance()) {
     const cells = cellsIn(row);
     if (rows.length > most.rows || cells.slice(most.columns).some(isFilled)) throw tooLarge(most);
     rows.push(cells.slice(0, most.columns));
     rowNumbers.push(row.number);
   }
-  await eachRow(bytes, keep, knows);
   const scores = rows.slice(0, HEADER_ROWS).map((row) => headerScore(row, knows));
   const start = scores.indexOf(Math.max(1, ...scores)) + 1;
   if (start === rows.length) throw new Refusal('table_empty', 'This file has no rows of data.');

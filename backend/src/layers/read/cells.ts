@@ -1,6 +1,6 @@
-import { CsvRow } from '../../tables/csv';
+import { CsvRows } from '../../tables/csv';
 import { decimalMarkOf, type DecimalMark } from '../../tables/numbers';
-import { textOf, type Cell, type Row } from '../../tables/read';
+import { textOf, type Cell, type Rows } from '../../tables/read';
 import { splitHeading } from '../headings';
 import { markByte, readPlain } from './decimal';
 import { resultIn } from './results';
@@ -18,6 +18,9 @@ const isDateOrTime = (cell: Cell) => /^\d+[-/:]\d+[-/:]\d/.test(textOf(cell));
 export class ColumnReader {
   readonly name: string;
   values = new Float64Array();
+  /** The first cell as written, or as many as `keepText` asked for. */
+  readonly texts: string[] = [];
+  private textRows = 1;
   private readonly mark: DecimalMark;
   private readonly markByte: number;
   private readonly unit: string;
@@ -39,18 +42,23 @@ export class ColumnReader {
     this.name = this.unit && !splitHeading(heading).unit ? `${heading} (${this.unit})` : heading;
   }
 
+  keepText(rows: number) {
+    this.textRows = rows;
+  }
+
   makeRoom(capacity: number) {
     const longer = new Float64Array(capacity);
     longer.set(this.values);
     this.values = longer;
   }
 
-  read(row: Row, index: number) {
+  read(row: Rows, index: number) {
     const { column, values } = this;
+    if (index < this.textRows) this.texts.push(textOf(row.at(column)));
     if (this.isClock || column >= row.length) values[index] = NaN;
     else if (
       this.unit ||
-      !(row instanceof CsvRow) ||
+      !(row instanceof CsvRows) ||
       !readPlain(row.bytes, row.starts[column] ?? 0, row.ends[column] ?? 0, this.markByte, values, index)
     ) {
       values[index] = this.resultIn(row.at(column));

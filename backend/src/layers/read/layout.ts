@@ -4,7 +4,7 @@ import { textOf, type Cell } from '../../tables/read';
 import { columnsFor, splitHeading } from '../headings';
 import { checkSize, noPositions } from '../points';
 
-interface Layout {
+export interface Layout {
   headings: string[];
   firstRow: number;
   /** The columns that give each row's position. */
