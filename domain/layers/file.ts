@@ -1,4 +1,4 @@
-import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
+import { gunzipSync, strFromU8, strToU8 } from 'fflate';
 import Type from 'typebox';
 import { Check } from 'typebox/value';
 import { Degrees, Edges } from '../records/layer';
@@ -37,21 +37,29 @@ const Header = Type.Union([
   }),
 ]);
 
-/** A yield as it will read back from a file. */
-export const asStored = (value: number) =>
-  Math.min(NO_VALUE - 1, Math.round(value * STEPS_PER_TONNE)) / STEPS_PER_TONNE;
+const stepsIn = (value: number) => Math.min(NO_VALUE - 1, Math.round(value * STEPS_PER_TONNE));
 
-export function encodeLayer(data: LayerData): Uint8Array {
+/** A yield as it will read back from a file. */
+export const asStored = (value: number) => stepsIn(value) / STEPS_PER_TONNE;
+
+function writeCells(values: Float32Array, cells: DataView) {
+  for (let cell = 0; cell < values.length; cell++) {
+    const value = values[cell] ?? 0;
+    cells.setUint16(cell * 2, Number.isNaN(value) ? NO_VALUE : stepsIn(value), true);
+  }
+}
+
+/** Only the backend writes layers, and it hands in zlib's `gzip`. */
+export function encodeLayer(
+  data: LayerData,
+  gzip: (bytes: Uint8Array, options: { level: 1 }) => Uint8Array,
+): Uint8Array {
   const { values, ...about } = data.kind === 'yield' ? data.grid : { ...data.samples, values: new Float32Array() };
   const header = strToU8(`${JSON.stringify({ format: 1, kind: data.kind, ...about })}\n`);
   const bytes = new Uint8Array(header.length + values.length * 2);
   bytes.set(header);
-  const cells = new DataView(bytes.buffer, header.length);
-  values.forEach((value, cell) => {
-    const steps = Math.round(asStored(value) * STEPS_PER_TONNE);
-    cells.setUint16(cell * 2, Number.isNaN(value) ? NO_VALUE : steps, true);
-  });
-  return gzipSync(bytes, { level: 1, mtime: 0 });
+  writeCells(values, new DataView(bytes.buffer, header.length));
+  return gzip(bytes, { level: 1 });
 }
 
 function decode(zipped: Uint8Array): LayerData | undefined {

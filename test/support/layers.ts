@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import { writeToDisk } from '../../backend/src/media/disk';
 import { insertMedia } from '../../backend/src/media/repository';
 import { encodeLayer } from '../../domain/layers/file';
@@ -26,7 +27,7 @@ export async function addYieldLayer(backend: TestBackend, farm: TestFarm, fieldI
   const mapped = grid.values.filter((value) => value >= 0);
   const fileKey = randomUUID();
   await insertMedia(backend.pool, {
-    ...(await writeToDisk(backend.env.MEDIA_DIR, [encodeLayer({ kind: 'yield', grid })])),
+    ...(await writeToDisk(backend.env.MEDIA_DIR, [encodeLayer({ kind: 'yield', grid }, gzipSync)])),
     fileKey,
     farmId: farm.id,
     uploaderId: farm.users.precision.id,

@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
+import { PNG } from 'pngjs';
+import { clipperOf } from '../../backend/src/layers/clip';
+import { paintGrid } from '../../backend/src/layers/make/image';
 import { markByte, readPlain } from '../../backend/src/layers/read/decimal';
+import { positionsOver } from '../../dev/demo/harvest';
 import { outline } from '../../dev/demo/tools';
-import { contains } from '../../domain/geometry/boundary';
+import { rgbAt } from '../../domain/colour-scale';
+import { contains, extentOf } from '../../domain/geometry/boundary';
 import { yieldsFromLayers } from '../../domain/layers/field-yield';
 import { decodeLayer, encodeLayer } from '../../domain/layers/file';
 import { frameOver, maskOf } from '../../domain/layers/grid';
@@ -30,6 +36,42 @@ test('a mask agrees with the exact test on a field with a hole and two parts', (
     const y = north - ((Math.floor(cell / frame.columns) + 0.5) / frame.rows) * (north - south);
     assert.equal(!!inside, contains(boundary, [x, y]));
   });
+});
+
+const wedge = (east: number, side: number) =>
+  outline(
+    [10, 50],
+    [
+      [east, 1],
+      [east + side, 1],
+      [east, Math.abs(side) + 1],
+    ],
+  );
+
+test('each field in turn gets just the points inside it, of a harvest or of a few samples', () => {
+  for (const spacing of [10, 30]) {
+    const positions = positionsOver(wedge(0, 1200), spacing);
+    const [longitudes, latitudes] = [0, 1].map((axis) => Float64Array.from(positions, (position) => position[axis]));
+    const rowsInside = clipperOf({ longitudes, latitudes });
+    const counts = [wedge(2, 403), wedge(402, -307), wedge(202, 603), wedge(5000, 100)].map((field) => {
+      const expected = positions.flatMap((position, row) => (contains(field, position) ? row : []));
+      assert.deepEqual([...rowsInside(field)], expected);
+      return expected.length;
+    });
+    assert.deepEqual(counts.map(Boolean), [true, true, true, false]);
+  }
+});
+
+test("a grid's picture has the scale's colours, and is clear over a gap and outside the field", () => {
+  const field = wedge(0, 100);
+  const values = Float32Array.of(2, 2, 2, 2, 2, 2, 8, NaN, 2);
+  const image = paintGrid({ bounds: extentOf(field), columns: 3, rows: 3, values }, field);
+  const { width, height, data } = PNG.sync.read(Buffer.from(image));
+  const pixel = (x: number, y: number) => [...data.subarray(4 * (y * width + x)).subarray(0, 4)];
+  assert.deepEqual([width, height], [24, 24]);
+  assert.deepEqual(pixel(0, 5), [...rgbAt(0), 255]);
+  assert.deepEqual(pixel(0, 23), [...rgbAt(1), 255]);
+  assert.deepEqual([pixel(12, 22)[3], pixel(23, 0)[3]], [0, 0]);
 });
 
 function plain(text: string, mark) {
@@ -68,8 +110,8 @@ test('a grid reads back with its gaps, and a foreign file is refused', () => {
     kind: 'yield',
     grid: { bounds: [1, 2, 3, 4], columns: 2, rows: 2, values: Float32Array.of(0.07, NaN, 4.25, 180) },
   };
-  assert.deepEqual(decodeLayer(encodeLayer(data)), data);
-  for (const bytes of [new Uint8Array(), Buffer.from('%PDF-1.7'), encodeLayer(data).slice(0, 40)]) {
+  assert.deepEqual(decodeLayer(encodeLayer(data, gzipSync)), data);
+  for (const bytes of [new Uint8Array(), Buffer.from('%PDF-1.7'), encodeLayer(data, gzipSync).slice(0, 40)]) {
     assert.throws(() => decodeLayer(bytes), { code: 'layer_file_unreadable' });
   }
 });

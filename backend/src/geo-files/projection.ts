@@ -32,15 +32,20 @@ function converterFrom(prj: string) {
   return proj4(source, 'WGS84');
 }
 
+const degreesOr =
+  (refusal: () => Refusal): ToDegrees =>
+  (x, y) => {
+    if (!inDegrees(x, y)) throw refusal();
+    return [x, y];
+  };
+const presumedDegrees = degreesOr(notDegrees);
+const statedDegrees = degreesOr(wrongProjection);
+
 /** Turns a file's coordinates into WGS84 degrees, given the text of its .prj if it has one. */
 export function projectionOf(prj: string | undefined): ToDegrees {
   const definition = prj?.trim();
-  if (!definition || alreadyWgs84.test(definition)) {
-    return (x, y) => {
-      if (!inDegrees(x, y)) throw definition ? wrongProjection() : notDegrees();
-      return [x, y];
-    };
-  }
+  if (!definition) return presumedDegrees;
+  if (alreadyWgs84.test(definition)) return statedDegrees;
   const converter = orRefuse(() => converterFrom(definition), unknownProjection);
   return (x, y) => {
     const [longitude = NaN, latitude = NaN] = orRefuse(() => converter.forward([x, y]), wrongProjection);

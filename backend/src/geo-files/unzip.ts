@@ -15,7 +15,8 @@ const DIRECTORY_ENTRY = 0x02014b50;
 const IN_ZIP64_FIELD = 0xffffffff;
 /** What an entry costs besides its bytes, so that a million empty files are refused too. */
 const ENTRY_BYTES = 8192;
-const notContent = /(^|\/)(__MACOSX\/|\._|\.DS_Store$)|\/$/;
+/** Folders, macOS's own entries, and a shapefile's index, which no reader here uses. */
+const notContent = /(^|\/)(__MACOSX\/|\._|\.DS_Store$)|(\/|\.shx|\.SHX)$/;
 
 export const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] ?? 9) < 9;
 

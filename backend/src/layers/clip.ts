@@ -1,26 +1,56 @@
 import { contains, overlaps, type Bounds } from '../../../domain/geometry/boundary';
-import { frameOver, maskOf } from '../../../domain/layers/grid';
+import { cellAt, frameOver, maskOf, type Frame } from '../../../domain/layers/grid';
 import { layerLimits } from '../../../domain/layers/import';
 import type { Boundary } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
-import { cellsOf, rowsWhere, type Places } from './points';
+import { boundsOver, type Places } from './points';
 
 const MASK_METRES = 0.5;
 const MASK_CELLS = 2_000_000;
+const STRETCH_ROWS = 128;
 
-/** The rows of the points inside a boundary. Samples are tested exactly, and a harvest against a fine mask. */
-export function rowsInside(boundary: Boundary, { longitudes, latitudes }: Places, bbox: Bounds): Uint32Array {
-  const frame = frameOver(boundary, MASK_METRES, MASK_CELLS);
-  if (!overlaps(frame.bounds, bbox)) return new Uint32Array();
-  const cells = cellsOf(frame, { longitudes, latitudes });
-  if (cells.length <= layerLimits.samples) {
-    return rowsWhere(
-      cells.length,
-      (row) => cells[row] !== -1 && contains(boundary, [longitudes[row] ?? 0, latitudes[row] ?? 0]),
-    );
+/** Adds to `found`, after its first `count`, the rows of a stretch that fall on a mask, and gives the new count. */
+function addMasked(places: Places, from: number, frame: Frame, mask: Uint8Array, found: Uint32Array, count: number) {
+  const { longitudes, latitudes } = places;
+  const to = Math.min(longitudes.length, from + STRETCH_ROWS);
+  let next = count;
+  for (let row = from; row < to; row++) {
+    const cell = cellAt(frame, longitudes[row] ?? 0, latitudes[row] ?? 0);
+    if (cell !== -1 && mask[cell]) found[next++] = row;
   }
-  const mask = maskOf(frame, boundary);
-  return rowsWhere(cells.length, (row) => cells[row] !== -1 && mask[cells[row] ?? 0] === 1);
+  return next;
+}
+
+/**
+ * Finds the rows of the points inside each boundary that it is given. Samples are tested exactly, and a harvest against
+ * a fine mask. Each call writes over the mask and rows of the one before, since fresh memory is slow to come by.
+ */
+export function clipperOf({ longitudes, latitudes }: Places): (boundary: Boundary) => Uint32Array {
+  const places = { longitudes, latitudes };
+  const found = new Uint32Array(longitudes.length);
+  // Points that were logged together lie together, so a field passes over most of them a stretch at a time.
+  const stretches = Array.from({ length: Math.ceil(found.length / STRETCH_ROWS) }, (_, index) => {
+    const from = index * STRETCH_ROWS;
+    return { from, bounds: boundsOver(places, from, Math.min(found.length, from + STRETCH_ROWS)) };
+  });
+  let mask = new Uint8Array();
+
+  return (boundary) => {
+    const frame = frameOver(boundary, MASK_METRES, MASK_CELLS);
+    const near = stretches.filter(({ bounds }) => overlaps(bounds, frame.bounds));
+    if (!near.length) return new Uint32Array();
+    function rowsOn(over: Frame, cells: Uint8Array) {
+      const count = near.reduce((before, { from }) => addMasked(places, from, over, cells, found, before), 0);
+      return found.subarray(0, count);
+    }
+    if (found.length <= layerLimits.samples) {
+      const inBounds = rowsOn({ bounds: frame.bounds, columns: 1, rows: 1 }, Uint8Array.of(1));
+      return inBounds.filter((row) => contains(boundary, [longitudes[row] ?? 0, latitudes[row] ?? 0]));
+    }
+    const size = frame.columns * frame.rows;
+    mask = size > mask.length ? new Uint8Array(size) : mask.fill(0, 0, size);
+    return rowsOn(frame, maskOf(frame, boundary, mask));
+  };
 }
 
 export function notOverFarm([west, south, east, north]: Bounds) {

@@ -1,3 +1,4 @@
+import type { Bounds } from '../../../domain/geometry/boundary';
 import { cellAt, type Frame } from '../../../domain/layers/grid';
 import { layerLimits } from '../../../domain/layers/import';
 import { Refusal } from '../../../domain/refusal';
@@ -62,11 +63,28 @@ export const pickPlaces = (places: Places, rows: Uint32Array): Places => ({
   latitudes: pick(places.latitudes, rows),
 });
 
-export function rowsWhere(count: number, test: (row: number) => boolean): Uint32Array {
-  const rows = new Uint32Array(count);
-  let found = 0;
-  for (let row = 0; row < count; row++) if (test(row)) rows[found++] = row;
-  return rows.slice(0, found);
+export function boundsOver({ longitudes, latitudes }: Places, from: number, to: number): Bounds {
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let row = from; row < to; row++) {
+    const x = longitudes[row] ?? 0;
+    const y = latitudes[row] ?? 0;
+    if (x < bounds[0]) bounds[0] = x;
+    if (y < bounds[1]) bounds[1] = y;
+    if (x > bounds[2]) bounds[2] = x;
+    if (y > bounds[3]) bounds[3] = y;
+  }
+  return bounds;
+}
+
+/** Marks some places in a list, and counts those that were not marked before. */
+export function markEach(marks: Uint8Array, indexes: Uint32Array) {
+  let fresh = 0;
+  for (let at = 0; at < indexes.length; at++) {
+    const index = indexes[at] ?? 0;
+    if (!marks[index]) fresh++;
+    marks[index] = 1;
+  }
+  return fresh;
 }
 
 export function joined(parts: Float64Array[]): Float64Array {
@@ -80,25 +98,27 @@ export function joined(parts: Float64Array[]): Float64Array {
   return whole;
 }
 
-export function summarise(values: Float64Array) {
-  let count = 0;
-  let sum = 0;
-  let min = Infinity;
-  let max = -Infinity;
+function totalsOf(values: Float64Array) {
+  const totals = { count: 0, sum: 0, min: Infinity, max: -Infinity };
   for (let row = 0; row < values.length; row++) {
     const value = values[row] ?? 0;
     if (!Number.isFinite(value)) continue;
-    count++;
-    sum += value;
-    if (value < min) min = value;
-    if (value > max) max = value;
+    totals.count++;
+    totals.sum += value;
+    if (value < totals.min) totals.min = value;
+    if (value > totals.max) totals.max = value;
   }
+  return totals;
+}
+
+export function summarise(values: Float64Array) {
+  const { count, sum, min, max } = totalsOf(values);
   return { count, min, mean: sum / count, max };
 }
 
-/** The cell of each point, or -1 for one outside the frame. */
-export function cellsOf(frame: Frame, { longitudes, latitudes }: Places): Int32Array {
-  const cells = new Int32Array(longitudes.length);
+/** The cell of each point. They must all be inside the frame. */
+export function cellsOf(frame: Frame, { longitudes, latitudes }: Places): Uint32Array {
+  const cells = new Uint32Array(longitudes.length);
   for (let row = 0; row < cells.length; row++) cells[row] = cellAt(frame, longitudes[row] ?? 0, latitudes[row] ?? 0);
   return cells;
 }

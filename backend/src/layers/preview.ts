@@ -1,35 +1,38 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { unlink } from 'node:fs/promises';
 import path from 'node:path';
 import type { Bounds } from '../../../domain/geometry/boundary';
 import { layerLimits, type LayerPreview } from '../../../domain/layers/import';
 import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
-import { notOverFarm, rowsInside } from './clip';
+import { clipperOf, notOverFarm } from './clip';
 import { yieldFromFlow } from './flow';
 import { columnsFor, plays } from './headings';
 import type { FieldFacts } from './make/maker';
-import { noPositions, pick, rowsWhere, summarise, type Column, type Places, type PointFile } from './points';
+import { boundsOver, markEach, noPositions, pick, type Column, type Places, type PointFile } from './points';
 import { readPoints } from './read';
 import { writeSpool } from './spool';
 import { describeColumn, suggest } from './suggest';
 
 /** The rows that have a position. A receiver with no fix logs 0, 0. */
 function placedRows({ longitudes, latitudes }: Places): Uint32Array {
+  const rows = new Uint32Array(longitudes.length);
+  let count = 0;
   let offEarth = 0;
-  const rows = rowsWhere(longitudes.length, (row) => {
-    const x = Math.abs(longitudes[row] ?? NaN);
-    const y = Math.abs(latitudes[row] ?? NaN);
+  for (let row = 0; row < rows.length; row++) {
+    const x = Math.abs(longitudes[row] ?? 0);
+    const y = Math.abs(latitudes[row] ?? 0);
     if (x > 180 || y > 90) offEarth++;
-    return x <= 180 && y <= 90 && x + y > 0;
-  });
-  if (offEarth > rows.length) {
+    else if (x + y > 0) rows[count++] = row;
+  }
+  if (offEarth > count) {
     throw new Refusal(
       'layer_not_degrees',
       'The coordinates are not longitude and latitude in degrees. Export the file in WGS 84, or as a zipped shapefile with its .prj file.',
     );
   }
-  if (!rows.length) throw noPositions();
-  return rows;
+  if (!count) throw noPositions();
+  return rows.subarray(0, count);
 }
 
 /** The columns that measure something, under names that differ. */
@@ -47,14 +50,12 @@ function measuresOf({ columns }: PointFile): Column[] {
 }
 
 function overFields(fields: FieldFacts[], places: Places, bbox: Bounds) {
+  const rowsInside = clipperOf(places);
   const inAny = new Uint8Array(places.longitudes.length);
   let outsideCount = inAny.length;
   const reached = fields.flatMap(({ id, boundary }) => {
-    const rows = rowsInside(boundary, places, bbox);
-    rows.forEach((row) => {
-      if (!inAny[row]) outsideCount--;
-      inAny[row] = 1;
-    });
+    const rows = rowsInside(boundary);
+    outsideCount -= markEach(inAny, rows);
     return rows.length ? { fieldId: id, pointCount: rows.length } : [];
   });
   return { fields: reached, outsideCount, problem: reached.length ? null : notOverFarm(bbox).toProblem() };
@@ -66,7 +67,8 @@ export async function previewFile(
   fileName: string,
   fields: FieldFacts[],
 ): Promise<Omit<LayerPreview, 'importId'>> {
-  const file = await readPoints(await readFile(upload), fileName);
+  const bytes = readFileSync(upload);
+  const [, file] = await Promise.all([unlink(upload), readPoints(bytes, fileName)]);
   const rows = placedRows(file);
   const unplacedCount = file.longitudes.length - rows.length;
   const placed = (values: Float64Array) => {
@@ -75,8 +77,7 @@ export async function previewFile(
     return values.subarray(0, rows.length);
   };
   const places = { longitudes: placed(file.longitudes), latitudes: placed(file.latitudes) };
-  const [x, y] = [summarise(places.longitudes), summarise(places.latitudes)];
-  const bbox: Bounds = [x.min, y.min, x.max, y.max];
+  const bbox = boundsOver(places, 0, rows.length);
 
   const measures = measuresOf(file)
     .map(({ name, values }) => ({ name, values: placed(values) }))
@@ -87,7 +88,7 @@ export async function previewFile(
   const [naming] = rows.length <= layerLimits.samples ? columnsFor('sampleName', file.columns) : [];
   const names = naming ? Array.from(rows, (row) => file.textAt(naming.name, row).slice(0, limits.nameLength)) : [];
   const values = measures.map((measure) => measure.values);
-  await Promise.all([writeSpool(path.dirname(upload), { bbox, columns, names }, places, values), rm(upload)]);
+  writeSpool(path.dirname(upload), { bbox, columns, names }, places, values);
 
   return {
     pointCount: rows.length,

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import type { LayerChoice, LayerPreview, MadeLayer } from '../../../domain/layers/import';
 import type { Parts } from '../http/context';
 import { writeToDisk } from '../media/disk';
-import { insertMedia } from '../media/repository';
+import { insertMedia, type MediaFile } from '../media/repository';
 import { recordsOf } from '../sync/repository';
 import { workerTasks } from '../workers/pool';
 import type { LayerTasks } from './layers.worker';
@@ -14,6 +14,8 @@ import { insertImport, requireImport, setProgress, type LayerImport } from './re
 import { removeSpool, spoolFolder } from './spool';
 
 const PROGRESS_MS = 300;
+/** Enough for their flushes to share the disk's time, and too few to keep other requests' files waiting. */
+const LAYERS_AT_ONCE = 4;
 
 const run = workerTasks<LayerTasks>(import.meta.url, 'layers');
 
@@ -66,23 +68,28 @@ export async function finishImport(parts: Parts, begun: LayerImport, choice: Lay
   const [, inUse] = await Promise.all([requireImport(pool, begun), fieldsInUse(parts, farmId)]);
   const fields = inUse.filter(({ id }) => choice.fieldIds?.includes(id) ?? true);
 
-  async function store(bytes: Uint8Array, name: string, mimeType: string) {
+  const files: MediaFile[] = [];
+  async function write(bytes: Uint8Array, name: string, mimeType: string) {
     const fileKey = randomUUID();
     const stored = await writeToDisk(settings.MEDIA_DIR, [bytes]);
-    await insertMedia(pool, { ...stored, fileKey, farmId, uploaderId: userId, name, mimeType });
+    files.push({ ...stored, fileKey, farmId, uploaderId: userId, name, mimeType });
     return fileKey;
   }
 
   return withProgress(parts, importId, async (percentDone) => {
     const made = await run('makeLayers', spoolFolder(settings.MEDIA_DIR, importId), choice, fields, percentDone);
     const layers: MadeLayer[] = [];
-    for (const { fieldId, facts, file, image, ...cleaning } of made) {
-      const [fileKey, imageKey] = await Promise.all([
-        store(file, 'layer.gz', 'application/gzip'),
-        image && store(image, 'layer.png', 'image/png'),
-      ]);
-      layers.push({ ...cleaning, layer: { ...facts, kind: choice.kind, fieldId, fileKey, imageKey } });
+    while (made.length) {
+      const writing = made.splice(0, LAYERS_AT_ONCE).map(async ({ fieldId, facts, file, image, ...cleaning }) => {
+        const [fileKey, imageKey] = await Promise.all([
+          write(file, 'layer.gz', 'application/gzip'),
+          image && write(image, 'layer.png', 'image/png'),
+        ]);
+        return { ...cleaning, layer: { ...facts, kind: choice.kind, fieldId, fileKey, imageKey } };
+      });
+      layers.push(...(await Promise.all(writing)));
     }
+    await insertMedia(pool, ...files);
     return layers;
   });
 }

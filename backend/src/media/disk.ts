@@ -1,8 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 /** Files are named by their content, so a stored file is never overwritten with other bytes. */
 export const pathOf = (mediaDir: string, sha256: string) => path.resolve(mediaDir, sha256.slice(0, 2), sha256);
@@ -22,24 +20,23 @@ export async function writeToDisk(
   const partial = path.join(await partialsFolder(mediaDir), randomUUID());
   const hash = createHash('sha256');
   let size = 0;
+  async function* measured() {
+    for await (const chunk of source) {
+      hash.update(chunk);
+      size += chunk.length;
+      yield chunk;
+    }
+  }
   try {
-    await pipeline(
-      async function* () {
-        for await (const chunk of source) {
-          hash.update(chunk);
-          size += chunk.length;
-          yield chunk;
-        }
-      },
-      createWriteStream(partial, { flush: true }),
-    );
+    await writeFile(partial, measured(), { flush: true });
     const sha256 = hash.digest('hex');
     await vet?.(sha256);
     await mkdir(path.dirname(pathOf(mediaDir, sha256)), { recursive: true });
     await rename(partial, pathOf(mediaDir, sha256));
     return { sha256, size };
-  } finally {
+  } catch (error) {
     await rm(partial, { force: true });
+    throw error;
   }
 }
 

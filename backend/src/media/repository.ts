@@ -7,7 +7,7 @@ import type { Queryable } from '../database/pool';
 import { fileTag } from '../sync/repository';
 import { plainName, plainType } from './labels';
 
-interface MediaFile {
+export interface MediaFile {
   fileKey: string;
   farmId: string;
   uploaderId: string;
@@ -42,24 +42,19 @@ export async function requireKeyFree(db: Queryable, file: Pick<MediaFile, 'fileK
   if (rowCount) throw keyTaken();
 }
 
-/** Stores a file's details under its key. The same bytes again, from that person or on that farm, are a retry. */
-export async function insertMedia(db: Queryable, file: MediaFile) {
+/** Stores files' details under their keys. The same bytes again, from that person or on that farm, are a retry. */
+export async function insertMedia(db: Queryable, ...files: MediaFile[]) {
+  const plain = files.map((file) => ({ ...file, name: plainName(file.name), mimeType: plainType(file.mimeType) }));
+  const columns = ['fileKey', 'farmId', 'uploaderId', 'name', 'mimeType', 'size', 'sha256'] as const;
   const { rowCount } = await db.query(
-    `WITH met AS (DELETE FROM file_claims WHERE file_key = $1 AND user_id = $3)
-     INSERT INTO media (file_key, farm_id, uploader_id, name, mime_type, size, sha256) VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `WITH met AS (DELETE FROM file_claims WHERE (file_key, user_id) IN (SELECT * FROM unnest($1::uuid[], $3::uuid[])))
+     INSERT INTO media (file_key, farm_id, uploader_id, name, mime_type, size, sha256)
+     SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[], $5::text[], $6::bigint[], $7::text[])
      ON CONFLICT (file_key) DO UPDATE SET size = media.size
      WHERE media.sha256 = excluded.sha256 AND (media.uploader_id = excluded.uploader_id OR media.farm_id = excluded.farm_id)`,
-    [
-      file.fileKey,
-      file.farmId,
-      file.uploaderId,
-      plainName(file.name),
-      plainType(file.mimeType),
-      file.size,
-      file.sha256,
-    ],
+    columns.map((column) => plain.map((file) => file[column])),
   );
-  if (!rowCount) throw keyTaken();
+  if (rowCount !== files.length) throw keyTaken();
 }
 
 /** A file that the user may fetch: one named by a record they can see, or their own upload to a farm they are on. */

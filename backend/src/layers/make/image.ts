@@ -1,15 +1,14 @@
-import { PNG } from 'pngjs';
 import { rgbAt, shareOf } from '../../../../domain/colour-scale';
 import { maskOf, type Grid } from '../../../../domain/layers/grid';
 import { colourRange } from '../../../../domain/layers/spread';
 import type { Boundary } from '../../../../domain/records/parts';
+import { paletteImage } from './png';
 
 const MAX_PIXELS = 200_000;
 
 /** Few enough shades that the picture packs small and its bands read as contours. */
 const SHADES = 16;
-const rgba = Array.from({ length: SHADES }, (_, shade) => [...rgbAt(shade / (SHADES - 1)), 255]);
-const palette = new Uint32Array(Uint8Array.from(rgba.flat()).buffer);
+const palette = Array.from({ length: SHADES }, (_, shade) => rgbAt(shade / (SHADES - 1)));
 
 /** For each pixel along one side: its own cell, the neighbour on its side of the centre, and that neighbour's pull. */
 function blendsAlong(cells: number, zoom: number) {
@@ -20,25 +19,43 @@ function blendsAlong(cells: number, zoom: number) {
   });
 }
 
+type Blend = ReturnType<typeof blendsAlong>[number];
+
+/** Turns one line of a mask into shades. `levels` are the cells' values, counted in shades. */
+function paintLine(line: Uint8Array, levels: Float64Array, columns: number, across: Blend[], y: Blend) {
+  const ownRow = y.own * columns;
+  const otherRow = y.other * columns;
+  for (let pixel = 0; pixel < line.length; pixel++) {
+    const x = across[pixel];
+    if (!x || !line[pixel]) continue;
+    const own = levels[ownRow + x.own] ?? 0;
+    const sideways = ((levels[ownRow + x.other] ?? 0) - own) * x.pull || 0;
+    const upright = ((levels[otherRow + x.own] ?? 0) - own) * y.pull || 0;
+    const level = own + sideways + upright;
+    // A byte drops the fraction, and holds NaN as 0.
+    line[pixel] = level < 0 ? 1 : level > SHADES - 1 ? SHADES : level + 1.5;
+  }
+}
+
+function levelsOf(values: Float32Array) {
+  const { low, high } = colourRange(values);
+  const levels = new Float64Array(values.length);
+  for (let cell = 0; cell < values.length; cell++) {
+    const value = values[cell] ?? 0;
+    levels[cell] = Number.isNaN(value) ? NaN : shareOf(value, low, high) * (SHADES - 1);
+  }
+  return levels;
+}
+
 /** A PNG over the grid's bounds, finer than the grid so that it is smooth inside and crisp along the boundary. */
 export function paintGrid({ bounds, columns, rows, values }: Grid, boundary: Boundary): Uint8Array {
   const zoom = Math.min(8, Math.max(1, Math.floor(Math.sqrt(MAX_PIXELS / values.length))));
-  const [width, height] = [columns * zoom, rows * zoom];
-  const inside = maskOf({ bounds, columns: width, rows: height }, boundary);
-  const { low, high } = colourRange(values);
+  const width = columns * zoom;
+  const pixels = maskOf({ bounds, columns: width, rows: rows * zoom }, boundary);
+  const levels = levelsOf(values);
   const across = blendsAlong(columns, zoom);
-  const pixels = new Uint32Array(width * height);
-  let pixel = -1;
-  for (const y of blendsAlong(rows, zoom)) {
-    for (const x of across) {
-      const own = values[y.own * columns + x.own] ?? 0;
-      if (!inside[++pixel] || Number.isNaN(own)) continue;
-      const sideways = ((values[y.own * columns + x.other] ?? 0) - own) * x.pull || 0;
-      const upright = ((values[y.other * columns + x.own] ?? 0) - own) * y.pull || 0;
-      const share = Math.min(1, Math.max(0, shareOf(own + sideways + upright, low, high)));
-      pixels[pixel] = palette[Math.round(share * (SHADES - 1))] ?? 0;
-    }
-  }
-  const png = Object.assign(new PNG(), { width, height, data: Buffer.from(pixels.buffer) });
-  return PNG.sync.write(png, { filterType: 0, deflateLevel: 3, deflateStrategy: 0 });
+  blendsAlong(rows, zoom).forEach((y, line) =>
+    paintLine(pixels.subarray(line * width, (line + 1) * width), levels, columns, across, y),
+  );
+  return paletteImage(pixels, width, palette);
 }

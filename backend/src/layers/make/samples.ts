@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { encodeLayer } from '../../../../domain/layers/file';
 import { layerLimits, type LayerChoice } from '../../../../domain/layers/import';
 import { meanOf, type SampleMeasure } from '../../../../domain/layers/samples';
@@ -8,7 +9,7 @@ import type { Spool } from '../spool';
 import type { LayerMaker } from './maker';
 
 /** A soil layer keeps every measure in the file. The chosen one comes first, and gives the summary. */
-export async function sampleMaker(spool: Spool, choice: LayerChoice): Promise<LayerMaker> {
+export function sampleMaker(spool: Spool, choice: LayerChoice): LayerMaker {
   const max = layerLimits.samples;
   if (spool.longitudes.length > max) {
     throw new Refusal('layer_too_many_samples', `A soil file can have at most ${max} samples.`, { max }, 413);
@@ -16,13 +17,11 @@ export async function sampleMaker(spool: Spool, choice: LayerChoice): Promise<La
   const chosen = spool.column(choice.column);
   const ordered = [{ ...chosen, unit: choice.unit ?? chosen.unit }, ...spool.columns.filter((each) => each !== chosen)];
   const shortNames = ordered.map(({ name }) => splitHeading(name).measure);
-  const columns = await Promise.all(
-    ordered.map(async ({ name, unit }) => {
-      const { measure } = splitHeading(name);
-      const unique = shortNames.indexOf(measure) === shortNames.lastIndexOf(measure);
-      return { name: unique ? measure : name, unit, values: await spool.values(name) };
-    }),
-  );
+  const columns = ordered.map(({ name, unit }) => {
+    const { measure } = splitHeading(name);
+    const unique = shortNames.indexOf(measure) === shortNames.lastIndexOf(measure);
+    return { name: unique ? measure : name, unit, values: spool.values(name) };
+  });
 
   return (_field, inside) => {
     const rows = [...inside];
@@ -37,7 +36,7 @@ export async function sampleMaker(spool: Spool, choice: LayerChoice): Promise<La
     const positions = rows.map((row): Position => [spool.longitudes[row] ?? 0, spool.latitudes[row] ?? 0]);
     const names = rows.map((row) => spool.names[row] || String(row + 1));
     return {
-      file: encodeLayer({ kind: 'sampling', samples: { positions, names, measures } }),
+      file: encodeLayer({ kind: 'sampling', samples: { positions, names, measures } }, gzipSync),
       image: null,
       facts: {
         crop: null,

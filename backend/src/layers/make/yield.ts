@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { encodeLayer } from '../../../../domain/layers/file';
 import type { LayerChoice } from '../../../../domain/layers/import';
 import { isGrainMoisture, shrink, tonnesPerHectare, yieldUnits } from '../../../../domain/layers/yield-units';
@@ -32,22 +33,22 @@ function checkBelievable(mean: number, isGrain: boolean, field: string) {
   throw new Refusal('layer_unbelievable', message, params);
 }
 
-export async function yieldMaker(spool: Spool, choice: LayerChoice): Promise<LayerMaker> {
+export function yieldMaker(spool: Spool, choice: LayerChoice): LayerMaker {
   const { asYield } = spool.column(choice.column);
   const unit = yieldUnits.find((each) => each === (choice.unit ?? (asYield.stated && asYield.unit)));
   if (!unit) {
     const units = yieldUnits.join(', ');
     throw new Refusal('layer_needs_unit', `Say which unit the yield is in: ${units}.`, { units });
   }
-  const given = await spool.values(choice.column);
+  const given = spool.values(choice.column);
   const filled = spool.columns.filter(({ max }) => max > 0);
   const complete = filled.filter(({ count }) => count === given.length);
   const optional = (role: Role, among: typeof filled) => {
     const [column] = columnsFor(role, among);
     return column && spool.values(column.name);
   };
-  const moisture = (choice.wet ?? asYield.wet) ? await optional('moisture', filled) : undefined;
-  const [distance, swath] = await Promise.all([optional('distance', complete), optional('swath', complete)]);
+  const moisture = (choice.wet ?? asYield.wet) ? optional('moisture', filled) : undefined;
+  const [distance, swath] = [optional('distance', complete), optional('swath', complete)];
   const ground = swath && distance && multiply(distance, swath);
 
   return (field, rows) => {
@@ -67,7 +68,7 @@ export async function yieldMaker(spool: Spool, choice: LayerChoice): Promise<Lay
     checkBelievable(mean, !!bushel, field.name);
     const removedCount = removed.zeros + removed.spikes;
     return {
-      file: encodeLayer({ kind: 'yield', grid }),
+      file: encodeLayer({ kind: 'yield', grid }, gzipSync),
       image: paintGrid(grid, field.boundary),
       facts: {
         crop,

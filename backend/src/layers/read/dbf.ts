@@ -18,6 +18,23 @@ interface DbfField {
   values: Float64Array;
 }
 
+/** 1 for each row that is marked as deleted. */
+function deletedRows(rows: Buffer, rowBytes: number, count: number) {
+  const deleted = new Uint8Array(count);
+  for (let row = 0; row < count; row++) if (rows[row * rowBytes] === DELETED) deleted[row] = 1;
+  return deleted;
+}
+
+/** Reads a field's plain cells until it meets any other, and gives that one's row. */
+function readPlainRows(dbf: Buffer, field: DbfField, rowBytes: number, mark: number, from: number, to: number) {
+  const { start, width, values } = field;
+  for (let row = from; row < to; row++) {
+    const at = start + row * rowBytes;
+    if (!readPlain(dbf, at, at + width, mark, values, row)) return row;
+  }
+  return to;
+}
+
 /** Reads a shapefile's table into columns. It throws a RangeError if the table is cut short. */
 export function readDbf(dbf: Buffer, codePage = '') {
   const [count, firstRow, rowBytes] = [dbf.readUInt32LE(4), dbf.readUInt16LE(8), dbf.readUInt16LE(10)];
@@ -37,7 +54,13 @@ export function readDbf(dbf: Buffer, codePage = '') {
   }
   if (rowEnd - firstRow > rowBytes || firstRow + count * rowBytes > dbf.length) throw new RangeError('Short table');
   checkSize(count, layout.length);
-  const fields = layout.map((field): DbfField => ({ values: new Float64Array(count), ...field }));
+  const fields = layout.map(({ name, numeric, start, width }) => ({
+    name,
+    numeric,
+    start,
+    width,
+    values: new Float64Array(count),
+  }));
 
   const textIn = ({ start, width }: DbfField, row: number) =>
     textOf(dbf.toString(encoding, start + row * rowBytes, start + row * rowBytes + width));
@@ -53,14 +76,12 @@ export function readDbf(dbf: Buffer, codePage = '') {
 
   function readRows(field: DbfField, mark: DecimalMark | undefined, from: number, to: number) {
     if (mark === undefined) return void field.values.fill(NaN, from, to);
-    const { start, width, values } = field;
-    const point = markByte(mark);
     for (let row = from; row < to; row++) {
-      const at = start + row * rowBytes;
-      if (readPlain(dbf, at, at + width, point, values, row)) continue;
+      row = readPlainRows(dbf, field, rowBytes, markByte(mark), row, to);
+      if (row === to) break;
       // A numeric field never groups thousands, so a comma in one is a decimal mark.
       const text = textIn(field, row);
-      values[row] = resultIn(field.numeric ? text.replace(',', '.') : text, mark);
+      field.values[row] = resultIn(field.numeric ? text.replace(',', '.') : text, mark);
     }
   }
 
@@ -72,7 +93,7 @@ export function readDbf(dbf: Buffer, codePage = '') {
   return {
     count,
     columns: fields,
-    isDeleted: (row: number) => dbf[firstRow + row * rowBytes] === DELETED,
+    deleted: deletedRows(dbf.subarray(firstRow), rowBytes, count),
     textAt(column: string, row: number) {
       const field = fields.find(({ name }) => name === column);
       return field ? textIn(field, row) : '';

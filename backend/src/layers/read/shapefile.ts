@@ -1,8 +1,8 @@
 import { Refusal } from '../../../../domain/refusal';
-import { projectionOf } from '../../geo-files/projection';
+import { projectionOf, type ToDegrees } from '../../geo-files/projection';
 import { shapefileDamaged, type ShapefileSet } from '../../geo-files/shapefile';
 import { orRefuse } from '../../geo-files/unzip';
-import { checkSize, joined, type PointFile } from '../points';
+import { checkSize, joined, type Places, type PointFile } from '../points';
 import { readDbf } from './dbf';
 
 const FILE_CODE = 9994;
@@ -10,6 +10,22 @@ const HEADER_BYTES = 100;
 
 /** Where x lies in a record of each type: Point and MultiPoint, each plain, with Z and with M. */
 const xOffsets: Record<number, number> = { 1: 4, 11: 4, 21: 4, 8: 40, 18: 40, 28: 40 };
+
+/** Fills in the place of each point that has one, and gives the byte after the last point. */
+function readPlaces(shp: DataView, xOffset: number, deleted: Uint8Array, toDegrees: ToDegrees, places: Places) {
+  const { longitudes, latitudes } = places;
+  let at = HEADER_BYTES;
+  for (let row = 0; row < deleted.length; row++) {
+    const x = at + 8 + xOffset;
+    const isNull = shp.getInt32(at + 8, true) === 0;
+    at += 8 + shp.getUint32(at + 4) * 2;
+    if (isNull || x + 16 > at || deleted[row] || !(Math.abs(shp.getFloat64(x, true)) < 1e38)) continue;
+    const position = toDegrees(shp.getFloat64(x, true), shp.getFloat64(x + 8, true));
+    longitudes[row] = position[0];
+    latitudes[row] = position[1];
+  }
+  return at;
+}
 
 function readOne({ name, shp, dbf, prj, cpg }: ShapefileSet): PointFile | undefined {
   if (shp.readInt32BE(0) !== FILE_CODE) throw shapefileDamaged(name);
@@ -19,24 +35,13 @@ function readOne({ name, shp, dbf, prj, cpg }: ShapefileSet): PointFile | undefi
     const message = `The shapefile “${name}” came without its .dbf file. Zip its .shp, .dbf and .prj files together.`;
     throw new Refusal('layer_no_dbf', message, { name });
   }
-  const { count, columns, textAt, isDeleted } = readDbf(dbf, cpg);
-  const toDegrees = projectionOf(prj);
+  const { count, columns, textAt, deleted } = readDbf(dbf, cpg);
   const view = new DataView(shp.buffer, shp.byteOffset, shp.length);
-  const longitudes = new Float64Array(count);
-  const latitudes = new Float64Array(count);
-  let at = HEADER_BYTES;
-  for (let row = 0; row < count; row++) {
-    const x = at + 8 + xOffset;
-    const isNull = view.getInt32(at + 8, true) === 0;
-    at += 8 + view.getUint32(at + 4) * 2;
-    if (isNull || x + 16 > at || isDeleted(row) || !(Math.abs(view.getFloat64(x, true)) < 1e38)) continue;
-    const position = toDegrees(view.getFloat64(x, true), view.getFloat64(x + 8, true));
-    longitudes[row] = position[0];
-    latitudes[row] = position[1];
-  }
+  const places = { longitudes: new Float64Array(count), latitudes: new Float64Array(count) };
+  const end = readPlaces(view, xOffset, deleted, projectionOf(prj), places);
   // More points than rows means that the two files do not belong together.
-  if (at + 8 < Math.min(shp.length, view.getUint32(24) * 2)) throw shapefileDamaged(name);
-  return { longitudes, latitudes, columns, textAt, title: name };
+  if (end + 8 < Math.min(shp.length, view.getUint32(24) * 2)) throw shapefileDamaged(name);
+  return { ...places, columns, textAt, title: name };
 }
 
 function merged(files: PointFile[]): PointFile {
