@@ -3,15 +3,22 @@ import { generateSW } from 'workbox-build';
 import { expo } from './expo';
 import { addPdfViewer } from './pdf-viewer';
 
-await build({
-  entryPoints: ['backend/src/server.ts', 'backend/src/admin.ts', 'backend/src/**/*.worker.ts'],
+const backend = {
   entryNames: '[name]',
   outdir: 'dist/backend',
   bundle: true,
-  packages: 'external',
   platform: 'node',
   format: 'esm',
   sourcemap: true,
+} as const;
+await build({ ...backend, entryPoints: ['backend/src/server.ts', 'backend/src/admin.ts'], packages: 'external' });
+// A worker starts while someone waits, and loads five times as fast with its libraries in the one file.
+await build({
+  ...backend,
+  entryPoints: ['backend/src/**/*.worker.ts'],
+  sourcesContent: false,
+  // CommonJS libraries need `require` for Node's own modules.
+  banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
 });
 expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
 addPdfViewer('dist/web');
