@@ -56,7 +56,7 @@ export class ListedRows implements Rows {
   ) {}
 
   advance(): boolean {
-    let cells;
+    let cells: Cell[] | undefined;
     do cells = this.rows[++this.index];
     while (cells && !cells.some(isFilled));
     this.number = this.numbers[this.index] ?? this.index + 1;
