@@ -69,10 +69,14 @@ interface RateContext {
 
 type Basis = 'ha' | 'ac' | '100 L' | '100 gal';
 
-export function splitRateUnit(unit: RateUnit): { amount: AmountUnit; per: Basis } {
-  const [amount, per] = (unit === '% v/v' ? 'L/100 L' : unit).split('/') as [AmountUnit, Basis];
-  return { amount, per };
-}
+const unitParts = Object.fromEntries(
+  rateUnits.map((unit) => {
+    const [amount, per] = (unit === '% v/v' ? 'L/100 L' : unit).split('/');
+    return [unit, { amount, per }];
+  }),
+) as Record<RateUnit, Readonly<{ amount: AmountUnit; per: Basis }>>;
+
+export const splitRateUnit = (unit: RateUnit) => unitParts[unit];
 
 export function quantityOf(value: number, unit: AmountUnit): Quantity {
   return { value: value * amounts[unit].value, dimension: amounts[unit].dimension };

@@ -48,8 +48,8 @@ export function auditTags(job: Job): string[] {
 }
 
 export function auditNeeds(id: string, job: JobContent, lookup: Lookup): string[] {
-  const scopes = usesProducts(job) ? labelScopes(job, lookup).filter(hasLimits) : [];
-  if (!scopes.length || sameUsage(job, lookup.find('job', id))) return [];
+  if (!usesProducts(job) || sameUsage(job, lookup.find('job', id))) return [];
+  const scopes = labelScopes(job, lookup).filter(hasLimits);
   const known = remembering(lookup);
   return scopes.flatMap((scope) => [plannedTag(scope.seasonId, scope.product.id), ...tagsToCount(scope, known)]);
 }

@@ -26,7 +26,7 @@ function counterpart(line: JobLine, job: Payload<'job'>, other: Job | undefined,
   const sameProduct = other?.lines.filter(({ productId }) => productId === line.productId);
   const match = sameProduct?.find(({ id }) => id === line.id) ?? sameProduct?.[0];
   if (!other || !match) return undefined;
-  return { ...match, sameDose: doseKey(match, other, product) === doseKey(line, job, product) };
+  return { sameDose: doseKey(match, other, product) === doseKey(line, job, product), ...match };
 }
 
 /** A reason that arrives still bearing its signature for another dose was carried along, not given for this one. */

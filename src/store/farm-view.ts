@@ -35,9 +35,9 @@ export class FarmView {
 
   contextFor<E extends Entity>(entity: E, id: string, now: string): WriteContext<E> {
     return {
-      ...this.standing,
       id,
       now,
+      ...this.standing,
       stored: this.table(entity).get(id),
       find: (kind, otherId) => this.table(kind).get(otherId),
       tagged: (kind, tag) => this.table(kind).tagged(tag),
