@@ -1,37 +1,25 @@
 import type Type from 'typebox';
-import { ControllerFileSchema } from './controller-file';
-import { DocumentSchema } from './document';
-import { AssetSchema, MemberSchema, OperatorSchema, SeasonSchema } from './farm-setup';
-import { FieldSchema } from './field';
-import { FieldFinanceSchema } from './finance';
-import { JobSchema } from './job';
-import { LayerSchema } from './layer';
-import { MessageSchema } from './message';
 import type { RecordMeta } from './parts';
-import { PinSchema } from './pin';
-import { ProductSchema } from './product';
-import { TemplateSchema } from './template';
+import type { schemas } from './schemas';
 
-/** Every kind of record that syncs. */
-export const schemas = {
-  member: MemberSchema,
-  season: SeasonSchema,
-  operator: OperatorSchema,
-  asset: AssetSchema,
-  field: FieldSchema,
-  layer: LayerSchema,
-  product: ProductSchema,
-  template: TemplateSchema,
-  job: JobSchema,
-  controllerFile: ControllerFileSchema,
-  pin: PinSchema,
-  message: MessageSchema,
-  document: DocumentSchema,
-  fieldFinance: FieldFinanceSchema,
-};
-
-export type Entity = keyof typeof schemas;
-export const entities = Object.keys(schemas) as Entity[];
+/** Every kind of record that syncs. It is listed apart from the schemas, which the app need not build to open. */
+export const entities = [
+  'member',
+  'season',
+  'operator',
+  'asset',
+  'field',
+  'layer',
+  'product',
+  'template',
+  'job',
+  'controllerFile',
+  'pin',
+  'message',
+  'document',
+  'fieldFinance',
+] as const;
+export type Entity = (typeof entities)[number];
 
 type Payloads = { [E in Entity]: Type.Static<(typeof schemas)[E]> };
 export type Payload<E extends Entity = Entity> = Payloads[E];

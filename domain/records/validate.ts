@@ -1,8 +1,29 @@
+import type Type from 'typebox';
 import { Compile, type Validator } from 'typebox/compile';
-import { schemas, type Entity, type Payload } from '.';
+import { entities, type Entity, type Payload } from '.';
 import { Refusal } from '../refusal';
+import { schemas } from './schemas';
 
-const validators = new Map<Entity, Validator>();
+type Loose = Record<string, unknown>;
+
+const validators = new Map<Type.TSchema, Validator>();
+
+function validatorOf(schema: Type.TSchema): Validator {
+  const validator: Validator = validators.get(schema) ?? Compile(schema);
+  validators.set(schema, validator);
+  return validator;
+}
+
+/** Copied, then filled in. An object that gains this many properties one by one becomes a slow dictionary. */
+const blanks = new Map(
+  entities.map((entity) => [entity, Object.fromEntries(Object.keys(schemas[entity].properties).map((key) => [key]))]),
+);
+
+function namedProperties(entity: Entity, content: unknown): Loose {
+  const named: Loose = { ...blanks.get(entity) };
+  for (const key in named) named[key] = (content as Loose | null | undefined)?.[key];
+  return named;
+}
 
 interface Outline {
   default?: unknown;
@@ -21,21 +42,17 @@ function conform({ default: fallback, properties, items, anyOf }: Outline, value
   if (anyOf) return conform(anyOf.at(-1) ?? {}, value);
   if (Array.isArray(value)) return items ? value.map((item) => conform(items, item)) : value;
   if (!properties) return value;
-  const entries = Object.entries(properties).map(([key, inner]) => [
-    key,
-    conform(inner, (value as Record<string, unknown>)[key]),
-  ]);
+  const entries = Object.entries(properties).map(([key, inner]) => [key, conform(inner, (value as Loose)[key])]);
   return Object.fromEntries(entries.filter(([, inner]) => inner !== undefined));
 }
 
+const invalid = (property: string, complaint: string | undefined) =>
+  new Refusal('invalid_record', `The record is not valid: ${property} ${complaint}.`, { property });
+
 /** Fills in defaults, drops what the schema does not name, and refuses what is still wrong. */
 export function readPayload<E extends Entity>(entity: E, content: unknown): Payload<E> {
-  const given: Record<string, unknown> = {};
-  for (const key in schemas[entity].properties)
-    given[key] = (content as Record<string, unknown> | null | undefined)?.[key];
-
-  const validator: Validator = validators.get(entity) ?? Compile(schemas[entity]);
-  validators.set(entity, validator);
+  const given = namedProperties(entity, content);
+  const validator = validatorOf(schemas[entity]);
   if (validator.Check(given)) return given as Payload<E>;
 
   const payload = conform(schemas[entity], given);
@@ -46,6 +63,20 @@ export function readPayload<E extends Entity>(entity: E, content: unknown): Payl
     .Errors(payload)
     .filter(({ message }) => message !== 'must be null')
     .sort((a, b) => b.instancePath.length - a.instancePath.length);
-  const property = error?.instancePath.slice(1) || entity;
-  throw new Refusal('invalid_record', `The record is not valid: ${property} ${error?.message}.`, { property });
+  throw invalid(error?.instancePath.slice(1) || entity, error?.message);
+}
+
+/** A record's payload with some properties changed. The others have passed their schema already. */
+export function readEdit<E extends Entity>(entity: E, record: Payload<E>, changes: unknown): Payload<E> {
+  if (!changes || typeof changes !== 'object' || Array.isArray(changes)) throw invalid(entity, 'must be object');
+  const properties: Type.TProperties = schemas[entity].properties;
+  const edited = namedProperties(entity, record);
+  let valid = true;
+  for (const [key, value] of Object.entries(changes)) {
+    const schema = Object.hasOwn(properties, key) && properties[key];
+    if (!schema || value === edited[key]) continue;
+    edited[key] = value;
+    valid &&= validatorOf(schema).Check(value);
+  }
+  return valid ? (edited as Payload<E>) : readPayload(entity, edited);
 }

@@ -41,6 +41,9 @@ export const referencesOf = <E extends Entity>(entity: E, payload: Payload<E> | 
 export const fileKeysOf = <E extends Entity>(entity: E, payload: Payload<E> | undefined) =>
   ((payload && rulesFor(entity).files?.(payload)) ?? []).filter((key) => key !== null);
 
+export const tagsOf = <E extends Entity>(entity: E, record: RecordOf<E> | undefined) =>
+  (record && rulesFor(entity).tags?.(record)) ?? [];
+
 export const seesWhole = (entity: Entity, viewer: Actor) => !rules[entity].reveal || !!rules[entity].seesAll?.(viewer);
 
 /** A record as one viewer may see it, or null. Everything that leaves the server passes through here. */

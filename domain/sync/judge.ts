@@ -1,15 +1,15 @@
 import type { Farm } from '../account';
 import type { Actor } from '../permissions';
 import type { Entity, Payload, RecordOf } from '../records';
-import { readPayload } from '../records/validate';
+import { readEdit, readPayload } from '../records/validate';
 import { notFound, Refusal } from '../refusal';
 import { fileKeysOf, isEntity, referencesOf, revealTo, rulesFor } from '../rules';
 import type { WriteContext } from '../rules/types';
 import type { Ledger } from './ledger';
 import type { Change, Conflict, PushResult } from './protocol';
-import { checkAllowed, settle, toRecord } from './write';
+import { checkAllowed, settle, storedJson, toRecord } from './write';
 
-/** A change whose payload has passed its schema. */
+/** A change whose payload is whole, and has passed its schema. */
 export interface ReadChange extends Change {
   entity: Entity;
   payload: Payload | undefined;
@@ -27,10 +27,26 @@ export interface Court {
   results: ReadonlyMap<string, PushResult>;
 }
 
-export function readChange(change: Change): ReadChange {
-  const { entity } = change;
+export function entityOf({ entity }: Change): Entity {
   if (!isEntity(entity)) throw new Refusal('unknown_entity', 'The server does not know this kind of record.');
-  return { ...change, entity, payload: change.op === 'delete' ? undefined : readPayload(entity, change.payload) };
+  return entity;
+}
+
+function seenBy(actor: Actor, entity: Entity, record: RecordOf | undefined): RecordOf {
+  const revealed = record && revealTo(actor, entity, record);
+  if (!revealed) throw notFound();
+  return revealed;
+}
+
+/** A patch is laid over its record as the actor sees it, which gives the update that they could have sent. */
+export function readChange(change: Change, { actor, ledger }: Pick<Court, 'actor' | 'ledger'>): ReadChange {
+  const entity = entityOf(change);
+  if (change.op === 'delete') return { ...change, entity, payload: undefined };
+  const payload =
+    change.op === 'patch'
+      ? readEdit(entity, seenBy(actor, entity, ledger.find(entity, change.entityId)), change.payload)
+      : readPayload(entity, change.payload);
+  return { ...change, entity, payload };
 }
 
 /** Turns a Refusal into an item's result, and lets any fault through. */
@@ -41,7 +57,9 @@ export function rejection(id: string, error: unknown): PushResult {
 
 function checkReferences({ entity, payload }: ReadChange, stored: RecordOf | undefined, { ledger, foreign }: Court) {
   const unknown = [
-    ...referencesOf(entity, payload).flatMap(([kind, id]) => (ledger.find(kind, id) ? [] : id)),
+    ...referencesOf(entity, payload)
+      .filter(([kind, id]) => !ledger.find(kind, id))
+      .map(([, id]) => id),
     ...fileKeysOf(entity, payload).filter((key) => foreign.has(key)),
   ];
   if (!unknown.length) return;
@@ -69,23 +87,18 @@ function decide(change: ReadChange, court: Court): PushResult {
   };
   const version = (stored?.version ?? 0) + 1;
 
-  const shown = (record: RecordOf) => {
-    const revealed = revealTo(actor, entity, record);
-    if (!revealed) throw notFound();
-    return revealed;
-  };
   const conflict = (cause: Conflict['cause'], record: RecordOf): PushResult => ({
     id,
     status: 'conflict',
     cause,
-    record: shown(record),
+    record: seenBy(actor, entity, record),
   });
 
   const earlier = change.after && court.results.get(change.after);
   if (earlier && earlier.status !== 'ok')
     throw new Refusal('held', 'An earlier change to this record has not been accepted.');
   if (court.foreign.has(entityId) || (!stored && (row || change.op !== 'create'))) throw notFound();
-  if (stored) shown(stored);
+  if (stored) seenBy(actor, entity, stored);
   checkAllowed(entity, payload, context);
 
   if (stored && row?.deleted) {
@@ -102,7 +115,7 @@ function decide(change: ReadChange, court: Court): PushResult {
     const rival = rules.rival?.(settled, context, onRival);
     if (rival) return conflict('rival', rival);
     const record = toRecord(entity, settled, version, context);
-    ledger.write({ entity, record, deleted: false });
+    ledger.write({ entity, record, deleted: false }, storedJson(record));
     for (const { record: other, derived } of rules.consequences?.(record, context, onRival) ?? []) {
       ledger.write({
         entity,

@@ -1,8 +1,9 @@
 import type { Entity, RecordOf } from '../records';
 import type { RecordMeta } from '../records/parts';
-import { rulesFor } from '../rules';
+import { tagsOf } from '../rules';
 import type { Lookup } from '../rules/types';
 import { formatStamp, nextTick } from './stamp';
+import { TagIndex } from './tag-index';
 
 export interface Row {
   entity: Entity;
@@ -10,13 +11,17 @@ export interface Row {
   deleted: boolean;
 }
 
-export const tagsOf = ({ entity, record, deleted }: Row) => (deleted ? [] : (rulesFor(entity).tags?.(record) ?? []));
+export interface WrittenRow extends Row {
+  json: string;
+  tags: string[];
+}
 
 /** The rows that a batch of changes is judged against, and the rows that the batch has written. */
 export class Ledger implements Lookup {
   readonly rows = new Map<string, Row>();
-  readonly written = new Map<string, Row>();
-  private readonly idsByTag = new Map<string, Set<string>>();
+  readonly written = new Map<string, WrittenRow>();
+  private readonly tagsById = new Map<string, string[]>();
+  private readonly index = new TagIndex();
 
   constructor(public clock: number) {}
 
@@ -28,15 +33,15 @@ export class Ledger implements Lookup {
 
   load(row: Row) {
     const { id } = row.record;
-    const previous = this.rows.get(id);
-    for (const tag of previous ? tagsOf(previous) : []) this.idsByTag.get(tag)?.delete(id);
-    for (const tag of tagsOf(row)) this.idsByTag.set(tag, (this.idsByTag.get(tag) ?? new Set<string>()).add(id));
+    const tags = row.deleted ? [] : tagsOf(row.entity, row.record);
+    this.index.move(id, this.tagsById.get(id) ?? [], tags);
+    this.tagsById.set(id, tags);
     this.rows.set(id, row);
+    return tags;
   }
 
-  write(row: Row) {
-    this.load(row);
-    this.written.set(row.record.id, row);
+  write(row: Row, json = JSON.stringify(row.record)) {
+    this.written.set(row.record.id, { json, tags: this.load(row), ...row });
   }
 
   find = <E extends Entity>(entity: E, id: string) => {
@@ -45,5 +50,5 @@ export class Ledger implements Lookup {
   };
 
   tagged = <E extends Entity>(entity: E, tag: string) =>
-    [...(this.idsByTag.get(tag) ?? [])].map((id) => this.find(entity, id)).filter((record) => record !== undefined);
+    [...this.index.ids(tag)].map((id) => this.find(entity, id)).filter((record) => record !== undefined);
 }

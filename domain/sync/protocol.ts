@@ -9,7 +9,9 @@ export const Change = Type.Object({
   farmId: Id,
   entity: Type.String({ maxLength: 50 }),
   entityId: Id,
-  op: Type.Enum(['create', 'update', 'delete']),
+  op: Type.Enum(['create', 'update', 'patch', 'delete'], {
+    description: 'A patch is an update whose payload holds only the properties that change.',
+  }),
   payload: Type.Optional(Type.Unknown()),
   baseVersion: Type.Integer({ minimum: 0, maximum: 2 ** 30 }),
   after: Type.Optional(

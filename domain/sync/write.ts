@@ -16,11 +16,14 @@ export function checkAllowed<E extends Entity>(
   if (!rulesFor(entity).mayWrite(actor, next, stored, farm)) throw forbidden();
 }
 
-export function settle<E extends Entity>(entity: E, payload: Payload<E>, context: WriteContext<E>): Payload<E> {
-  const settled = rulesFor(entity).settle?.(payload, context) ?? payload;
-  if (JSON.stringify(settled).length > limits.recordChars)
-    throw new Refusal('record_too_large', 'This record is too large to save.');
-  return settled;
+export const settle = <E extends Entity>(entity: E, payload: Payload<E>, context: WriteContext<E>): Payload<E> =>
+  rulesFor(entity).settle?.(payload, context) ?? payload;
+
+/** The text that a write is stored as. Refuses what a phone could not read back. */
+export function storedJson(value: object): string {
+  const json = JSON.stringify(value);
+  if (json.length > limits.recordChars) throw new Refusal('record_too_large', 'This record is too large to save.');
+  return json;
 }
 
 type Authorship<E extends Entity> = Pick<WriteContext<E>, 'id' | 'actor' | 'now' | 'stored'> & {
@@ -33,8 +36,7 @@ export function toRecord<E extends Entity>(
   version: number,
   { id, actor, farm, now, stored }: Authorship<E>,
 ): RecordOf<E> {
-  const meta: RecordMeta = {
-    id,
+  const meta: Omit<RecordMeta, 'id'> = {
     ...(rulesFor(entity).catalogue
       ? { farmId: null, orgId: stored?.orgId ?? catalogueOf(actor, farm) }
       : { farmId: farm.id }),
@@ -45,5 +47,6 @@ export function toRecord<E extends Entity>(
     createdAt: stored?.createdAt ?? now,
     updatedAt: now,
   };
-  return { ...payload, ...meta };
+  // V8 copies an object ten times more slowly when the spread comes first and new properties follow.
+  return { id, ...payload, ...meta } as RecordOf<E>;
 }

@@ -1,8 +1,9 @@
+import equal from 'fast-deep-equal';
 import type { Entity, Payload, RecordOf } from '../../domain/records';
-import { readPayload } from '../../domain/records/validate';
+import { readEdit, readPayload } from '../../domain/records/validate';
 import { rulesFor } from '../../domain/rules';
 import type { WriteContext } from '../../domain/rules/types';
-import { checkAllowed, settle, toRecord } from '../../domain/sync/write';
+import { checkAllowed, settle, storedJson, toRecord } from '../../domain/sync/write';
 import type { FarmView } from './farm-view';
 import type { OutboxEntry, OutboxItem } from './outbox';
 import type { Workspace } from './workspace';
@@ -14,6 +15,8 @@ import type { Workspace } from './workspace';
 export type Draft<E extends Entity> = Partial<Payload<E>> & { id?: string; version?: number };
 
 type Target = Pick<OutboxItem, 'farmId' | 'entity' | 'entityId'>;
+
+type Basis = Pick<OutboxItem, 'baseVersion' | 'changed' | 'after' | 'replaces' | 'onRival'>;
 
 /** Every way that a user changes records. Calls take effect in order and never wait on the network. */
 export class Editor {
@@ -37,15 +40,11 @@ export class Editor {
       const view = await this.workspace.load(farmId);
       const shown = view.table(entity).get(entityId);
       const context = this.contextFor(view, entity, entityId);
-      const given = readPayload(entity, { ...shown, ...changes });
+      const given = shown ? readEdit(entity, shown, changes) : readPayload(entity, changes);
       checkAllowed(entity, given, context);
       const payload = settle(entity, given, context);
-      const baseVersion = await this.append(
-        { farmId, entity, entityId },
-        payload,
-        version ?? shown?.version ?? 0,
-        onRival,
-      );
+      const seen = { baseVersion: version ?? shown?.version ?? 0, changed: shown && differences(payload, shown) };
+      const baseVersion = await this.append({ farmId, entity, entityId }, payload, seen, onRival);
       return toRecord(entity, payload, baseVersion + 1, context);
     });
   }
@@ -65,7 +64,7 @@ export class Editor {
       if (!context.stored) return this.drop(this.blockedFrom(entityId));
       checkAllowed(entity, undefined, context);
       rulesFor(entity).checkDelete?.(context.stored, context);
-      await this.append({ farmId, entity, entityId }, undefined, context.stored.version);
+      await this.append({ farmId, entity, entityId }, undefined, { baseVersion: context.stored.version });
     });
   }
 
@@ -114,30 +113,21 @@ export class Editor {
     return table.syncState(id) === 'failed' ? { ...context, stored: table.server.byId.get(id) } : context;
   }
 
-  private async append(
-    target: Target,
-    payload: Payload | undefined,
-    seenVersion: number,
-    onRival?: OutboxItem['onRival'],
-  ) {
+  private async append(target: Target, payload: Payload | undefined, seen: Basis, onRival?: OutboxItem['onRival']) {
     const blocked = this.blockedFrom(target.entityId);
     const previous = this.workspace.outbox.entriesFor(target.entityId).at(-1);
-    let basis: Pick<OutboxItem, 'baseVersion' | 'after' | 'replaces'> = { baseVersion: seenVersion };
+    let basis = seen;
     if (blocked[0]?.verdict?.status === 'rejected')
       basis = { baseVersion: versionBefore(blocked[0]), replaces: idsOf(blocked) };
     else if (previous && previous.progress !== 'landed')
       basis = { baseVersion: previous.item.baseVersion + 1, after: previous.item.id };
-    await this.write(target, payload, { ...basis, onRival });
+    await this.write(target, payload, { onRival, ...basis });
     return basis.baseVersion;
   }
 
-  private async write(
-    { farmId, entity, entityId }: Target,
-    payload: Payload | undefined,
-    basis: Pick<OutboxItem, 'baseVersion' | 'after' | 'replaces' | 'onRival'>,
-  ) {
+  private async write({ farmId, entity, entityId }: Target, payload: Payload | undefined, basis: Basis) {
     const op = !payload ? 'delete' : basis.baseVersion ? 'update' : 'create';
-    await this.workspace.enqueue({
+    const item: OutboxItem = {
       id: this.newId(),
       farmId,
       entity,
@@ -146,7 +136,8 @@ export class Editor {
       payload,
       savedAt: new Date().toISOString(),
       ...basis,
-    });
+    };
+    await this.workspace.enqueue(item, storedJson(item));
     if (!this.workspace.inBatch) this.onQueued();
   }
 
@@ -160,6 +151,9 @@ export class Editor {
     this.onQueued();
   }
 }
+
+const differences = <T extends object>(next: T, before: T) =>
+  (Object.keys(next) as (keyof T & string)[]).filter((key) => !equal(next[key], before[key]));
 
 const idsOf = (entries: OutboxEntry[]) => entries.map(({ item }) => item.id);
 

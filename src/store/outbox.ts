@@ -6,7 +6,11 @@ import { lastPart, ordinal, type Shelf } from './shelf';
 /** A save. Once written it never changes, so its id is a safe idempotency key. */
 export interface OutboxItem extends Change {
   entity: Entity;
+  op: Exclude<Change['op'], 'patch'>;
+  /** The whole record, so that the item needs nothing else on the device. */
   payload?: Payload;
+  /** Where the payload differs from the server's record at `baseVersion`. If known, only that is sent. */
+  changed?: string[];
   savedAt: string;
   /** Items that this one takes the place of. Naming them here makes the swap a single write. */
   replaces?: string[];
@@ -71,12 +75,13 @@ export class Outbox {
   }
 
   entriesFor(recordId: string): OutboxEntry[] {
-    return (this.itemsByRecord.get(recordId) ?? []).flatMap((id) => this.byItem.get(id) ?? []);
+    const itemIds = this.itemsByRecord.get(recordId) ?? [];
+    return itemIds.map((id) => this.byItem.get(id)).filter((entry) => entry !== undefined);
   }
 
-  async add(item: OutboxItem): Promise<OutboxEntry> {
+  async add(item: OutboxItem, json = JSON.stringify(item)): Promise<OutboxEntry> {
     const key = `outbox/${ordinal(++this.count)}-${item.id}`;
-    await this.shelf.add(key, JSON.stringify(item));
+    await this.shelf.add(key, json);
     const entry = this.enter(key, item);
     // The item is saved. If clearing up fails, the next start finishes it.
     if (item.replaces) await this.remove(item.replaces).catch(() => {});

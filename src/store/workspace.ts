@@ -112,8 +112,8 @@ export class Workspace {
   }
 
   /** The commit of a save: one durable write, then the screens. */
-  async enqueue(item: OutboxItem) {
-    const entry = await this.outbox.add(item);
+  async enqueue(item: OutboxItem, json?: string) {
+    const entry = await this.outbox.add(item, json);
     if (item.replaces) return this.showOutbox([item]);
     this.views.get(item.farmId)?.layOver(entry);
     if (!this.inBatch) this.state.setState({ outbox: this.outbox.entries });

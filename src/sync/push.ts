@@ -1,7 +1,8 @@
 import { limits } from '../../domain/limits';
+import type { Payload } from '../../domain/records';
 import { referencesOf } from '../../domain/rules';
 import { jsonArray } from '../../domain/sync/page-text';
-import type { PushResult } from '../../domain/sync/protocol';
+import type { Change, PushResult } from '../../domain/sync/protocol';
 import { hasStatus } from '../http/client';
 import type { OutboxEntry, OutboxItem } from '../store/outbox';
 import { toProblem, type SyncParts } from './parts';
@@ -11,6 +12,33 @@ const BATCH_CHARS = 1_500_000;
 
 const needsAny = ({ entity, entityId, payload }: OutboxItem, recordIds: Set<string>) =>
   recordIds.size > 0 && referencesOf(entity, payload).some(([, id]) => id !== entityId && recordIds.has(id));
+
+/** An edit goes as a patch where it can, since renaming a field should not mean sending its boundary. */
+function toChange({
+  id,
+  farmId,
+  entity,
+  entityId,
+  op,
+  payload,
+  changed,
+  baseVersion,
+  after,
+  onRival,
+}: OutboxItem): Change {
+  const patch = payload && changed && Object.fromEntries(changed.map((key) => [key, payload[key as keyof Payload]]));
+  return {
+    id,
+    farmId,
+    entity,
+    entityId,
+    op: patch ? 'patch' : op,
+    payload: patch ?? payload,
+    baseVersion,
+    after,
+    onRival,
+  };
+}
 
 /** The items that can go now. One waits only for an earlier change to its record, or for a record that it names. */
 function nextBatch(entries: OutboxEntry[]) {
@@ -25,7 +53,7 @@ function nextBatch(entries: OutboxEntry[]) {
       held.add(item.entityId);
       continue;
     }
-    const text = JSON.stringify(item);
+    const text = JSON.stringify(toChange(item));
     items.push(item);
     json.push(text);
     uncreated.delete(item.entityId);

@@ -126,7 +126,7 @@ export async function startFakeServer() {
     for (const change of body.items) {
       try {
         const court = { actor: actorOn(change.farmId, user), farm, ledger, results, foreign: new Set<string>() };
-        const result = receipts.get(change.id) ?? judge(readChange(change), court);
+        const result = receipts.get(change.id) ?? judge(readChange(change, court), court);
         if (result.status === 'ok') receipts.set(change.id, result);
         results.set(change.id, result);
       } catch (error) {

@@ -1,7 +1,8 @@
 import type { Farm } from '../../../domain/account';
 import { wound } from '../../../domain/geometry/boundary';
 import type { Actor } from '../../../domain/permissions';
-import { entities, schemas, type Entity, type Field, type Layer, type RecordOf } from '../../../domain/records';
+import { entities, type Entity, type Field, type Layer, type RecordOf } from '../../../domain/records';
+import { schemas } from '../../../domain/records/schemas';
 import { fileKeysOf } from '../../../domain/rules';
 import type { Parts } from '../http/context';
 import { addMedia, type FileUse } from './media';

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
-import { schemas } from '../../../domain/records';
+import { schemas } from '../../../domain/records/schemas';
 
 /** Builds the OpenAPI page from the schemas of the routes registered after this, and of the records. */
 export async function describeApi(app: FastifyInstance) {

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { User } from '../../../domain/account';
 import { fileKeysOf, referencesOf, rulesFor } from '../../../domain/rules';
-import { judge, readChange, rejection, type ReadChange } from '../../../domain/sync/judge';
+import { entityOf, judge, readChange, rejection, type Court, type ReadChange } from '../../../domain/sync/judge';
 import { Ledger } from '../../../domain/sync/ledger';
 import type { Change, PushResult } from '../../../domain/sync/protocol';
 import { inTransaction, type Queryable } from '../database/pool';
@@ -15,19 +15,39 @@ import { lockSpace, rowsById, rowsByTag, saveLedger } from './repository';
 interface Run {
   farmId: string;
   catalogue: boolean;
-  changes: ReadChange[];
+  items: Change[];
+  recordIds: Set<string>;
 }
+
+type Results = Map<string, PushResult>;
+
+const idsOf = (items: Change[]) => items.map((item) => item.id);
 
 const distinct = (values: string[]) => [...new Set(values)];
 
-async function fillLedger(tx: Queryable, ledger: Ledger, { farmId, changes }: Run) {
-  const ids = distinct(
-    changes.flatMap(({ entity, entityId, payload }) => [
-      entityId,
-      ...referencesOf(entity, payload).map(([, id]) => id),
-    ]),
-  );
-  for (const row of await rowsById(tx, farmId, ids)) ledger.load(row);
+/** The items that have no result yet and pass their schemas. The others are rejected. */
+function readChanges(items: Change[], court: Pick<Court, 'actor' | 'ledger'>, results: Results) {
+  const changes: ReadChange[] = [];
+  for (const item of items) {
+    try {
+      if (!results.has(item.id)) changes.push(readChange(item, court));
+    } catch (error) {
+      results.set(item.id, rejection(item.id, error));
+    }
+  }
+  return changes;
+}
+
+async function loadRows(tx: Queryable, ledger: Ledger, farmId: string, ids: string[]) {
+  const missing = distinct(ids).filter((id) => !ledger.rows.has(id));
+  for (const row of await rowsById(tx, farmId, missing)) ledger.load(row);
+}
+
+async function fillLedger(tx: Queryable, ledger: Ledger, farmId: string, changes: ReadChange[]) {
+  const named: string[] = [];
+  for (const { entity, entityId, payload } of changes)
+    named.push(entityId, ...referencesOf(entity, payload).map(([, id]) => id));
+  await loadRows(tx, ledger, farmId, named);
   // What one round loads can show that more is needed.
   const loaded = new Set<string>();
   for (;;) {
@@ -42,7 +62,13 @@ async function fillLedger(tx: Queryable, ledger: Ledger, { farmId, changes }: Ru
 }
 
 /** The record ids and file keys in a run that are taken outside this farm's view. */
-async function findForeign(tx: Queryable, user: User, ledger: Ledger, { farmId, catalogue, changes }: Run) {
+async function findForeign(
+  tx: Queryable,
+  user: User,
+  ledger: Ledger,
+  { farmId, catalogue }: Run,
+  changes: ReadChange[],
+) {
   const recordIds = changes.map((change) => change.entityId).filter((id) => catalogue || !ledger.rows.has(id));
   const fileKeys = changes.flatMap(({ entity, payload }) => fileKeysOf(entity, payload));
   if (!recordIds.length && !fileKeys.length) return new Set<string>();
@@ -62,7 +88,7 @@ async function saveToCatalogues(tx: Queryable, ledger: Ledger) {
   for (const row of ledger.written.values()) {
     const orgId = String(row.record.orgId);
     if (!byOrganisation.has(orgId)) byOrganisation.set(orgId, new Ledger(ledger.clock));
-    byOrganisation.get(orgId)?.write(row);
+    byOrganisation.get(orgId)?.write(row, row.json);
   }
   for (const [orgId, own] of byOrganisation) {
     await saveLedger(tx, orgId, own);
@@ -70,31 +96,27 @@ async function saveToCatalogues(tx: Queryable, ledger: Ledger) {
   }
 }
 
-async function applyRun(tx: Queryable, user: User, run: Run, results: Map<string, PushResult>) {
+/** Answers the items that were applied before. */
+async function acknowledge(db: Queryable, user: User, { items }: Run, results: Results) {
+  for (const { id, version } of await findReceipts(db, user.id, idsOf(items)))
+    results.set(id, { id, status: 'ok', version });
+}
+
+async function applyRun(tx: Queryable, user: User, run: Run, results: Results) {
   // Checked before the lock, so that an outsider cannot hold it, and again under it, so that a removal counts at once.
   await requireMember(tx, user, run.farmId);
   if (run.catalogue) await lockCatalogues(tx);
   const ledger = await lockSpace(tx, run.farmId);
   const { actor, farm } = await requireMember(tx, user, run.farmId);
 
-  for (const receipt of await findReceipts(
-    tx,
-    user.id,
-    run.changes.map((change) => change.id),
-  )) {
-    results.set(receipt.id, { ...receipt, status: 'ok' });
-  }
-  await fillLedger(tx, ledger, run);
-  const court = {
-    changes: run.changes,
-    actor,
-    farm,
-    ledger,
-    results,
-    foreign: await findForeign(tx, user, ledger, run),
-  };
+  await acknowledge(tx, user, run, results);
+  const patched = run.items.filter(({ op }) => op === 'patch').map(({ entityId }) => entityId);
+  await loadRows(tx, ledger, run.farmId, patched);
+  const changes = readChanges(run.items, { actor, ledger }, results);
+  await fillLedger(tx, ledger, run.farmId, changes);
+  const court = { changes, actor, farm, ledger, results, foreign: await findForeign(tx, user, ledger, run, changes) };
   const applied = [];
-  for (const change of run.changes) {
+  for (const change of changes) {
     if (results.has(change.id)) continue;
     const result = judge(change, court);
     results.set(change.id, result);
@@ -107,26 +129,29 @@ async function applyRun(tx: Queryable, user: User, run: Run, results: Map<string
 
 /** Applies outbox items in order. One that is refused does not stop those that are independent of it. */
 export async function pushChanges(pool: pg.Pool, user: User, items: Change[]): Promise<PushResult[]> {
-  const results = new Map<string, PushResult>();
+  const results: Results = new Map();
   const runs: Run[] = [];
   for (const item of items) {
     try {
-      const change = readChange(item);
-      const catalogue = !!rulesFor(change.entity).catalogue;
-      const last = runs.at(-1);
-      if (last?.farmId === item.farmId && last.catalogue === catalogue) last.changes.push(change);
-      else runs.push({ farmId: item.farmId, catalogue, changes: [change] });
+      const catalogue = !!rulesFor(entityOf(item)).catalogue;
+      let run = runs.at(-1);
+      // A patch is laid over its record as its run finds it, so it cannot share a run with an earlier change to that.
+      const follows = item.op === 'patch' && run?.recordIds.has(item.entityId);
+      if (run?.farmId !== item.farmId || run.catalogue !== catalogue || follows) {
+        run = { farmId: item.farmId, catalogue, items: [], recordIds: new Set() };
+        runs.push(run);
+      }
+      run.items.push(item);
+      run.recordIds.add(item.entityId);
     } catch (error) {
       results.set(item.id, rejection(item.id, error));
     }
   }
   for (const run of runs) {
     await inTransaction(pool, (tx) => applyRun(tx, user, run, results)).catch(async (error: unknown) => {
-      const ids = run.changes.map((change) => change.id);
-      for (const id of ids) results.set(id, rejection(id, error));
+      for (const id of idsOf(run.items)) results.set(id, rejection(id, error));
       // What was applied before the user lost the farm is still acknowledged.
-      for (const receipt of await findReceipts(pool, user.id, ids))
-        results.set(receipt.id, { ...receipt, status: 'ok' });
+      await acknowledge(pool, user, run, results);
     });
   }
   return items.flatMap((item) => results.get(item.id) ?? []);

@@ -7,7 +7,8 @@ interface Receipt {
 
 export async function findReceipts(db: Queryable, userId: string, itemIds: string[]): Promise<Receipt[]> {
   const { rows } = await db.query<Receipt>(
-    'SELECT item_id AS id, version FROM receipts WHERE user_id = $1 AND item_id = ANY($2)',
+    `SELECT id, version FROM unnest($2::uuid[]) id,
+       LATERAL (SELECT version FROM receipts WHERE item_id = id AND user_id = $1 OFFSET 0) receipt`,
     [userId, itemIds],
   );
   return rows;

@@ -1,7 +1,7 @@
 import type { Entity, RecordOf } from '../../../domain/records';
 import { fileKeysOf } from '../../../domain/rules';
 import { isOpen } from '../../../domain/sync/history';
-import { Ledger, tagsOf, type Row } from '../../../domain/sync/ledger';
+import { Ledger, type Row } from '../../../domain/sync/ledger';
 import { parseStamp } from '../../../domain/sync/stamp';
 import { onlyRow, type Queryable } from '../database/pool';
 import { announce } from '../live/announce';
@@ -16,9 +16,13 @@ export async function lockSpace(tx: Queryable, spaceId: string): Promise<Ledger>
   return new Ledger(Number(clock));
 }
 
+// Given a long list, the planner prefers to scan the whole farm. `OFFSET 0` holds it to one index lookup for each item.
+
 export async function rowsById(db: Queryable, spaceId: string, ids: string[]): Promise<Row[]> {
+  if (!ids.length) return [];
   const { rows } = await db.query<Row>(
-    'SELECT entity, deleted, data AS record FROM records WHERE space_id = $1 AND id = ANY($2)',
+    `SELECT r.* FROM unnest($2::uuid[]) wanted, LATERAL (
+       SELECT entity, deleted, data AS record FROM records WHERE id = wanted AND space_id = $1 OFFSET 0) r`,
     [spaceId, ids],
   );
   return rows;
@@ -66,8 +70,8 @@ export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger)
       rows.map((row) => row.entity),
       rows.map((row) => parseStamp(row.record.updatedAt)),
       rows.map((row) => row.deleted),
-      rows.map((row) => [...tagsOf(row), ...fileKeysOf(row.entity, row.record).map(fileTag)].join(' ')),
-      rows.map((row) => JSON.stringify(row.record)).join('\n'),
+      rows.map((row) => [...row.tags, ...fileKeysOf(row.entity, row.record).map(fileTag)].join(' ')),
+      rows.map((row) => row.json).join('\n'),
       jobs.map((job) => job?.chainId),
       jobs.map((job) => !!job && isOpen(job)),
     ],

@@ -1,7 +1,8 @@
 import equal from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import { areaHaOf, cornersOf } from '../../../domain/geometry/boundary';
-import { entities, schemas, type Entity, type Payload } from '../../../domain/records';
+import { entities, type Entity, type Payload } from '../../../domain/records';
+import { schemas } from '../../../domain/records/schemas';
 import type { JobLine, JobStatus, Stage } from '../../../domain/records/job';
 import type { Boundary, GeoPoint } from '../../../domain/records/parts';
 import type { Format } from '../../i18n/format';
