@@ -9,31 +9,35 @@ export interface Mark extends Omit<ChangesPage, keyof RecordBatch> {
   historySince?: string;
 }
 
-/**
- * A page of changes whose records are still JSON text. A device stores it as it came and parses
- * each list when a screen first needs it.
- */
+export const viewpointOf = (viewer: { role: string; orgId: string }) => `${viewer.role}:${viewer.orgId}`;
+
+/** A page of changes whose records are still JSON text. A device stores it as it came. */
 export interface PageText {
   mark: Mark;
   deleted: RecordBatch['deleted'];
-  /** A JSON array for each kind of record on the page. */
+  /** A list for each kind of record on the page. */
   lists: [Entity, string][];
-  /** A JSON array of closed jobs, or empty. Where a list or a deletion names the same job, that is as new or newer. */
+  /** A list of closed jobs, or empty. Where a list or a deletion names the same job, that is as new or newer. */
   history: string;
 }
 
-export const jsonArray = (items: string[]) => `[${items.join()}]`;
+export interface PageHeader extends Pick<PageText, 'mark' | 'deleted'> {
+  kinds: Entity[];
+}
 
 /** One line of JSON for the header, one for each list, and a last for the history. */
 export function writePage({ mark, deleted, lists, history }: PageText): string {
-  const header = JSON.stringify({ mark, deleted, kinds: lists.map(([entity]) => entity) });
-  return [header, ...lists.map(([, json]) => json), history].join('\n');
+  const header: PageHeader = { mark, deleted, kinds: lists.map(([entity]) => entity) };
+  return [JSON.stringify(header), ...lists.map(([, json]) => json), history].join('\n');
 }
 
-export function readPage(text: string): PageText {
+/** A whole page's mark, its history, and the text before that. */
+export function splitPage(text: string) {
   const [header = '', ...lines] = text.split('\n');
-  const { mark, deleted, kinds } = JSON.parse(header) as Pick<PageText, 'mark' | 'deleted'> & { kinds: Entity[] };
+  const { mark, kinds } = JSON.parse(header) as PageHeader;
   const history = lines[kinds.length];
   if (history === undefined || (history && !history.endsWith('}]'))) throw new Error('The page is cut short');
-  return { mark, deleted, lists: kinds.map((entity, index) => [entity, String(lines[index])]), history };
+  return { mark, current: text.slice(0, text.length - history.length), history };
 }
+
+export type SplitPage = ReturnType<typeof splitPage>;

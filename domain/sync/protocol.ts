@@ -56,5 +56,3 @@ export interface ChangesPage extends RecordBatch {
   viewpoint: string;
   epoch: string;
 }
-
-export const viewpointOf = (viewer: { role: string; orgId: string }) => `${viewer.role}:${viewer.orgId}`;

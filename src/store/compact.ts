@@ -1,15 +1,15 @@
+import { inChunks } from '../../domain/lists';
 import { entities, type Entity, type RecordOf } from '../../domain/records';
 import { splitHistory } from '../../domain/sync/history';
-import { writePage, type PageText } from '../../domain/sync/page-text';
+import { BLOCK_RECORDS, jsonArray, packBlock } from '../../domain/sync/list-text';
+import { splitPage, writePage, type PageText } from '../../domain/sync/page-text';
 import type { Replica } from './replica';
 
 const SPARE_PAGES = 300;
 const SPARE_CHARS = 1_000_000;
-const RECORDS_PER_PAGE = 1000;
 
-function* inPages<T>(records: T[]) {
-  for (let start = 0; start < records.length; start += RECORDS_PER_PAGE)
-    yield JSON.stringify(records.slice(start, start + RECORDS_PER_PAGE));
+function* inPages(records: RecordOf[]) {
+  for (const block of inChunks(records, BLOCK_RECORDS)) yield jsonArray([packBlock(block)]);
 }
 
 /** Superseded versions and small pages have come to slow the farm's opening. */
@@ -25,7 +25,9 @@ export async function compact(replica: Replica): Promise<Replica> {
   await replica.removeOtherGenerations();
   const next = replica.successor();
   const append = (part: Partial<PageText>) =>
-    next.append(writePage({ mark: { ...mark, hasMore: true }, deleted: {}, lists: [], history: '', ...part }));
+    next.append(
+      splitPage(writePage({ mark: { ...mark, hasMore: true }, deleted: {}, lists: [], history: '', ...part })),
+    );
 
   const jobs = splitHistory([...replica.map('job').byId.values()]);
   const currentOf = (entity: Entity): RecordOf[] =>

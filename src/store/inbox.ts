@@ -64,11 +64,10 @@ export class Inbox {
 
   private alertsIn({ farmId, arrivals }: FarmNews): Alert[] {
     const view = this.workspace.view(farmId);
-    const jobs = arrivals.filter((arrival) => arrival.entity === 'job');
-    if (!view || !jobs.length) return [];
+    if (!view) return [];
     const { userId, role } = view.standing.actor;
     const operators = view.table('operator').all();
     const operatorIds = new Set(operators.flatMap((operator) => (operator.userId === userId ? operator.id : [])));
-    return jobs.flatMap(({ before, after }) => alertFor(before, after, { userId, role, operatorIds }) ?? []);
+    return arrivals.flatMap(({ before, after }) => alertFor(before, after, { userId, role, operatorIds }) ?? []);
   }
 }

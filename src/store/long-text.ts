@@ -1,36 +1,68 @@
-import { limits } from '../../domain/limits';
+import { groupBy } from '../../domain/lists';
+import { BLOCK_BREAK } from '../../domain/sync/list-text';
 import { lastPart, type Shelf } from './shelf';
 
-// Text too long for one value is stored in numbered slices, whose keys end like `003-007`.
+// Long text is stored in numbered slices, whose keys end like `003-007`. Each is read or written in a turn of its own.
+
+/** Room for one block of jobs. */
+const SLICE_CHARS = 200_000;
+
+/** Is given a text part by part, none of which ends inside a block. */
+type Taker = (part: string) => void;
 
 const padded = (count: number) => String(count).padStart(3, '0');
 
 function slice(text: string): string[] {
   const slices = [];
-  for (let start = 0; start < text.length;) {
-    let end = start + limits.recordChars;
+  for (let rest = text; rest;) {
+    let end = SLICE_CHARS;
     // Half of a surrogate pair would not survive being stored as UTF-8.
-    if (/[\udc00-\udfff]/.test(text.charAt(end))) end -= 1;
-    slices.push(text.slice(start, end));
-    start = end;
+    if (/[\udc00-\udfff]/.test(rest.charAt(end))) end -= 1;
+    if (rest.length > end) end = rest.lastIndexOf(BLOCK_BREAK, end - 1) + 1 || end;
+    slices.push(rest.slice(0, end));
+    rest = rest.slice(end);
   }
   return slices;
 }
 
-export async function addLongText(shelf: Shelf, name: string, text: string) {
+/** Holds back a slice that ends inside a block until the rest has come. */
+function joiner(count: number, take: Taker) {
+  let held = '';
+  return (text: string) => {
+    held += text;
+    if (--count && !text.endsWith(BLOCK_BREAK)) return;
+    take(held);
+    held = '';
+  };
+}
+
+export async function addLongText(shelf: Shelf, name: string, text: string, take: Taker = () => {}) {
   const slices = slice(text);
-  for (const [index, part] of slices.entries())
-    await shelf.add(`${name}/${padded(index + 1)}-${padded(slices.length)}`, part);
+  const join = joiner(slices.length, take);
+  const keys: string[] = [];
+  for (const part of slices) {
+    const key = `${name}/${padded(keys.length + 1)}-${padded(slices.length)}`;
+    await shelf.add(key, part);
+    keys.push(key);
+    join(part);
+  }
+  return keys;
 }
 
 /** The keys of each text under a prefix that was written to its end, in order of name. */
 export function longTexts(shelf: Shelf, prefix: string): Map<string, string[]> {
-  const texts = new Map<string, string[]>();
-  for (const key of shelf.keys(prefix)) {
-    const name = key.slice(prefix.length, key.lastIndexOf('/'));
-    texts.set(name, [...(texts.get(name) ?? []), key]);
-  }
-  return new Map([...texts].filter(([, keys]) => keys.length === Number(lastPart(String(keys[0])).split('-')[1])));
+  const texts = groupBy(shelf.keys(prefix), (key) => key.slice(prefix.length, key.lastIndexOf('/')));
+  return new Map([...texts].filter(([, keys]) => keys.length === Number(lastPart(keys[0]).split('-')[1])));
 }
 
-export const readLongText = async (shelf: Shelf, keys: string[]) => (await shelf.readText(keys)).join('');
+export async function readLongText(shelf: Shelf, keys: string[], take: Taker) {
+  const reads = keys.map((key) => shelf.readText([key]));
+  // A later read may fail before it is awaited.
+  void Promise.allSettled(reads);
+  const join = joiner(keys.length, take);
+  for (const read of reads) {
+    const [text] = await read;
+    if (text === undefined) throw new Error('Part of a stored text is missing');
+    join(text);
+  }
+}

@@ -1,54 +1,69 @@
 import type { Entity, RecordOf } from '../../domain/records';
-import { rulesFor } from '../../domain/rules';
+import { tagsOf } from '../../domain/rules';
+import { recordsIn } from '../../domain/sync/list-text';
+import { TagIndex } from '../../domain/sync/tag-index';
 
 /** Records of one kind by id. They are parsed, and indexed by tag, only when first asked for. */
 export class RecordMap<E extends Entity> {
   private readonly parsed = new Map<string, RecordOf<E>>();
-  private readonly unparsed: { json: string; deleted: string[] }[] = [];
-  private idsByTag: Map<string, Set<string>> | undefined;
+  /** The text of records and the ids of deleted ones, in the order they came. */
+  private readonly unparsed: (string | string[])[] = [];
+  private index: TagIndex | undefined;
+  /** Each record that has changed since it was indexed, as the index has it. */
+  private readonly unindexed = new Map<string, RecordOf<E> | undefined>();
 
   constructor(readonly entity: E) {}
 
   get byId(): ReadonlyMap<string, RecordOf<E>> {
-    if (this.unparsed.length) this.catchUp();
+    if (this.unparsed.length) this.parse();
     return this.parsed;
   }
 
-  /** Takes a JSON array of records, and the ids of others that are gone. */
-  apply(json: string, deleted: string[]) {
-    this.unparsed.push({ json, deleted });
+  setFromText(text: string) {
+    this.unparsed.push(text);
+  }
+
+  delete(ids: string[]) {
+    this.unparsed.push(ids);
   }
 
   set(record: RecordOf<E>) {
-    if (this.unparsed.length) this.catchUp();
+    if (this.unparsed.length) this.parse();
+    this.willChange(record.id);
     this.parsed.set(record.id, record);
-    if (this.idsByTag) this.index(this.idsByTag, record);
   }
 
-  tagsOf(record: RecordOf<E>): string[] {
-    return rulesFor(this.entity).tags?.(record) ?? [];
+  idsTagged(tag: string): ReadonlySet<string> {
+    return this.updateIndex().ids(tag);
   }
 
-  /** The ids of records that carry a tag, or once did. */
-  candidates(tag: string): Iterable<string> {
-    const records = this.byId;
-    if (!this.idsByTag) {
-      this.idsByTag = new Map();
-      for (const record of records.values()) this.index(this.idsByTag, record);
+  /** Indexes up to `most` records, so that the work can be spread out ahead of need. */
+  updateIndex(most = Infinity): TagIndex {
+    const { byId, entity } = this;
+    if (!this.index) for (const id of byId.keys()) this.unindexed.set(id, undefined);
+    this.index ??= new TagIndex();
+    for (const [id, before] of this.unindexed) {
+      if (most-- <= 0) break;
+      this.index.move(id, tagsOf(entity, before), tagsOf(entity, byId.get(id)));
+      this.unindexed.delete(id);
     }
-    return this.idsByTag.get(tag) ?? [];
+    return this.index;
   }
 
-  private catchUp() {
-    for (const { json, deleted } of this.unparsed.splice(0)) {
-      for (const record of JSON.parse(json) as RecordOf<E>[]) this.set(record);
-      for (const id of deleted) this.parsed.delete(id);
-    }
+  private willChange(id: string) {
+    if (this.index && !this.unindexed.has(id)) this.unindexed.set(id, this.parsed.get(id));
   }
 
-  private index(idsByTag: Map<string, Set<string>>, record: RecordOf<E>) {
-    for (const tag of this.tagsOf(record)) {
-      if (!idsByTag.get(tag)?.add(record.id)) idsByTag.set(tag, new Set([record.id]));
+  private parse() {
+    for (const change of this.unparsed.splice(0)) {
+      if (typeof change === 'string') {
+        for (const record of recordsIn<E>(change)) this.set(record);
+        continue;
+      }
+      for (const id of change) {
+        this.willChange(id);
+        this.parsed.delete(id);
+      }
     }
   }
 }

@@ -1,9 +1,16 @@
-import { entities, type Entity, type Job } from '../../domain/records';
-import { readPage, type Mark, type PageText } from '../../domain/sync/page-text';
+import type { Entity, Job } from '../../domain/records';
+import { recordsIn } from '../../domain/sync/list-text';
+import type { Mark, SplitPage } from '../../domain/sync/page-text';
 import { oneAtATime } from '../sync/one-at-a-time';
 import { addLongText, longTexts, readLongText } from './long-text';
+import { PageReader } from './page-reader';
 import { RecordMap } from './record-map';
 import { ordinal, type Shelf } from './shelf';
+
+export interface Arrival {
+  before: Job | undefined;
+  after: Job;
+}
 
 const farmPrefix = (farmId: string) => `farm/${farmId}/`;
 
@@ -28,7 +35,8 @@ export class Replica {
   /** What it takes to open the farm, and how much of that came with the first pull. */
   readonly weight = { pages: 0, chars: 0, charsWhenWhole: 0 };
   private readonly maps = new Map<Entity, RecordMap<Entity>>();
-  private readonly unreadHistory: string[] = [];
+  /** The keys of each page's closed jobs. */
+  private readonly unreadHistory: string[][] = [];
   private readonly deletedJobs = new Set<string>();
   private lastPage = 0;
 
@@ -75,15 +83,9 @@ export class Replica {
     return this.maps.get(entity) as RecordMap<E>;
   }
 
-  /** Reads a page at a time, so that the screens get turns in between. */
   readonly readHistory = oneAtATime(async () => {
-    const stored = longTexts(this.shelf, `${this.prefix}history/`);
-    const jobs = this.map('job');
-    for (const name of [...this.unreadHistory]) {
-      for (const job of JSON.parse(await readLongText(this.shelf, stored.get(name) ?? [])) as Job[]) {
-        // What any other page says of this job is as new or newer.
-        if (!jobs.byId.has(job.id) && !this.deletedJobs.has(job.id)) jobs.set(job);
-      }
+    for (const keys of [...this.unreadHistory]) {
+      await readLongText(this.shelf, keys, (part) => this.takeHistory(part));
       this.unreadHistory.shift();
     }
   });
@@ -93,13 +95,16 @@ export class Replica {
     return Replica.blank(this.shelf, this.farmId, this.generation);
   }
 
-  /** Stores a page's text as it came. The part with the cursor goes last. */
-  async append(text: string, page = readPage(text)) {
+  /** Stores a page's text as it came, and gives what it changed. The part with the cursor goes last. */
+  async append({ current, history }: SplitPage) {
     if (!this.lastPage) await this.shelf.add(this.prefix + HEAD, '{}');
     const name = ordinal(++this.lastPage);
-    await addLongText(this.shelf, `${this.prefix}history/${name}`, page.history);
-    await addLongText(this.shelf, `${this.prefix}page/${name}`, text.slice(0, text.length - page.history.length));
-    this.apply(page, page.history ? name : undefined);
+    const page = new PageReader();
+    const historyKeys = await addLongText(this.shelf, `${this.prefix}history/${name}`, history);
+    await addLongText(this.shelf, `${this.prefix}page/${name}`, current, page.take);
+    const { byId } = this.map('job');
+    const arrivals = page.jobs.map((after): Arrival => ({ before: byId.get(after.id), after }));
+    return { arrivals, entities: this.apply(page, historyKeys) };
   }
 
   removeOtherGenerations() {
@@ -115,29 +120,41 @@ export class Replica {
 
   private async readPages() {
     const histories = longTexts(this.shelf, `${this.prefix}history/`);
-    const pages = [...longTexts(this.shelf, `${this.prefix}page/`)];
-    const texts = await Promise.all(pages.map(([, keys]) => readLongText(this.shelf, keys)));
-    for (const [index, [name]] of pages.entries())
-      this.apply(readPage(String(texts[index])), histories.has(name) ? name : undefined);
+    const pages = [...longTexts(this.shelf, `${this.prefix}page/`)].map(([name, keys]) => ({
+      name,
+      keys,
+      page: new PageReader(),
+    }));
+    await Promise.all(pages.map(({ keys, page }) => readLongText(this.shelf, keys, page.take)));
+    for (const { name, page } of pages) this.apply(page, histories.get(name) ?? []);
     // An unfinished page keeps its number, so that no key is written twice.
     this.lastPage = this.shelf
       .keys(this.prefix)
       .reduce((last, key) => Math.max(last, Number(key.split('/')[4] ?? 1)), 0);
   }
 
-  private apply({ mark, lists, deleted }: PageText, historyName: string | undefined) {
-    const byEntity = new Map(lists);
-    for (const entity of entities) {
-      if (byEntity.has(entity) || deleted[entity])
-        this.map(entity).apply(byEntity.get(entity) ?? '[]', deleted[entity] ?? []);
-    }
+  private apply({ header: { mark, deleted, kinds }, jobs, others, chars }: PageReader, historyKeys: string[]) {
+    const deletions = Object.entries(deleted) as [Entity, string[]][];
+    for (const job of jobs) this.map('job').set(job);
+    for (const [entity, text] of others) this.map(entity).setFromText(text);
+    for (const [entity, ids] of deletions) this.map(entity).delete(ids);
     for (const id of deleted.job ?? []) this.deletedJobs.add(id);
-    if (historyName) this.unreadHistory.push(historyName);
+    if (historyKeys.length) this.unreadHistory.push(historyKeys);
 
-    this.weight.chars += lists.reduce((sum, [, json]) => sum + json.length, 0);
+    this.weight.chars += chars;
     if (this.whole) this.weight.pages += 1;
     else this.weight.charsWhenWhole = this.weight.chars;
     this.mark = mark;
     this.whole ||= !mark.hasMore;
+    return [...kinds, ...deletions.map(([entity]) => entity)];
+  }
+
+  private takeHistory(part: string) {
+    const jobs = this.map('job');
+    const closed = recordsIn<'job'>(part);
+    // What any other page says of a job is as new or newer.
+    for (const job of closed) if (!jobs.byId.has(job.id) && !this.deletedJobs.has(job.id)) jobs.set(job);
+    // Twice as many, to catch up with the open jobs too.
+    jobs.updateIndex(2 * closed.length);
   }
 }

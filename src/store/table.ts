@@ -31,11 +31,15 @@ export class Table<E extends Entity> {
   }
 
   all(): readonly RecordOf<E>[] {
-    if (!this.everything) {
-      const created = [...this.overlay.records.byId.keys()].filter((id) => !this.server.byId.has(id));
-      this.everything = this.overlay.states.size
-        ? this.pick([...this.server.byId.keys(), ...created])
-        : [...this.server.byId.values()];
+    if (this.everything) return this.everything;
+    const { records, removed, states } = this.overlay;
+    this.everything = [...this.server.byId.values()];
+    if (states.size) {
+      const edited = records.byId;
+      this.everything = this.everything
+        .map((record) => edited.get(record.id) ?? record)
+        .concat([...edited.values()].filter(({ id }) => !this.server.byId.has(id)))
+        .filter(({ id }) => !removed.has(id));
     }
     return this.everything;
   }
@@ -51,12 +55,15 @@ export class Table<E extends Entity> {
 
   /** The records with these ids, less any that no longer exist. */
   pick(ids: Iterable<string>): RecordOf<E>[] {
-    return Array.from(ids, (id) => this.get(id)).filter((record) => record !== undefined);
+    return [...ids].map((id) => this.get(id)).filter((record) => record !== undefined);
   }
 
   tagged(tag: string): RecordOf<E>[] {
-    const ids = new Set([...this.server.candidates(tag), ...this.overlay.records.candidates(tag)]);
-    return this.pick(ids).filter((record) => this.server.tagsOf(record).includes(tag));
+    const { records } = this.overlay;
+    const [pulled, edited] = [this.server.idsTagged(tag), records.idsTagged(tag)];
+    const ids = [...pulled].filter((id) => edited.has(id) || !records.byId.has(id));
+    for (const id of edited) if (!pulled.has(id)) ids.push(id);
+    return this.pick(ids);
   }
 
   syncState(id: string): SyncState {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Problem } from '../../domain/refusal';
-import { viewpointOf } from '../../domain/sync/protocol';
+import { viewpointOf } from '../../domain/sync/page-text';
 import { hasStatus, isUnreachable } from '../http/client';
 import { refreshAccount } from './account';
 import { Listeners } from './listeners';

@@ -1,25 +1,15 @@
 import equal from 'fast-deep-equal';
-import type { Entity, RecordOf } from '../../domain/records';
-import { readPage, type Mark, type PageText } from '../../domain/sync/page-text';
+import { splitPage, type Mark } from '../../domain/sync/page-text';
 import { compact, isBloated } from '../store/compact';
-import type { Replica } from '../store/replica';
+import type { Arrival } from '../store/replica';
 import type { SyncParts } from './parts';
 import { offerWhatBackupLacks, withdrawNeedlessOffers } from './restore';
 
-export type Arrival = { [E in Entity]: { entity: E; before: RecordOf<E> | undefined; after: RecordOf<E> } }[Entity];
-
-/** Records that changed on a farm already on the device. A first or fresh pull brings no news. */
+/** Jobs that changed on a farm already on the device. A first or fresh pull brings no news. */
 export interface FarmNews {
   farmId: string;
   arrivals: Arrival[];
 }
-
-const arrivalsIn = ({ lists }: PageText, replica: Replica) =>
-  lists.flatMap(([entity, json]) =>
-    (JSON.parse(json) as RecordOf[]).map(
-      (after) => ({ entity, after, before: replica.map(entity).byId.get(after.id) }) as Arrival,
-    ),
-  );
 
 /** Pulls one farm to its end. */
 export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: FarmNews) => void) {
@@ -27,7 +17,7 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
   const view = await workspace.loadCurrent(farmId);
   const fetchAfter = (mark: Mark | undefined) => {
     const params = {
-      layout: 'lines',
+      layout: 'columns',
       since: mark?.cursor,
       historyBefore: mark ? mark.historyBefore : 'now',
       historySince: mark?.historySince,
@@ -44,7 +34,7 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
     const text: string = await coming;
     // The user may have switched the farm off meanwhile.
     if (workspace.view(farmId) !== view) return;
-    const page = readPage(text);
+    const page = splitPage(text);
     const { mark } = page;
     if (replica.mark && (replica.mark.viewpoint !== mark.viewpoint || replica.mark.epoch !== mark.epoch)) {
       // The old copy stays in use until the new one is whole.
@@ -55,11 +45,11 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
     coming = mark.hasMore || mark.historyBefore ? fetchAfter(mark) : undefined;
     if (replica.whole && equal(mark, replica.mark)) continue;
 
-    const arrivals = replica.whole ? arrivalsIn(page, replica) : undefined;
-    await replica.append(text, page);
+    const isNews = replica.whole;
+    const { entities, arrivals } = await replica.append(page);
     if (replica !== view.replica) continue;
-    workspace.showRecords(view, [...page.lists.map(([entity]) => entity), ...(Object.keys(page.deleted) as Entity[])]);
-    if (arrivals?.length) onNews({ farmId, arrivals });
+    workspace.showRecords(view, entities);
+    if (isNews && arrivals.length) onNews({ farmId, arrivals });
   }
 
   if (replica.mark?.epoch !== view.replica.mark?.epoch) await offerWhatBackupLacks(parts, view, replica);

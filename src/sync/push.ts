@@ -1,7 +1,7 @@
 import { limits } from '../../domain/limits';
 import type { Payload } from '../../domain/records';
 import { referencesOf } from '../../domain/rules';
-import { jsonArray } from '../../domain/sync/page-text';
+import { jsonArray } from '../../domain/sync/list-text';
 import type { Change, PushResult } from '../../domain/sync/protocol';
 import { hasStatus } from '../http/client';
 import type { OutboxEntry, OutboxItem } from '../store/outbox';

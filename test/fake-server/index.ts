@@ -11,8 +11,8 @@ import { notFound } from '../../domain/refusal';
 import { revealTo } from '../../domain/rules';
 import { judge, readChange, rejection } from '../../domain/sync/judge';
 import { Ledger } from '../../domain/sync/ledger';
-import { writePage } from '../../domain/sync/page-text';
-import { viewpointOf } from '../../domain/sync/protocol';
+import { packedList } from '../../domain/sync/list-text';
+import { viewpointOf, writePage } from '../../domain/sync/page-text';
 import { formatStamp } from '../../domain/sync/stamp';
 import { PASSWORD } from '../support/farm';
 
@@ -112,11 +112,11 @@ export async function startFakeServer() {
     const hasMore = changed.length > limit;
     const cursor = hasMore ? changed[limit - 1].record.updatedAt : formatStamp(ledger.clock);
     const mark = { cursor, hasMore, epoch, viewpoint: viewpointOf(actor) };
-    if (layout !== 'lines') return { records, deleted, ...mark };
+    if (layout !== 'columns') return { records, deleted, ...mark };
     return writePage({
       mark,
       deleted,
-      lists: entities.map((entity) => [entity, JSON.stringify(records[entity])]),
+      lists: entities.map((entity) => [entity, packedList(records[entity].map((record) => JSON.stringify(record)))]),
       history: '',
     });
   });

@@ -65,7 +65,7 @@ async function wakeClosedApp() {
   const sync = {
     news,
     state: createStore(() => ({ problem: null })),
-    syncAll: async () => news.emit({ farmId: 'farm', arrivals: [{ entity: 'job', after: job }] }),
+    syncAll: async () => news.emit({ farmId: 'farm', arrivals: [{ after: job }] }),
   };
   const gate = {
     state: createStore(() => ({ status: 'opening' })),

@@ -4,6 +4,7 @@ import { inTransaction } from '../../backend/src/database/pool';
 import { setMember } from '../../backend/src/farms/members';
 import { addRecords } from '../../dev/demo/tools';
 import { limits } from '../../domain/limits';
+import { actualsTag } from '../../domain/rules/job-tags';
 import { Gate } from '../../src/store/session';
 import { startTestBackend } from '../support/backend';
 import { openDevice } from '../support/device';
@@ -60,6 +61,37 @@ describe('the device store', () => {
         .map((record) => record.note),
       notes,
     );
+  });
+
+  it('keeps hundreds of jobs whole, in well under half the text, and finds them by tag', async () => {
+    const farm = await makeFarm(backend);
+    const jobs = Array.from({ length: 1200 }, (_, index) =>
+      farm.job({
+        notes: `Pass ${index}\t{"}`,
+        ...(index % 2 && { stage: 'actual', status: 'done', fieldIds: [farm.fieldIds[0]] }),
+      }),
+    );
+    await addRecords(backend.pool, farm.users.grower, farm.id, 'job', jobs);
+    const device = await openDevice(backend.url, farm.users.grower, farm.id);
+    await device.restart();
+
+    const onServer = await farm.stored('job');
+    assert.deepEqual(device.table('job').server.byId, new Map(onServer.map((job) => [job.id, job])));
+    assert.ok([...device.services.values.values()].join().length < JSON.stringify(onServer).length / 3);
+    assert.equal(device.table('job').tagged(actualsTag(farm.fieldIds[0])).length, 600);
+  });
+
+  it('finds an edited record by its new tags alone, before and after it syncs', async () => {
+    const farm = await makeFarm(backend);
+    const [north, south] = farm.fieldIds;
+    const id = await farm.add('grower', 'job', farm.job({ stage: 'actual', status: 'done', fieldIds: [north] }));
+    const device = await openDevice(backend.url, farm.users.grower, farm.id);
+    const counts = () => [north, south].map((fieldId) => device.table('job').tagged(actualsTag(fieldId)).length);
+    assert.deepEqual(counts(), [1, 0]);
+    await device.save('job', { id, fieldIds: [south] });
+    assert.deepEqual(counts(), [0, 1]);
+    await device.sync();
+    assert.deepEqual([device.outbox.length, ...counts()], [0, 0, 1]);
   });
 
   it('compacts superseded versions away', async () => {

@@ -2,8 +2,8 @@ import type { User } from '../../../domain/account';
 import type { Actor } from '../../../domain/permissions';
 import { entities, type Entity, type RecordOf } from '../../../domain/records';
 import { revealTo, seesWhole } from '../../../domain/rules';
-import { jsonArray, type PageText } from '../../../domain/sync/page-text';
-import { viewpointOf } from '../../../domain/sync/protocol';
+import { jsonArray, packedList } from '../../../domain/sync/list-text';
+import { viewpointOf, type PageText } from '../../../domain/sync/page-text';
 import { formatStamp, parseStamp } from '../../../domain/sync/stamp';
 import type { Queryable } from '../database/pool';
 import { requireMember } from '../farms/repository';
@@ -14,6 +14,7 @@ const PAGE_CHARS = 8_000_000;
 interface PullQuery {
   since?: string;
   limit?: number;
+  layout?: 'json' | 'lines' | 'columns';
   /** Leaves closed chains of jobs until last: `now` on a first pull's first page, then the stamp which that page gave. */
   historyBefore?: string;
   historySince?: string;
@@ -30,7 +31,7 @@ const selections = {
 
 const stampOf = (given: string | undefined) => (given ? parseStamp(given) : 0);
 
-/** Sorts as many rows as fit on a page by kind. Records that need no redaction are never parsed. */
+/** Sorts as many rows as fit on a page by kind. */
 function fillPage(rows: ChangedRow[], limit: number, viewer: Actor) {
   const records: Partial<Record<Entity, string[]>> = {};
   const deleted: PageText['deleted'] = {};
@@ -70,6 +71,7 @@ export async function pullChanges(db: Queryable, user: User, farmId: string, que
 
   const { records, deleted, hasMore, last } = await select('current', stampOf(since));
   const past = historyBefore && !last ? await select('history', stampOf(query.historySince)) : undefined;
+  const listOf = query.layout === 'columns' ? packedList : jsonArray;
   return {
     mark: {
       // Rows may have been committed since the clock was read.
@@ -84,9 +86,9 @@ export async function pullChanges(db: Queryable, user: User, farmId: string, que
     },
     deleted,
     lists: entities.flatMap((entity) =>
-      records[entity] ? [[entity, jsonArray(records[entity])] as [Entity, string]] : [],
+      records[entity] ? [[entity, listOf(records[entity])] as [Entity, string]] : [],
     ),
-    history: past?.records.job ? jsonArray(past.records.job) : '',
+    history: past?.records.job ? listOf(past.records.job) : '',
   };
 }
 

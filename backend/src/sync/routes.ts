@@ -11,7 +11,12 @@ const Stamp = Type.String({ format: 'date-time', pattern: '^[12]\\d{3}-.{5}T.{6}
 const ChangesQuery = Type.Object({
   since: Type.Optional(Type.Union([Type.Literal(''), Stamp])),
   limit: Type.Optional(Type.Integer({ minimum: 1, maximum: PAGE_ROWS })),
-  layout: Type.Optional(Type.Enum(['json', 'lines'], { description: '`lines` is the form that the app stores.' })),
+  layout: Type.Optional(
+    Type.Enum(['json', 'lines', 'columns'], {
+      description:
+        '`lines` gives each kind of record a line. `columns` also packs them, and is the form that the app stores.',
+    }),
+  ),
   historyBefore: Type.Optional(Type.Union([Type.Literal('now'), Stamp])),
   historySince: Type.Optional(Stamp),
 });
@@ -21,7 +26,7 @@ export const syncRoutes: Routes = async (app, { pool }) => {
     '/farms/:id/changes',
     { schema: { summary: 'One page of what changed on a farm', params: IdParams, querystring: ChangesQuery } },
     async ({ user, params, query }, reply) => {
-      if (query.layout === 'lines') return writePage(await pullChanges(pool, user, params.id, query));
+      if (query.layout && query.layout !== 'json') return writePage(await pullChanges(pool, user, params.id, query));
       const page = await pullChanges(pool, user, params.id, { since: query.since, limit: query.limit });
       return reply.type('application/json').send(pageAsJson(page));
     },

@@ -62,7 +62,7 @@ describe('who may write which record', () => {
   }
 
   for (const [kind, [own, others]] of Object.entries(allowed)) {
-    it(`${kind}: create, update and delete`, async () => {
+    it(`${kind}: create, update, patch and delete`, async () => {
       const change = async (caller, op, author) => {
         const [entity, payload] = await kinds[kind]();
         const create = item(farm.id, entity, payload);
@@ -71,9 +71,9 @@ describe('who may write which record', () => {
         const entityId = kind === 'member' ? (await farm.stored('member'))[0].id : create.entityId;
         return farm.outcome(caller, item(farm.id, entity, payload, { entityId, op, baseVersion: 1 }));
       };
-      for (const op of ['create', 'update', 'delete'])
+      for (const op of ['create', 'update', 'patch', 'delete'])
         assert.equal(await whoSucceeds((caller) => change(caller, op, caller)), own, `${op} their own`);
-      for (const op of ['update', 'delete'])
+      for (const op of ['update', 'patch', 'delete'])
         assert.equal(await whoSucceeds((caller) => change(caller, op, 'manager')), others, `${op} the manager’s`);
     });
   }
@@ -113,7 +113,7 @@ describe('who may write which record', () => {
   it('neither changes nor reveals another farm’s record when given its id', async () => {
     const other = await makeWorld(backend);
     const pinId = await other.add('grower', 'pin', pin('Private'));
-    for (const op of ['create', 'update', 'delete']) {
+    for (const op of ['create', 'update', 'patch', 'delete']) {
       assert.equal(
         await farm.outcome('manager', item(farm.id, 'pin', pin(), { entityId: pinId, op, baseVersion: 1 })),
         'not_found',
@@ -181,12 +181,15 @@ describe('who may write which record', () => {
         lines: [own.line(1, { productId, ...line })],
       });
     const entityId = await own.add('staff', 'job', actual());
+    // Enough for a pull to pack them.
+    for (let more = 0; more < 4; more++) await own.add('consultant', 'job', own.job());
     const edit = (payload, baseVersion) => item(own.id, 'job', payload, { entityId, op: 'update', baseVersion });
     assert.equal(await own.outcome('grower', edit(actual({ rate: 2, costPerUnit: 7777.04 }), 1)), 'ok');
 
     const seenBy = async (caller) => ({
       pull: (await own.send(caller, 'GET', `/farms/${own.id}/changes`)).body,
       lines: String((await own.send(caller, 'GET', `/farms/${own.id}/changes?layout=lines&historyBefore=now`)).body),
+      columns: String((await own.send(caller, 'GET', `/farms/${own.id}/changes?layout=columns`)).body),
       edited: (await own.send(caller, 'POST', '/sync/outbox', { items: [edit(actual(), 1)] })).body.results[0].record,
       rival: (await own.send(caller, 'POST', '/sync/outbox', { items: [item(own.id, 'job', actual())] })).body
         .results[0].record,
