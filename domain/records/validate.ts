@@ -1,17 +1,22 @@
 import type Type from 'typebox';
 import { Compile, type Validator } from 'typebox/compile';
+import { Check, Errors } from 'typebox/value';
 import { entities, type Entity, type Payload } from '.';
 import { Refusal } from '../refusal';
 import { schemas } from './schemas';
 
 type Loose = Record<string, unknown>;
 
-const validators = new Map<Type.TSchema, Validator>();
+/** Compiling a schema takes as long as this many plain checks, so someone saving a few records never waits for it. */
+const CHECKS_BEFORE_COMPILING = 40;
 
-function validatorOf(schema: Type.TSchema): Validator {
-  const validator: Validator = validators.get(schema) ?? Compile(schema);
-  validators.set(schema, validator);
-  return validator;
+const uses = new Map<Type.TSchema, { checks: number; compiled?: Validator }>();
+
+function passes(schema: Type.TSchema, value: unknown): boolean {
+  const use = uses.get(schema) ?? { checks: 0 };
+  uses.set(schema, use);
+  if (++use.checks > CHECKS_BEFORE_COMPILING) use.compiled ??= Compile(schema);
+  return use.compiled ? use.compiled.Check(value) : Check(schema, value);
 }
 
 /** Copied, then filled in. An object that gains this many properties one by one becomes a slow dictionary. */
@@ -52,15 +57,14 @@ const invalid = (property: string, complaint: string | undefined) =>
 /** Fills in defaults, drops what the schema does not name, and refuses what is still wrong. */
 export function readPayload<E extends Entity>(entity: E, content: unknown): Payload<E> {
   const given = namedProperties(entity, content);
-  const validator = validatorOf(schemas[entity]);
-  if (validator.Check(given)) return given as Payload<E>;
+  const schema: Type.TSchema = schemas[entity];
+  if (passes(schema, given)) return given as Payload<E>;
 
-  const payload = conform(schemas[entity], given);
-  if (validator.Check(payload)) return payload as Payload<E>;
+  const payload = conform(schema, given);
+  if (passes(schema, payload)) return payload as Payload<E>;
 
   // A blank-or-value property reports "must be null" first; the deepest complaint is the real one.
-  const [error] = validator
-    .Errors(payload)
+  const [error] = Errors(schema, payload)
     .filter(({ message }) => message !== 'must be null')
     .sort((a, b) => b.instancePath.length - a.instancePath.length);
   throw invalid(error?.instancePath.slice(1) || entity, error?.message);
@@ -76,7 +80,7 @@ export function readEdit<E extends Entity>(entity: E, record: Payload<E>, change
     const schema = Object.hasOwn(properties, key) && properties[key];
     if (!schema || value === edited[key]) continue;
     edited[key] = value;
-    valid &&= validatorOf(schema).Check(value);
+    valid &&= passes(schema, value);
   }
   return valid ? (edited as Payload<E>) : readPayload(entity, edited);
 }
