@@ -36,17 +36,18 @@ export function toRecord<E extends Entity>(
   version: number,
   { id, actor, farm, now, stored }: Authorship<E>,
 ): RecordOf<E> {
+  const home = rulesFor(entity).catalogue
+    ? { farmId: null, orgId: stored?.orgId ?? catalogueOf(actor, farm) }
+    : { farmId: farm.id };
+  // Both objects start with a property: V8 is ten times slower to add new ones after a leading spread.
   const meta: Omit<RecordMeta, 'id'> = {
-    ...(rulesFor(entity).catalogue
-      ? { farmId: null, orgId: stored?.orgId ?? catalogueOf(actor, farm) }
-      : { farmId: farm.id }),
     authorId: stored?.authorId ?? actor.userId,
     authorName: stored?.authorName ?? actor.name,
     editorId: actor.userId,
     version,
     createdAt: stored?.createdAt ?? now,
     updatedAt: now,
+    ...home,
   };
-  // V8 copies an object ten times more slowly when the spread comes first and new properties follow.
   return { id, ...payload, ...meta } as RecordOf<E>;
 }

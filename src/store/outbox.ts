@@ -119,6 +119,7 @@ export class Outbox {
       item,
       progress: 'queued',
       attempts: 0,
+      lastError: undefined,
       ...known,
       ...(item.offered && { verdict: { status: 'offered' } }),
     };
