@@ -20,6 +20,7 @@ export interface WrittenRow extends Row {
 export class Ledger implements Lookup {
   readonly rows = new Map<string, Row>();
   readonly written = new Map<string, WrittenRow>();
+  private readonly unsaved = new Map<string, WrittenRow>();
   private readonly tagsById = new Map<string, string[]>();
   private readonly index = new TagIndex();
 
@@ -41,7 +42,16 @@ export class Ledger implements Lookup {
   }
 
   write(row: Row, json = JSON.stringify(row.record)) {
-    this.written.set(row.record.id, { json, tags: this.load(row), ...row });
+    const written = { json, tags: this.load(row), ...row };
+    this.written.set(row.record.id, written);
+    this.unsaved.set(row.record.id, written);
+  }
+
+  /** The rows written since this was last called. */
+  takeUnsaved(): WrittenRow[] {
+    const rows = [...this.unsaved.values()];
+    this.unsaved.clear();
+    return rows;
   }
 
   find = <E extends Entity>(entity: E, id: string) => {

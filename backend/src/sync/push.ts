@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import type { User } from '../../../domain/account';
+import { inChunks } from '../../../domain/lists';
 import { fileKeysOf, referencesOf, rulesFor } from '../../../domain/rules';
 import { entityOf, judge, readChange, rejection, type Court, type ReadChange } from '../../../domain/sync/judge';
 import { Ledger } from '../../../domain/sync/ledger';
@@ -8,8 +9,11 @@ import { inTransaction, type Queryable } from '../database/pool';
 import { requireMember } from '../farms/repository';
 import { claimFileKeys } from '../media/repository';
 import { lockCatalogues, spreadCatalogue } from './catalogues';
-import { findReceipts, saveReceipts } from './receipts';
-import { lockSpace, rowsById, rowsByTag, saveLedger } from './repository';
+import { findReceipts, saveReceipts, type Receipt } from './receipts';
+import { lockSpace, rowsById, rowsByTag, saveLedger, saveRows } from './repository';
+
+/** PostgreSQL stores one lot while the next is judged. This many jobs fit in the socket's buffer. */
+const JUDGED_AT_ONCE = 64;
 
 /** Neighbouring items that can share a transaction. */
 interface Run {
@@ -102,6 +106,18 @@ async function acknowledge(db: Queryable, user: User, { items }: Run, results: R
     results.set(id, { id, status: 'ok', version });
 }
 
+/** Gives the results of those that were applied. */
+function judgeEach(changes: ReadChange[], court: Court, results: Results) {
+  const applied: Receipt[] = [];
+  for (const change of changes) {
+    if (results.has(change.id)) continue;
+    const result = judge(change, court);
+    results.set(change.id, result);
+    if (result.status === 'ok') applied.push(result);
+  }
+  return applied;
+}
+
 async function applyRun(tx: Queryable, user: User, run: Run, results: Results) {
   // Checked before the lock, so that an outsider cannot hold it, and again under it, so that a removal counts at once.
   await requireMember(tx, user, run.farmId);
@@ -115,12 +131,14 @@ async function applyRun(tx: Queryable, user: User, run: Run, results: Results) {
   const changes = readChanges(run.items, { actor, ledger }, results);
   await fillLedger(tx, ledger, run.farmId, changes);
   const court = { changes, actor, farm, ledger, results, foreign: await findForeign(tx, user, ledger, run, changes) };
-  const applied = [];
-  for (const change of changes) {
-    if (results.has(change.id)) continue;
-    const result = judge(change, court);
-    results.set(change.id, result);
-    if (result.status === 'ok') applied.push(result);
+  const applied: Receipt[] = [];
+  for (const some of inChunks(changes, JUDGED_AT_ONCE)) {
+    const saving = run.catalogue ? undefined : saveRows(tx, run.farmId, ledger);
+    try {
+      applied.push(...judgeEach(some, court, results));
+    } finally {
+      await saving;
+    }
   }
   await (run.catalogue ? saveToCatalogues(tx, ledger) : saveLedger(tx, run.farmId, ledger));
   await claimFileKeys(tx, user.id, ledger.written.values());

@@ -1,6 +1,6 @@
 import type { Queryable } from '../database/pool';
 
-interface Receipt {
+export interface Receipt {
   id: string;
   version: number;
 }

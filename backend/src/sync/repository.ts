@@ -49,9 +49,9 @@ export async function recordsOf<E extends Entity>(db: Queryable, farmId: string,
   return rows.map((row) => row.data);
 }
 
-/** Stores what a ledger wrote, advances the space's clock and tells its devices. */
-export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger) {
-  const rows = [...ledger.written.values()];
+/** Stores what a ledger has written so far and advances the space's clock, in one statement. */
+export async function saveRows(tx: Queryable, spaceId: string, ledger: Ledger) {
+  const rows = ledger.takeUnsaved();
   if (!rows.length) return;
   const jobs = rows.map((row) => (row.deleted ? undefined : ledger.find('job', row.record.id)));
   await tx.query(
@@ -76,5 +76,10 @@ export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger)
       jobs.map((job) => !!job && isOpen(job)),
     ],
   );
-  await announce(tx, { farmId: spaceId });
+}
+
+/** Stores the rest of what a ledger wrote, and tells the space's devices. */
+export async function saveLedger(tx: Queryable, spaceId: string, ledger: Ledger) {
+  await saveRows(tx, spaceId, ledger);
+  if (ledger.written.size) await announce(tx, { farmId: spaceId });
 }
