@@ -4,6 +4,7 @@ import { readEdit, readPayload } from '../../domain/records/validate';
 import { rulesFor } from '../../domain/rules';
 import type { WriteContext } from '../../domain/rules/types';
 import { checkAllowed, settle, storedJson, toRecord } from '../../domain/sync/write';
+import { takingTurns } from '../sync/one-at-a-time';
 import type { FarmView } from './farm-view';
 import type { OutboxEntry, OutboxItem } from './outbox';
 import type { Workspace } from './workspace';
@@ -20,7 +21,7 @@ type Basis = Pick<OutboxItem, 'baseVersion' | 'changed' | 'after' | 'replaces' |
 
 /** Every way that a user changes records. Calls take effect in order and never wait on the network. */
 export class Editor {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
 
   constructor(
     private readonly workspace: Workspace,
@@ -91,12 +92,6 @@ export class Editor {
   /** Gives up a record's blocked changes, which brings the server's version back. */
   discard(recordId: string): Promise<void> {
     return this.inTurn(() => this.drop(this.blockedFrom(recordId)));
-  }
-
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => {});
-    return result;
   }
 
   /** A record's entries from the first that waits for the user. The rest build on that one. */

@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/refusal';
 import type { KeyValueStore } from '../services/device';
+import { takingTurns } from '../sync/one-at-a-time';
 
 /** Part of every key. A later format is written beside this one, then this one is removed. */
 export const STORE_FORMAT = 1;
@@ -12,7 +13,7 @@ export const lastPart = (key: string) => key.slice(key.lastIndexOf('/') + 1);
 /** The part of the device's storage that belongs to one account on one server. */
 export class Shelf {
   private closed = false;
-  private keeping: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
 
   private constructor(
     private readonly storage: KeyValueStore,
@@ -67,18 +68,15 @@ export class Shelf {
 
   /** Replaces a small value, such as a setting or a half-typed form. Null forgets it. */
   keep(name: string, value: unknown): Promise<void> {
-    const kept = this.keeping.then(async () => {
+    return this.inTurn(async () => {
       const older = this.keys(`kept/${name}/`);
       const next = Number(lastPart(older.at(-1) ?? '0')) + 1;
       if (value !== null) await this.add(`kept/${name}/${ordinal(next)}`, JSON.stringify(value));
       await this.remove(older);
     });
-    this.keeping = kept.catch(() => {});
-    return kept;
   }
 
-  async recall<T>(name: string): Promise<T | undefined> {
-    await this.keeping;
-    return (await this.read<T>(this.keys(`kept/${name}/`).slice(-1)))[0];
+  recall<T>(name: string): Promise<T | undefined> {
+    return this.inTurn(async () => (await this.read<T>(this.keys(`kept/${name}/`).slice(-1)))[0]);
   }
 }

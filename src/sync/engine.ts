@@ -17,6 +17,9 @@ export interface EngineState {
   problem: Problem | null;
 }
 
+/** Enough to keep a slow link busy through its round trips. */
+const FARMS_AT_ONCE = 4;
+
 /** Pushes the outbox, then pulls. One sync runs at a time; failures are reported in `state`, never thrown. */
 export class SyncEngine {
   readonly state = createStore<EngineState>(() => ({ online: true, running: false, problem: null }));
@@ -81,13 +84,19 @@ export class SyncEngine {
     if (everything) await refreshAccount(this.parts);
     for (const { item, progress } of workspace.outbox.entries) if (progress === 'accepted') asked.add(item.farmId);
 
-    const { currentFarmId } = workspace.profile;
+    await this.pullFarms(asked, everything);
+    if (restored && !this.stopped) await this.pushAndPull();
+  }
+
+  private async pullFarms(asked: Set<string>, everything: boolean) {
+    const { workspace } = this.parts;
     const kept = workspace.keptFarms.map(({ farmId }) => farmId);
-    const farmIds = [...new Set(everything ? [...kept, ...asked] : asked)];
+    const waiting = new Set(everything ? [...kept, ...asked] : asked);
     const synced: string[] = [];
-    let failure: unknown;
-    for (const farmId of farmIds.sort((a, b) => Number(b === currentFarmId) - Number(a === currentFarmId))) {
-      if (this.stopped || isUnreachable(failure)) break;
+    const failures: unknown[] = [];
+
+    const pull = async (farmId: string) => {
+      waiting.delete(farmId);
       try {
         if (kept.includes(farmId)) {
           if (asked.has(farmId) || (await this.isBehind(farmId))) await pullFarm(this.parts, farmId, this.news.emit);
@@ -98,12 +107,21 @@ export class SyncEngine {
       } catch (error) {
         // A farm that answers 404 has been lost, which the account will confirm.
         if (hasStatus(error, 404) && !everything) void this.syncAll();
-        else failure = error;
+        else failures.push(error);
       }
-    }
+    };
+    const openFarm = () => [...waiting].find((farmId) => farmId === workspace.profile.currentFarmId);
+    const lane = async () => {
+      for (let [next] = waiting; next && !this.stopped && !failures.some(isUnreachable); [next] = waiting)
+        await pull(openFarm() ?? next);
+    };
+
+    // The open farm has the link to itself, and one that is opened meanwhile goes next.
+    const first = openFarm();
+    if (first && !this.stopped) await pull(first);
+    await Promise.all(Array.from({ length: FARMS_AT_ONCE }, lane));
     await workspace.noteSynced(synced);
-    if (failure) throw failure;
-    if (restored && !this.stopped) await this.pushAndPull();
+    if (failures.length) throw failures.find(isUnreachable) ?? failures[0];
   }
 
   /** Compares with the account just fetched, so forty quiet farms cost one request. */

@@ -2,6 +2,7 @@ import equal from 'fast-deep-equal';
 import { splitPage, type Mark } from '../../domain/sync/page-text';
 import { compact, isBloated } from '../store/compact';
 import type { Arrival } from '../store/replica';
+import { takingTurns } from './one-at-a-time';
 import type { SyncParts } from './parts';
 import { offerWhatBackupLacks, withdrawNeedlessOffers } from './restore';
 
@@ -10,6 +11,9 @@ export interface FarmNews {
   farmId: string;
   arrivals: Arrival[];
 }
+
+/** Farms share products, and two pulled at once must not both offer the same one. */
+const offerInTurn = takingTurns();
 
 /** Pulls one farm to its end. */
 export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: FarmNews) => void) {
@@ -52,7 +56,8 @@ export async function pullFarm(parts: SyncParts, farmId: string, onNews: (news: 
     if (isNews && arrivals.length) onNews({ farmId, arrivals });
   }
 
-  if (replica.mark?.epoch !== view.replica.mark?.epoch) await offerWhatBackupLacks(parts, view, replica);
+  if (replica.mark?.epoch !== view.replica.mark?.epoch)
+    await offerInTurn(() => offerWhatBackupLacks(parts, view, replica));
   if (replica !== view.replica) await workspace.replaceReplica(view, replica);
   if (view.wantsHistory) await workspace.load(farmId);
   await withdrawNeedlessOffers(parts, view);

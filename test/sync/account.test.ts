@@ -28,6 +28,31 @@ describe('an account on a device', () => {
     assert.deepEqual(device.session.workspace.profile.user, user);
   });
 
+  it('pulls several farms at once, and next whichever the user opens meanwhile', async (t) => {
+    const farm = await makeFarm(backend);
+    const { consultant } = farm.users;
+    const device = await openDevice(backend.url, consultant, farm.id);
+    const { api, workspace } = device.session;
+    for (let count = 0; count < 9; count++)
+      await addFarm(backend.pool, { ...farm, name: `Client ${count}` }, [[consultant, 'consultant']]);
+
+    const request = api.request.bind(api);
+    const pulled = new Set();
+    let [underWay, most] = [0, 0];
+    t.mock.method(api, 'request', async (config) => {
+      const farmId = /^\/farms\/(.+)\/changes/.exec(config.url)?.[1];
+      if (farmId && pulled.add(farmId).size === 2)
+        await workspace.updateProfile({
+          currentFarmId: workspace.keptFarms.findLast((kept) => kept.farmId !== farm.id).farmId,
+        });
+      most = Math.max(most, ++underWay);
+      return request(config).finally(() => underWay--);
+    });
+    await device.sync();
+    assert.deepEqual([pulled.size, most], [9, 4]);
+    assert.ok([...pulled].indexOf(workspace.profile.currentFarmId) <= 4);
+  });
+
   it('loses a farm at its next contact, but holds unsent work until the user lets it go', async () => {
     const farm = await makeFarm(backend);
     const { staff } = farm.users;
