@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { KeyValueStore, SecretStore } from '../../src/services/device';
 
 // IndexedDB, because the localStorage behind AsyncStorage's web build is full at about 5 MB.
@@ -8,7 +8,7 @@ const secretValues = createStore('fieldfare-secrets', 'values');
 export const storage: KeyValueStore = {
   keys: () => keys<string>(values),
   read: (names) => getMany<string | undefined>(names, values),
-  write: (key, value) => set(key, value, values),
+  write: (entries) => setMany(entries, values),
   remove: (names) => delMany(names, values),
 };
 

@@ -5,7 +5,7 @@ import type { KeyValueStore, SecretStore } from '../../src/services/device';
 export const storage: KeyValueStore = {
   keys: () => AsyncStorage.getAllKeys(),
   read: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
-  write: (key, value) => AsyncStorage.setItem(key, value),
+  write: (entries) => AsyncStorage.multiSet(entries),
   remove: (keys) => AsyncStorage.multiRemove(keys),
 };
 

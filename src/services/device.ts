@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 export interface KeyValueStore {
   keys(): Promise<readonly string[]>;
   read(keys: string[]): Promise<(string | null | undefined)[]>;
-  write(key: string, value: string): Promise<void>;
+  write(entries: [key: string, value: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
 }
 

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { inChunks } from '../../domain/lists';
 import type { Entity, Payload, RecordOf } from '../../domain/records';
 import { readEdit, readPayload } from '../../domain/records/validate';
 import { rulesFor } from '../../domain/rules';
@@ -6,7 +7,7 @@ import type { WriteContext } from '../../domain/rules/types';
 import { checkAllowed, settle, storedJson, toRecord } from '../../domain/sync/write';
 import { takingTurns } from '../sync/one-at-a-time';
 import type { FarmView } from './farm-view';
-import type { OutboxEntry, OutboxItem } from './outbox';
+import type { OutboxEntry, OutboxItem, Save } from './outbox';
 import type { Workspace } from './workspace';
 
 /**
@@ -17,7 +18,9 @@ export type Draft<E extends Entity> = Partial<Payload<E>> & { id?: string; versi
 
 type Target = Pick<OutboxItem, 'farmId' | 'entity' | 'entityId'>;
 
-type Basis = Pick<OutboxItem, 'baseVersion' | 'changed' | 'after' | 'replaces' | 'onRival'>;
+type Basis = Pick<OutboxItem, 'baseVersion' | 'changed' | 'after' | 'replaces'>;
+
+const SAVES_PER_WRITE = 50;
 
 /** Every way that a user changes records. Calls take effect in order and never wait on the network. */
 export class Editor {
@@ -37,24 +40,29 @@ export class Editor {
     onRival?: OutboxItem['onRival'],
   ): Promise<RecordOf<E>> {
     return this.inTurn(async () => {
-      const { id: entityId = this.newId(), version, ...changes } = draft;
-      const view = await this.workspace.load(farmId);
-      const shown = view.table(entity).get(entityId);
-      const context = this.contextFor(view, entity, entityId);
-      const given = shown ? readEdit(entity, shown, changes) : readPayload(entity, changes);
-      checkAllowed(entity, given, context);
-      const payload = settle(entity, given, context);
-      const seen = { baseVersion: version ?? shown?.version ?? 0, changed: shown && differences(payload, shown) };
-      const baseVersion = await this.append({ farmId, entity, entityId }, payload, seen, onRival);
-      return toRecord(entity, payload, baseVersion + 1, context);
+      const { save, record } = this.prepare(await this.workspace.load(farmId), entity, draft, onRival);
+      await this.commit(save);
+      return record;
     });
   }
 
-  /** Many saves, with one redraw and one sync. It stops at the first that fails, and those before it stand. */
+  /**
+   * Saves different records that do not depend on each other, with few writes, one redraw and one sync. It stops at
+   * the first that is refused, and those before it stand.
+   */
   saveAll<E extends Entity>(farmId: string, entity: E, drafts: Draft<E>[]): Promise<void> {
+    const saveSome = async (some: Draft<E>[]) => {
+      const view = await this.workspace.load(farmId);
+      const saves: Save[] = [];
+      try {
+        for (const draft of some) saves.push(this.prepare(view, entity, draft).save);
+      } finally {
+        await this.workspace.enqueue(saves);
+      }
+    };
     return this.workspace
       .batch(async () => {
-        for (const draft of drafts) await this.save(farmId, entity, draft);
+        for (const some of inChunks(drafts, SAVES_PER_WRITE)) await this.inTurn(() => saveSome(some));
       })
       .finally(this.onQueued);
   }
@@ -65,7 +73,8 @@ export class Editor {
       if (!context.stored) return this.drop(this.blockedFrom(entityId));
       checkAllowed(entity, undefined, context);
       rulesFor(entity).checkDelete?.(context.stored, context);
-      await this.append({ farmId, entity, entityId }, undefined, { baseVersion: context.stored.version });
+      const basis = this.basisFor(entityId, { baseVersion: context.stored.version });
+      await this.commit(this.toSave({ farmId, entity, entityId }, undefined, basis));
     });
   }
 
@@ -81,11 +90,8 @@ export class Editor {
       const baseVersion =
         verdict?.status === 'conflict' && !rival ? verdict.record.version : onServer ? versionBefore(head) : 0;
       if (!baseVersion && !latest.item.payload) return this.drop(blocked);
-      await this.write(item, latest.item.payload, {
-        baseVersion,
-        replaces: idsOf(blocked),
-        onRival: rival ? onRival : undefined,
-      });
+      const basis = { baseVersion, replaces: idsOf(blocked) };
+      await this.commit(this.toSave(item, latest.item.payload, basis, rival ? onRival : undefined));
     });
   }
 
@@ -108,32 +114,46 @@ export class Editor {
     return table.syncState(id) === 'failed' ? { ...context, stored: table.server.byId.get(id) } : context;
   }
 
-  private async append(target: Target, payload: Payload | undefined, seen: Basis, onRival?: OutboxItem['onRival']) {
-    const blocked = this.blockedFrom(target.entityId);
-    const previous = this.workspace.outbox.entriesFor(target.entityId).at(-1);
-    let basis = seen;
-    if (blocked[0]?.verdict?.status === 'rejected')
-      basis = { baseVersion: versionBefore(blocked[0]), replaces: idsOf(blocked) };
-    else if (previous && previous.progress !== 'landed')
-      basis = { baseVersion: previous.item.baseVersion + 1, after: previous.item.id };
-    await this.write(target, payload, { onRival, ...basis });
-    return basis.baseVersion;
+  private prepare<E extends Entity>(view: FarmView, entity: E, draft: Draft<E>, onRival?: OutboxItem['onRival']) {
+    const { id: entityId = this.newId(), version } = draft;
+    const shown = view.table(entity).get(entityId);
+    const context = this.contextFor(view, entity, entityId);
+    const given = shown ? readEdit(entity, shown, draft) : readPayload(entity, draft);
+    checkAllowed(entity, given, context);
+    const payload = settle(entity, given, context);
+    const seen = { baseVersion: version ?? shown?.version ?? 0, changed: shown && differences(payload, shown) };
+    const basis = this.basisFor(entityId, seen);
+    return {
+      save: this.toSave({ farmId: view.farmId, entity, entityId }, payload, basis, onRival),
+      record: toRecord(entity, payload, basis.baseVersion + 1, context),
+    };
   }
 
-  private async write({ farmId, entity, entityId }: Target, payload: Payload | undefined, basis: Basis) {
+  /** What a change builds on: the record's last change in the outbox, or else the server's version that was seen. */
+  private basisFor(recordId: string, seen: Basis): Basis {
+    const blocked = this.blockedFrom(recordId);
+    if (blocked[0]?.verdict?.status === 'rejected')
+      return { baseVersion: versionBefore(blocked[0]), replaces: idsOf(blocked) };
+    const previous = this.workspace.outbox.entriesFor(recordId).at(-1);
+    if (!previous || previous.progress === 'landed') return seen;
+    return { baseVersion: previous.item.baseVersion + 1, after: previous.item.id };
+  }
+
+  private toSave(
+    { farmId, entity, entityId }: Target,
+    payload: Payload | undefined,
+    basis: Basis,
+    onRival?: OutboxItem['onRival'],
+  ): Save {
     const op = !payload ? 'delete' : basis.baseVersion ? 'update' : 'create';
-    const item: OutboxItem = {
-      id: this.newId(),
-      farmId,
-      entity,
-      entityId,
-      op,
-      payload,
-      savedAt: new Date().toISOString(),
-      ...basis,
-    };
-    await this.workspace.enqueue(item, storedJson(item));
-    if (!this.workspace.inBatch) this.onQueued();
+    const savedAt = new Date().toISOString();
+    const item: OutboxItem = { id: this.newId(), farmId, entity, entityId, op, payload, savedAt, onRival, ...basis };
+    return { item, text: storedJson(item) };
+  }
+
+  private async commit(save: Save) {
+    await this.workspace.enqueue([save]);
+    this.onQueued();
   }
 
   private async drop(entries: OutboxEntry[]) {

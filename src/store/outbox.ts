@@ -18,6 +18,12 @@ export interface OutboxItem extends Change {
   offered?: true;
 }
 
+export interface Save {
+  item: OutboxItem;
+  /** The item as it is stored. */
+  text: string;
+}
+
 /** Why an item waits for its user. With a `fileKey`, the record was accepted and that file was not. */
 export type Verdict = Conflict | (Rejection & { fileKey?: string }) | { status: 'offered' };
 
@@ -79,13 +85,13 @@ export class Outbox {
     return itemIds.map((id) => this.byItem.get(id)).filter((entry) => entry !== undefined);
   }
 
-  async add(item: OutboxItem, json = JSON.stringify(item)): Promise<OutboxEntry> {
-    const key = `outbox/${ordinal(++this.count)}-${item.id}`;
-    await this.shelf.add(key, json);
-    const entry = this.enter(key, item);
-    // The item is saved. If clearing up fails, the next start finishes it.
-    if (item.replaces) await this.remove(item.replaces).catch(() => {});
-    return entry;
+  async add(saves: Save[]): Promise<OutboxEntry[]> {
+    const values = saves.map(({ item, text }) => ({ key: `outbox/${ordinal(++this.count)}-${item.id}`, item, text }));
+    await this.shelf.addAll(values);
+    const entries = values.map(({ key, item }) => this.enter(key, item));
+    // The items are saved. If clearing up fails, the next start finishes it.
+    for (const { item } of saves) if (item.replaces) await this.remove(item.replaces).catch(() => {});
+    return entries;
   }
 
   update(itemId: string, change: Partial<OutboxEntry>) {

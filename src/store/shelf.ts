@@ -45,18 +45,24 @@ export class Shelf {
     this.closed = true;
   }
 
-  /** Writes a key that is never written again: on iOS, a crash while overwriting can lose a value. */
-  async add(key: string, text: string) {
+  add(key: string, text: string) {
+    return this.addAll([{ key, text }]);
+  }
+
+  /** Writes keys that are never written again: on iOS, a crash while overwriting can lose a value. */
+  async addAll(values: { key: string; text: string }[]) {
     if (this.closed) throw new Error('The session has ended');
     try {
-      await this.storage.write(this.root + key, text);
+      await this.storage.write(values.map(({ key, text }) => [this.root + key, text]));
     } catch (cause) {
+      // Some may have been written, and what was reported as failed should not turn up after a restart.
+      await this.remove(values.map(({ key }) => key)).catch(() => {});
       throw Object.assign(
         new Refusal('storage_failed', 'This device could not save. Free some space and try again.', undefined, 507),
         { cause },
       );
     }
-    this.known.add(key);
+    for (const { key } of values) this.known.add(key);
   }
 
   async remove(keys: string[]) {

@@ -3,7 +3,7 @@ import { actorOf, type Account, type Membership, type User } from '../../domain/
 import { entities, type Entity } from '../../domain/records';
 import { notFound } from '../../domain/refusal';
 import { FarmView } from './farm-view';
-import { Outbox, type OutboxEntry, type OutboxItem } from './outbox';
+import { Outbox, type OutboxEntry, type OutboxItem, type Save } from './outbox';
 import { Replica } from './replica';
 import type { Shelf } from './shelf';
 
@@ -112,15 +112,14 @@ export class Workspace {
   }
 
   /** The commit of a save: one durable write, then the screens. */
-  async enqueue(item: OutboxItem, json?: string) {
-    const entry = await this.outbox.add(item, json);
-    if (item.replaces) return this.showOutbox([item]);
-    this.views.get(item.farmId)?.layOver(entry);
-    if (!this.inBatch) this.state.setState({ outbox: this.outbox.entries });
-  }
-
-  get inBatch() {
-    return this.batches > 0;
+  async enqueue(saves: Save[]) {
+    if (!saves.length) return;
+    for (const entry of await this.outbox.add(saves)) {
+      const { farmId, entity, replaces } = entry.item;
+      if (replaces) this.views.get(farmId)?.invalidate([entity]);
+      else this.views.get(farmId)?.layOver(entry);
+    }
+    if (!this.batches) this.showOutbox([]);
   }
 
   /** Redraws once, after all of the saves that `work` makes. */

@@ -3,6 +3,7 @@ import { entities, type Entity, type Payload, type RecordOf } from '../../domain
 import { readPayload } from '../../domain/records/validate';
 import { fileKeysOf, rulesFor } from '../../domain/rules';
 import type { FarmView } from '../store/farm-view';
+import type { OutboxItem } from '../store/outbox';
 import type { Replica } from '../store/replica';
 import type { SyncParts } from './parts';
 
@@ -38,7 +39,7 @@ async function offer(
     const lacking = !fileKeysOf(entity, theirs).includes(fileKey) && (await media.localUri(fileKey));
     if (lacking) await media.markForUpload(fileKey, { name: fileKey, mimeType: 'application/octet-stream' });
   }
-  await workspace.enqueue({
+  const item: OutboxItem = {
     id: newId(),
     farmId: farm.id,
     entity,
@@ -50,7 +51,8 @@ async function offer(
     savedAt: latest?.savedAt ?? mine.updatedAt,
     // An edit that the user already meant to send needs no further question.
     offered: !latest || workspace.outbox.entriesFor(mine.id).some((entry) => entry.verdict) || undefined,
-  });
+  };
+  await workspace.enqueue([{ item, text: JSON.stringify(item) }]);
 }
 
 /**

@@ -1,6 +1,9 @@
 import { Refusal } from '../../domain/refusal';
 import { memoryServices } from '../support/device';
 
+/** A call with several keys promises no order, and is not atomic. */
+const inAnyOrder = (list) => (list.length % 2 ? list : [...list].reverse());
+
 /** A phone's storage that can fill up, and whose app can be killed between any two writes. */
 export function fragilePhone(serverUrl: string) {
   const sound = memoryServices(serverUrl);
@@ -13,10 +16,11 @@ export function fragilePhone(serverUrl: string) {
       ...sound,
       storage: {
         ...sound.storage,
-        write: (key, value) => step(() => sound.storage.write(key, value), true),
+        async write(entries) {
+          for (const entry of inAnyOrder(entries)) await step(() => sound.storage.write([entry]), true);
+        },
         async remove(keys) {
-          // No order is promised, and none is atomic.
-          for (const key of keys.length % 2 ? keys : [...keys].reverse()) await step(() => sound.storage.remove([key]));
+          for (const key of inAnyOrder(keys)) await step(() => sound.storage.remove([key]));
         },
       },
       secrets: { ...sound.secrets, write: (key, value) => step(() => sound.secrets.write(key, value), true) },

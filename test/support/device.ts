@@ -18,9 +18,11 @@ export function memoryServices(serverUrl: string) {
     storage: {
       keys: async () => [...values.keys()],
       read: async (keys) => keys.map((key) => values.get(key)),
-      async write(key, value) {
-        if (Buffer.byteLength(value) > VALUE_BYTES) throw new Error('Row too big to fit into CursorWindow');
-        values.set(key, value);
+      async write(entries) {
+        for (const [key, value] of entries) {
+          if (Buffer.byteLength(value) > VALUE_BYTES) throw new Error('Row too big to fit into CursorWindow');
+          values.set(key, value);
+        }
       },
       remove: async (keys) => keys.forEach((key) => values.delete(key)),
     },

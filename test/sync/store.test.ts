@@ -121,6 +121,34 @@ describe('the device store', () => {
     assert.equal((await farm.stored('pin')).length, 1);
   });
 
+  it('saves many records in few writes, and keeps those before one that is refused', async (t) => {
+    const farm = await makeFarm(backend);
+    const device = await openDevice(backend.url, farm.users.grower, farm.id);
+    const { mock } = t.mock.method(device.services.storage, 'write');
+    const pins = Array.from({ length: 130 }, (_, index) => pin(String(index), index === 120 && { point: null }));
+    await assert.rejects(device.session.editor.saveAll(farm.id, 'pin', pins), { code: 'invalid_record' });
+    assert.equal(mock.callCount(), 3);
+    await device.restart();
+    assert.deepEqual(
+      device.outbox.map(({ item }) => item.payload.note),
+      pins.slice(0, 120).map(({ note }) => note),
+    );
+  });
+
+  it('keeps nothing of a write that fails half way', async (t) => {
+    const farm = await makeFarm(backend);
+    const device = await openDevice(backend.url, farm.users.grower, farm.id);
+    const { write } = device.services.storage;
+    t.mock.method(device.services.storage, 'write', async (entries) => {
+      await write(entries.slice(1));
+      throw new Error('No space left on device');
+    });
+    await assert.rejects(device.session.editor.saveAll(farm.id, 'pin', [pin(), pin()]), { code: 'storage_failed' });
+    assert.equal(device.table('pin').all().length, 0);
+    await device.restart();
+    assert.equal(device.table('pin').all().length, 0);
+  });
+
   it('sends a month of offline work that is far past the limits of one request', async () => {
     const farm = await makeFarm(backend);
     const device = await openDevice(backend.url, farm.users.grower, farm.id);
