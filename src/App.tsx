@@ -27,11 +27,9 @@ export function App({ services, gate }: { services: Services; gate: Gate }) {
             <GateContext value={gate}>
               <StatusBar style="dark" />
               <CrashBoundary>
-                {(fontsLoaded || fontError) && (
-                  <services.SoleInstance>
-                    <Root />
-                  </services.SoleInstance>
-                )}
+                <services.SoleInstance>
+                  <Root hasFonts={fontsLoaded || !!fontError} />
+                </services.SoleInstance>
               </CrashBoundary>
               <PromptHost />
             </GateContext>

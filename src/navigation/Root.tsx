@@ -17,7 +17,8 @@ import { FarmRoot } from './FarmRoot';
 import { Navigator } from './Navigator';
 import { accountScreens, signedOutScreens } from './screens';
 
-export function Root() {
+/** The session is opened while the fonts load. */
+export function Root({ hasFonts }: { hasFonts: boolean }) {
   const gate = useGate();
   const state = useStore(gate.state);
   const crash = useCrash();
@@ -25,6 +26,7 @@ export function Root() {
     if (state.status === 'opening') gate.resume().catch(crash);
   }, [gate, state.status, crash]);
 
+  if (!hasFonts) return null;
   if (state.status === 'opening') return <Busy />;
   if (state.status === 'signedOut') return <Navigator screens={signedOutScreens} first="SignIn" />;
   return (
