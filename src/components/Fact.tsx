@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colours, sizes, tones, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -5,7 +6,17 @@ import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 /** A small label over its value. In a wrapping Row, `half` sets facts two to a line. */
-export function Fact({ label, value, tone, half }: { label: string; value: string; tone?: Tone; half?: boolean }) {
+export const Fact = memo(function Fact({
+  label,
+  value,
+  tone,
+  half,
+}: {
+  label: string;
+  value: string;
+  tone?: Tone;
+  half?: boolean;
+}) {
   return (
     <Stack role="group" aria-label={label} gap="none" style={half && styles.half}>
       <Text kind="small" colour="muted">
@@ -16,9 +27,9 @@ export function Fact({ label, value, tone, half }: { label: string; value: strin
       </Text>
     </Stack>
   );
-}
+});
 
-export function IconFact({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone }) {
+export const IconFact = memo(function IconFact({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone }) {
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size={sizes.smallIcon} colour={tone ? tones[tone].ink : colours.muted} />
@@ -27,7 +38,7 @@ export function IconFact({ icon, text, tone }: { icon: IconName; text: string; t
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: '45%', alignSelf: 'flex-start' },

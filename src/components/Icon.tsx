@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radii, sizes, tones, type Tone } from '../theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 /** Icons only decorate: whatever holds one carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = sizes.icon,
   colour = colours.soft,
@@ -16,7 +16,7 @@ export function Icon({
   colour?: string;
 }) {
   return <Ionicons name={name} size={size} color={colour} aria-hidden />;
-}
+});
 
 interface TileProps {
   name: IconName;
@@ -25,14 +25,14 @@ interface TileProps {
   round?: boolean;
 }
 
-export function IconTile({ name, tone = 'primary', size = sizes.tile, round }: TileProps) {
+export const IconTile = memo(function IconTile({ name, tone = 'primary', size = sizes.tile, round }: TileProps) {
   const { ink, tint } = tones[tone];
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: tint }, round && styles.round]}>
       <Icon name={name} size={size / 2} colour={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },

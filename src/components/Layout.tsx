@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme';
+import { stylesFor } from './stylesFor';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -8,7 +9,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fill, style, ...rest }: StackProps) {
-  return <View style={[{ gap: gap === 'none' ? 0 : space[gap] }, fill && { flex: 1, minWidth: 0 }, style]} {...rest} />;
+  return <View style={[gaps[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -17,11 +18,17 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ gap = 'sm', wrap, align = 'center', style, ...rest }: RowProps) {
-  return (
-    <Stack
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: align }, wrap && { flexWrap: 'wrap' }, style]}
-      {...rest}
-    />
-  );
+  return <Stack gap={gap} style={[styles.row, styles[align], wrap && styles.wrap, style]} {...rest} />;
 }
+
+const gaps = stylesFor({ ...space, none: 0 }, (gap) => ({ gap }));
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});

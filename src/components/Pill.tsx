@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SyncState } from '../store/table';
@@ -6,7 +7,15 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconName }) {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'neutral',
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={sizes.smallIcon} colour={tones[tone].ink} />}
@@ -15,7 +24,7 @@ export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: 
       </Text>
     </Row>
   );
-}
+});
 
 const syncLooks = {
   pending: { tone: 'warning', icon: 'cloud-upload-outline' },

@@ -1,5 +1,7 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colours, tones, typeScale, type Tone } from '../theme';
+import { stylesFor } from './stylesFor';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -9,13 +11,17 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ kind = 'body', colour = 'text', tone, centred, style, ...rest }: Props) {
-  const color = tone ? tones[tone].ink : colours[colour];
+export const Text = memo(function Text({ kind = 'body', colour = 'text', tone, centred, style, ...rest }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typeScale[kind], { color }, centred && { textAlign: 'center' }, style]}
+      style={[kinds[kind], tone ? toneInks[tone] : inks[colour], centred && styles.centred, style]}
       {...rest}
     />
   );
-}
+});
+
+const kinds = stylesFor(typeScale, (type) => type);
+const inks = stylesFor(colours, (color) => ({ color }));
+const toneInks = stylesFor(tones, ({ ink }) => ({ color: ink }));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
