@@ -10,10 +10,11 @@ const stops = scaleColours.map((colour) => parseInt(colour.slice(1), 16));
 /** The scale's colour from 0, the lowest value, to 1, the highest. */
 export function rgbAt(share: number): Rgb {
   const along = Math.min(Math.max(share, 0), 1) * (stops.length - 1);
-  const [from = 0, to = from] = stops.slice(Math.floor(along));
+  const from = stops[Math.floor(along)] ?? 0;
+  const to = stops[Math.ceil(along)] ?? 0;
   const mix = (shift: number) => {
-    const [low, high] = [(from >> shift) & 255, (to >> shift) & 255];
-    return Math.round(low + (high - low) * (along % 1));
+    const low = (from >> shift) & 255;
+    return Math.round(low + (((to >> shift) & 255) - low) * (along % 1));
   };
   return [mix(16), mix(8), mix(0)];
 }

@@ -5,6 +5,9 @@ export const sumOf = (values: readonly number[]) => sumBy(values, (value) => val
 
 export const totalAreaHa = (parts: readonly { areaHa: number }[]) => sumBy(parts, ({ areaHa }) => areaHa);
 
+export const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
+
 /** Hermes lacks `Map.groupBy`. */
 export function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, [T, ...T[]]> {
   const groups = new Map<string, [T, ...T[]]>();

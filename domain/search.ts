@@ -1,10 +1,8 @@
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+
 /** Text without its letter case or accents, for comparing what people type. */
 export const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+  (BEYOND_ASCII.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text).toLowerCase().trim();
 
 /** A test for text that holds every word of a query, in any order. */
 export function matcher(query: string): (text: string) => boolean {

@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import geodesic from 'geographiclib-geodesic';
 import polylabel from 'polylabel';
 import type { Boundary, Position } from '../records/parts';
+import { remembered } from '../remember';
 import { planeAround, signedArea } from './plane';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
@@ -21,7 +22,7 @@ export const mapRings = (boundary: Boundary, change: (ring: Position[], index: n
     ? { type: 'Polygon', coordinates: boundary.coordinates.map(change) }
     : { type: 'MultiPolygon', coordinates: boundary.coordinates.map((rings) => rings.map(change)) };
 
-export const cornersOf = (boundary: Boundary) => partsOf(boundary).flatMap((rings) => rings.flatMap((ring) => ring));
+export const cornersOf = (boundary: Boundary) => ([] as Position[]).concat(...partsOf(boundary).flat());
 
 /** The ring, ending where it starts. */
 export function closed(ring: Position[]): Position[] {
@@ -51,7 +52,7 @@ export function areaHaOf(boundary: Boundary): number {
 
 export function boundsOf(positions: Iterable<Position>): Bounds | null {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [longitude, latitude] of positions) {
+  for (const { 0: longitude, 1: latitude } of positions) {
     west = Math.min(west, longitude);
     east = Math.max(east, longitude);
     south = Math.min(south, latitude);
@@ -65,17 +66,7 @@ export const overlaps = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] &
 export const within = (bounds: Bounds, [x, y]: Position) =>
   x >= bounds[0] && x <= bounds[2] && y >= bounds[1] && y <= bounds[3];
 
-/** Boundaries are never changed in place, so what is worked out from one holds for as long as it lives. */
-export function perBoundary<T>(work: (boundary: Boundary) => T): (boundary: Boundary) => T {
-  const known = new WeakMap<Boundary, T>();
-  return (boundary) => {
-    let value = known.get(boundary);
-    if (value === undefined) known.set(boundary, (value = work(boundary)));
-    return value;
-  };
-}
-
-export const extentOf = perBoundary((boundary): Bounds => boundsOf(cornersOf(boundary)) ?? [0, 0, 0, 0]);
+export const extentOf = remembered((boundary: Boundary): Bounds => boundsOf(cornersOf(boundary)) ?? [0, 0, 0, 0]);
 
 export const diagonalOf = ([west, south, east, north]: Bounds): Position[] => [
   [west, south],
@@ -90,7 +81,7 @@ export const contains = (boundary: Boundary, position: Position) =>
   within(extentOf(boundary), position) && booleanPointInPolygon(position, boundary);
 
 /** The largest circle that fits in the largest part. */
-export const innerCircle = perBoundary((boundary) => {
+export const innerCircle = remembered((boundary: Boundary) => {
   const size = ([outer = []]: Position[][]) => Math.abs(signedArea(outer));
   const rings = partsOf(boundary).reduce((largest, part) => (size(part) > size(largest) ? part : largest));
   const plane = planeAround(rings[0]?.[0] ?? [0, 0]);

@@ -1,4 +1,4 @@
-import { groupBy } from '../lists';
+import { sameItems } from '../lists';
 import type { Job } from '../records';
 import type { Lookup } from '../rules/types';
 import { restrictionsByField, type Restriction } from './restrictions';
@@ -6,56 +6,51 @@ import { restrictionsByField, type Restriction } from './restrictions';
 const DAY_MS = 86_400_000;
 
 interface FarmNow {
-  jobs: readonly Job[];
-  /** Whatever changes when a label or a crop does. */
-  labelSources: readonly unknown[];
+  actualsByField: ReadonlyMap<string, readonly Job[]>;
+  /** Whatever changes when a label does. */
+  labels: unknown;
   lookup: Pick<Lookup, 'find'>;
   timeZone: string;
 }
 
 interface Worked {
-  actuals: Job[];
+  basis: unknown[];
   restriction: Restriction | undefined;
   /** When the first of its waits ends. */
   staleAt: number;
 }
 
-const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
+const workings = new WeakMap<readonly Job[], Worked>();
 
-/** Follows a farm's restrictions. A field is worked out again only when its actuals change or a wait ends. */
-export function trackRestrictions() {
-  let fields = new Map<string, Worked>();
-  let last: { basis: unknown[]; jobs: readonly Job[]; staleAt: number; byField: Map<string, Restriction> } | undefined;
+/** A field is worked out when it is asked for, and again only when its actuals, crop or labels change or a wait ends. */
+export function trackRestrictions({ actualsByField, labels, lookup, timeZone }: FarmNow, clock = () => Date.now()) {
+  let staleAt = Infinity;
 
-  return ({ jobs, labelSources, lookup, timeZone }: FarmNow, now: number) => {
-    const basis = [...labelSources, timeZone];
-    if (!last || !sameItems(last.basis, basis)) fields.clear();
-    else if (last.jobs === jobs && now < last.staleAt) return last.byField;
+  function workOut(fieldId: string, actuals: readonly Job[], now: number): Worked {
+    const basis = [labels, lookup.find('field', fieldId), timeZone];
+    const known = workings.get(actuals);
+    if (known && now < known.staleAt && sameItems(known.basis, basis)) return known;
+    const restriction = restrictionsByField(actuals, lookup, timeZone, now).get(fieldId);
+    const ends = [restriction?.entry.until, restriction?.harvest.until].flatMap((end) => (end ? Date.parse(end) : []));
+    return { basis, restriction, staleAt: Math.min(now + DAY_MS, ...ends) };
+  }
 
-    function workOut(fieldId: string, actuals: Job[]): Worked {
-      const known = fields.get(fieldId);
-      if (known && now < known.staleAt && sameItems(known.actuals, actuals)) return known;
-      const restriction = restrictionsByField(actuals, lookup, timeZone, now).get(fieldId);
-      const ends = [restriction?.entry.until, restriction?.harvest.until].flatMap((end) =>
-        end ? Date.parse(end) : [],
-      );
-      return { actuals, restriction, staleAt: Math.min(now + DAY_MS, ...ends) };
-    }
+  function get(fieldId: string): Restriction | undefined {
+    const actuals = actualsByField.get(fieldId);
+    if (!actuals) return undefined;
+    const worked = workOut(fieldId, actuals, clock());
+    workings.set(actuals, worked);
+    staleAt = Math.min(staleAt, worked.staleAt);
+    return worked.restriction;
+  }
 
-    const actualsByField = groupBy(
-      jobs.filter((job) => job.stage === 'actual'),
-      (job) => job.fieldIds[0] ?? '',
-    );
-    fields = new Map([...actualsByField].map(([fieldId, actuals]) => [fieldId, workOut(fieldId, actuals)]));
-    last = {
-      basis,
-      jobs,
-      staleAt: Math.min(...[...fields.values()].map((field) => field.staleAt)),
-      byField: new Map(
-        [...fields].flatMap(([fieldId, { restriction }]) => (restriction ? [[fieldId, restriction]] : [])),
-      ),
-    };
-    return last.byField;
+  let restrictions = { get };
+  /** Gives a new object once a wait that the last one told of has ended. */
+  return () => {
+    if (clock() >= staleAt) [restrictions, staleAt] = [{ get }, Infinity];
+    return restrictions;
   };
 }
+
+/** The re-entry and harvest waits of each field that has any. */
+export type Restrictions = ReturnType<ReturnType<typeof trackRestrictions>>;

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { fromCalendarDate } from '../../domain/dates';
 import { numberToInput, parseNumber, type NumberKind } from '../../domain/numbers';
+import { keptIn, once } from '../../domain/remember';
 import {
   HA_PER_ACRE,
   KG_PER_POUND,
@@ -47,15 +48,13 @@ export type ReadNumber = { value: number | null; error?: undefined } | { value: 
 export function createFormat({ t, locale, unitSystem, currency = 'USD', timeZone }: Settings) {
   const imperial = unitSystem === 'imperial';
   const formats = new Map<string, Intl.NumberFormat>();
-  const using = (options: Intl.NumberFormatOptions) => {
-    const key = JSON.stringify(options);
-    const format = formats.get(key) ?? new Intl.NumberFormat(locale, options);
-    formats.set(key, format);
-    return format;
-  };
+  const using = (options: Intl.NumberFormatOptions) =>
+    keptIn(formats, JSON.stringify(options), () => new Intl.NumberFormat(locale, options));
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const clock = { hour: 'numeric', minute: '2-digit', timeZone } as const;
-  const dates = new Intl.DateTimeFormat(locale, day);
+  const dates = once(() => new Intl.DateTimeFormat(locale, day));
+  const times = once(() => new Intl.DateTimeFormat(locale, clock));
+  const instants = once(() => new Intl.DateTimeFormat(locale, { ...day, ...clock }));
 
   /** Never rounds a small amount away to nothing. */
   const number = (value: number, decimals = 2) =>
@@ -69,7 +68,7 @@ export function createFormat({ t, locale, unitSystem, currency = 'USD', timeZone
   const measure = (name: Measure, metric: number, decimals = 2) =>
     `${number(shown(name, metric), decimals)} ${unitOf(name)}`;
   const unit = (name: RateUnit | AmountUnit) =>
-    name.replace('seeds', t('common.units.seeds')).replace('bags', t('common.units.bags'));
+    name.replace('seeds', () => t('common.units.seeds')).replace('bags', () => t('common.units.bags'));
 
   function quantity({ value, dimension }: Quantity): string {
     if (dimension === 'seeds' || dimension === 'bags')
@@ -129,9 +128,9 @@ export function createFormat({ t, locale, unitSystem, currency = 'USD', timeZone
     /** A stored number as the text of an input. */
     input: (value: number | null | undefined, name?: Measure) =>
       numberToInput(name && imperial && value ? Number(shown(name, value).toPrecision(6)) : value, locale),
-    date: (calendarDate: string) => dates.format(fromCalendarDate(calendarDate)),
-    dateTime: (instant: string | Date) => new Date(instant).toLocaleString(locale, { ...day, ...clock }),
-    time: (instant: string | Date) => new Date(instant).toLocaleTimeString(locale, clock),
+    date: (calendarDate: string) => dates().format(fromCalendarDate(calendarDate)),
+    dateTime: (instant: string | Date) => instants().format(new Date(instant)),
+    time: (instant: string | Date) => times().format(new Date(instant)),
   };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { actorOf } from '../../domain/account';
 import { can } from '../../domain/permissions';
+import { once } from '../../domain/remember';
 import { Blank, Busy } from '../components/Blank';
 import { Button } from '../components/Button';
 import { useCrash } from '../hooks/useCrash';
@@ -25,13 +26,10 @@ export function FarmRoot({ farmId }: { farmId: string }) {
     if (!view) workspace.loadCurrent(farmId).catch(crash);
   }, [workspace, farmId, view, crash]);
 
-  const history = useMemo(
-    () => (view && whole ? workspace.whenComplete(farmId) : Promise.resolve()),
-    [workspace, farmId, view, whole],
-  );
+  const history = useMemo(() => view && once(() => workspace.whenComplete(view.farmId)), [workspace, view]);
 
   const open = useMemo((): OpenFarm | undefined => {
-    if (!view || !farm || !role) return undefined;
+    if (!view || !history || !farm || !role) return undefined;
     return {
       view,
       history,

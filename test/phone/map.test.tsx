@@ -20,14 +20,16 @@ const given = (type) => screen.UNSAFE_queryAllByType(type).map(({ props }) => pr
 const latLng = ([longitude, latitude]) => ({ latitude, longitude });
 const holed = { id: 'dam', name: 'Dam', boundary: polygon(squareRing(200), squareRing(50, 75, 75)) };
 
+const mapOf = (props) => (
+  <I18nextProvider i18n={i18n}>
+    <ServicesContext value={services}>
+      <FieldsMap {...props} />
+    </ServicesContext>
+  </I18nextProvider>
+);
+
 function show(props) {
-  render(
-    <I18nextProvider i18n={i18n}>
-      <ServicesContext value={services}>
-        <FieldsMap {...props} />
-      </ServicesContext>
-    </I18nextProvider>,
-  );
+  render(mapOf(props));
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
 }
 
@@ -43,6 +45,16 @@ it('gives the phone’s map a field with its hole, its name on the land, and an 
   const [{ coordinate, tracksViewChanges }] = given('Marker');
   expect(contains(holed.boundary, [coordinate.longitude, coordinate.latitude])).toBe(true);
   expect(tracksViewChanges).toBe(false);
+});
+
+it('recolours a field without handing the phone’s map its corners again', () => {
+  show({ fields: [holed] });
+  const [before] = given('Polygon');
+  screen.rerender(mapOf({ fields: [{ ...holed, colour: '#46327e' }] }));
+  const [after] = given('Polygon');
+  expect(after.fillColor).toMatch(/^#46327e/);
+  expect(after.coordinates).toBe(before.coordinates);
+  expect(after.holes).toBe(before.holes);
 });
 
 it('takes a press on a field, but not in its hole', () => {
@@ -63,7 +75,7 @@ it('gives a large farm few markers, and only the fields near the view', () => {
     })),
     pins: Array.from({ length: 2000 }, (_, n) => ({
       id: `p${n}`,
-      label: 'Pin',
+      label: () => 'Pin',
       colour: '#000000',
       position: ground(...place(n, 40, 250)),
     })),

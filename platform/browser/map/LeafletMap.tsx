@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import type { Bounds } from '../../../domain/geometry/boundary';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/geometry/viewport';
 import type { MapViewProps } from '../../../src/services/map';
 import { colours } from '../../../src/theme';
@@ -11,37 +12,49 @@ import {
   drawLine,
   drawShape,
   panes,
+  refillShape,
   SmoothMap,
   SquaredPaper,
   toLatLngBounds,
   toPosition,
 } from './layers';
+import { LayerSet } from './LayerSet';
 import { LeafletMarker } from './LeafletMarker';
 
 /** Leaflet ends a zoom on a timer of 250 ms, which throws if the map has gone by then. */
 const ZOOM_END_MS = 300;
 
-/** Keeps a layer on the map for each item, and redraws only the items that are new objects. */
-function useLayers<T>(map: L.Map | undefined, items: T[], draw: (item: T) => L.Path | L.ImageOverlay) {
-  const drawn = useRef(new Map<T, L.Path | L.ImageOverlay>());
+/** Shows a region and what is drawn on it. Moving the map projects every layer, so it moves when it has fewest. */
+function useDrawing(
+  map: L.Map | undefined,
+  region: Bounds,
+  { images, shapes, lines, circles }: Pick<MapViewProps, (typeof panes)[number]>,
+) {
+  const sets = useMemo(
+    () =>
+      map && {
+        images: new LayerSet(map, drawImage),
+        shapes: new LayerSet(map, drawShape, refillShape),
+        lines: new LayerSet(map, drawLine),
+        circles: new LayerSet(map, drawCircle),
+      },
+    [map],
+  );
+  const step = useCallback(
+    (name: 'prune' | 'fill') => {
+      sets?.images[name](images);
+      sets?.shapes[name](shapes);
+      sets?.lines[name](lines);
+      sets?.circles[name](circles);
+    },
+    [sets, images, shapes, lines, circles],
+  );
+  useEffect(() => step('prune'), [step]);
   useEffect(() => {
-    const layers = drawn.current;
-    return () => layers.clear();
-  }, [map]);
-  useEffect(() => {
-    if (!map) return;
-    const [layers, wanted] = [drawn.current, new Set(items)];
-    for (const [item, layer] of layers) {
-      if (!wanted.has(item) && layers.delete(item)) layer.remove();
-    }
-    let added = false;
-    for (const item of items) {
-      const layer = layers.get(item);
-      if (!layer) layers.set(item, draw(item).addTo(map));
-      else if (added) layer.bringToFront();
-      added ||= !layer;
-    }
-  }, [map, items, draw]);
+    if (map?.getContainer().clientHeight) map.invalidateSize();
+    map?.fitBounds(toLatLngBounds(region), { animate: false });
+  }, [map, region]);
+  useEffect(() => step('fill'), [step]);
 }
 
 export function LeafletMap({ label, region, creditInset, inline, onPress, onMoved, ...drawn }: MapViewProps) {
@@ -87,14 +100,7 @@ export function LeafletMap({ label, region, creditInset, inline, onPress, onMove
     };
   }, [inline]);
 
-  useEffect(() => {
-    if (map?.getContainer().clientHeight) map.invalidateSize();
-    map?.fitBounds(toLatLngBounds(region), { animate: false });
-  }, [map, region]);
-  useLayers(map, drawn.images, drawImage);
-  useLayers(map, drawn.shapes, drawShape);
-  useLayers(map, drawn.lines, drawLine);
-  useLayers(map, drawn.circles, drawCircle);
+  useDrawing(map, region, drawn);
 
   return (
     <>

@@ -3,11 +3,12 @@ import { partsOf, type Bounds } from '../../../domain/geometry/boundary';
 import type { Position } from '../../../domain/records/parts';
 import type { MapCircle, MapImage, MapLine, MapShape } from '../../../src/services/map';
 import { mapColours } from '../../../src/screens/map/map-theme';
+import type { Layer } from './LayerSet';
 
 /** From the ground up. Each kind has a pane, so redrawing one never lifts it over another. */
 export const panes = ['images', 'shapes', 'lines', 'circles'] as const;
 
-export const toLatLng = ([longitude, latitude]: Position) => L.latLng(latitude, longitude);
+export const toLatLng = (position: Position) => new L.LatLng(position[1], position[0]);
 
 export function toPosition(at: L.LatLng): Position {
   const { lng, lat } = at.wrap();
@@ -31,6 +32,13 @@ export const drawShape = ({ boundary, fill, stroke, strokeWidth }: MapShape) =>
       weight: strokeWidth,
     },
   );
+
+/** Leaflet's own `setStyle` writes ten attributes of each shape, where a new overlay changes one. */
+export function refillShape(layer: Layer, before: MapShape, { boundary, fill, stroke, strokeWidth }: MapShape) {
+  if (boundary !== before.boundary || stroke !== before.stroke || strokeWidth !== before.strokeWidth) return false;
+  layer.getElement()?.setAttribute('fill', fill);
+  return true;
+}
 
 export const drawLine = ({ path, colour, width, dashed }: MapLine) =>
   L.polyline(path.map(toLatLng), {

@@ -2,7 +2,8 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Overlay, Polygon, Polyline, type LatLng, type Region } from 'react-native-maps';
 import { partsOf, type Bounds } from '../../../domain/geometry/boundary';
-import type { Position } from '../../../domain/records/parts';
+import type { Boundary, Position } from '../../../domain/records/parts';
+import { remembered } from '../../../domain/remember';
 import type { MapMarker, MapShape, MapViewProps } from '../../../src/services/map';
 import { colours } from '../../../src/theme';
 
@@ -29,17 +30,17 @@ const toBounds = ({ longitude, latitude, longitudeDelta, latitudeDelta }: Region
   latitude + latitudeDelta / 2,
 ];
 
+/** The same arrays for as long as a boundary lives, so that a new colour sends no corner to the native map again. */
+const polygonsOf = remembered((boundary: Boundary) =>
+  partsOf(boundary).map(([outer = [], ...holes]) => ({
+    coordinates: outer.map(toLatLng),
+    holes: holes.map((hole) => hole.map(toLatLng)),
+  })),
+);
+
 const Shape = memo(function Shape({ boundary, fill, stroke, strokeWidth }: MapShape) {
-  return partsOf(boundary).map(([outer = [], ...holes], part) => (
-    <Polygon
-      key={part}
-      coordinates={outer.map(toLatLng)}
-      holes={holes.map((hole) => hole.map(toLatLng))}
-      fillColor={fill}
-      strokeColor={stroke}
-      strokeWidth={strokeWidth}
-      zIndex={1}
-    />
+  return polygonsOf(boundary).map((rings, part) => (
+    <Polygon key={part} {...rings} fillColor={fill} strokeColor={stroke} strokeWidth={strokeWidth} zIndex={1} />
   ));
 });
 

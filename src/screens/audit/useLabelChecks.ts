@@ -4,17 +4,23 @@ import { remembering } from '../../../domain/labels/limits';
 import { treatmentsByField } from '../../../domain/labels/rotation';
 import { useTable, useToday } from '../../hooks/useFarm';
 import { moveToFirstError } from '../../hooks/useForm';
+import { jobsByField } from '../jobs/by-field';
 import { useLookup } from './useLookup';
 
 /** A job's label checks while it is typed. `validate` is false while a passed limit still lacks its reason. */
-export function useLabelChecks({ limitReason, ...draft }: JobDraft & { limitReason: string }) {
+export function useLabelChecks(typed: JobDraft & { limitReason: string }) {
+  const { limitReason, ...draft } = typed;
   const jobs = useTable('job');
   const lookup = useLookup();
   const today = useToday();
   const [submitted, setSubmitted] = useState(false);
 
-  const needed = draft.lines.length > 0 && draft.fieldIds.length > 0;
-  const treatments = useMemo(() => treatmentsByField(needed ? jobs.all() : [], today), [jobs, needed, today]);
+  const { fieldIds } = typed;
+  const needed = draft.lines.length > 0;
+  const treatments = useMemo(() => {
+    const onFields = needed ? fieldIds.flatMap((id) => jobsByField(jobs).get(id) ?? []) : [];
+    return treatmentsByField([...new Set(onFields)], today);
+  }, [jobs, fieldIds, needed, today]);
   const known = useMemo(() => remembering(lookup), [lookup]);
   // The draft is a new object at each keystroke, also in the notes. Its text changes only with its content.
   const content = JSON.stringify(draft);

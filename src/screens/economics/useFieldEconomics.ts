@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
 import { yieldsFromLayers } from '../../../domain/layers/field-yield';
 import { costsToDate, fieldEconomics, type FieldEconomics } from '../../../domain/money/economics';
+import type { Job } from '../../../domain/records';
+import { keptIn, remembered } from '../../../domain/remember';
 import { financeTag } from '../../../domain/rules/finance';
 import { useTable } from '../../hooks/useFarm';
-import type { Table } from '../../store/table';
+import { actualsByField } from '../jobs/by-field';
 
-const costsByTable = new WeakMap<Table<'job'>, ReturnType<typeof costsToDate>>();
+const costsBySeason = remembered(() => new Map<string, ReturnType<typeof costsToDate>>());
 
-/** Jobs are summed once for every screen and season, and again only when one changes. */
-function costsIn(jobs: Table<'job'>) {
-  const costs = costsByTable.get(jobs) ?? costsToDate(jobs.counted());
-  costsByTable.set(jobs, costs);
-  return costs;
+/** A field's season is summed once for every screen, and again only when one of the field's actuals changes. */
+export function seasonCost(actuals: readonly Job[] = [], fieldId: string, seasonId: string) {
+  const sum = () => costsToDate(actuals.filter((job) => job.seasonId === seasonId));
+  return keptIn(costsBySeason(actuals), seasonId, sum).get(seasonId)?.get(fieldId);
 }
 
 /** Every field's figures for a season, by field id. Show the money in them only to those who `can('seeMoney')`. */
@@ -23,13 +24,14 @@ export function useFieldEconomics(seasonId: string | undefined): ReadonlyMap<str
   const season = useTable('season').get(seasonId);
   return useMemo(() => {
     if (!seasonId) return new Map();
-    const costs = costsIn(jobs).get(seasonId);
+    const actuals = actualsByField(jobs, jobs.counted());
     const yields = season && yieldsFromLayers(layers.counted(), season);
     const rows = new Map(finances.counted().map((row) => [financeTag(row), row]));
     return new Map(
       fields.all().map((field) => {
         const finance = rows.get(financeTag({ fieldId: field.id, seasonId }));
-        const known = { finance, cost: costs?.get(field.id), layerYieldTHa: yields?.get(field.id) };
+        const cost = seasonCost(actuals.get(field.id), field.id, seasonId);
+        const known = { finance, cost, layerYieldTHa: yields?.get(field.id) };
         return [field.id, fieldEconomics(field, seasonId, known)];
       }),
     );

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAssignedTo } from '../../../domain/jobs/list';
 import { isOverdue } from '../../../domain/jobs/todo';
 import type { Job } from '../../../domain/records';
 import { Pill, SyncPill } from '../../components/Pill';
-import { useOpenChains, useToday } from '../../hooks/useFarm';
+import { useToday, useWatched } from '../../hooks/useFarm';
+import type { FarmView } from '../../store/farm-view';
 import { RateCheckPill } from '../catalogue/RateCheckPill';
 import { stageLooks, statusTones } from './looks';
 import { useOwnOperatorIds } from './useOwnOperatorIds';
@@ -16,7 +18,9 @@ const statusName = (t: TFunction, { stage, status }: Pick<Job, 'stage' | 'status
 export function JobPills({ job, withStatus }: { job: Job; withStatus?: boolean }) {
   const { t } = useTranslation();
   const today = useToday();
-  const syncState = useOpenChains().syncState(job.id);
+  const [syncState] = useWatched(
+    useCallback((view: FarmView) => [view.table('job').syncState(job.id)] as const, [job.id]),
+  );
   const assigned = isAssignedTo(job, useOwnOperatorIds());
   return (
     <>

@@ -38,7 +38,9 @@ function LayerMap({ layer, marked, ...map }: MapProps & { layer: Layer; marked?:
   const label = t('layers.here');
   const pins = useMemo(
     () =>
-      marked ? [{ id: marked.join(), position: marked, colour: colours.text, label, icon: 'locate' as const }] : [],
+      marked
+        ? [{ id: marked.join(), position: marked, colour: colours.text, label: () => label, icon: 'locate' as const }]
+        : [],
     [marked, label],
   );
   return <FieldsMap {...map} fields={fields} pins={pins} height={useWide() ? 440 : 320} />;

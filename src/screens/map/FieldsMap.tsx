@@ -40,6 +40,8 @@ interface Props extends MapContent {
   onPress?(position: Position, fieldId: string | undefined): void;
   onPressField?(id: string): void;
   onPressPin?(id: string): void;
+  /** Called once the map's size is known, and it is being drawn. */
+  onShown?(): void;
   ref?: Ref<MapHandle>;
 }
 
@@ -50,7 +52,19 @@ const ROOM_FOR_NAMES = { top: 48, right: 72, bottom: 48, left: 72 };
 
 /** The one map that screens use. */
 export function FieldsMap(props: Props) {
-  const { height, focus, insets, tucked = 0, controls, onPress, onPressField, onPressPin, ref, ...content } = props;
+  const {
+    height,
+    focus,
+    insets,
+    tucked = 0,
+    controls,
+    onPress,
+    onPressField,
+    onPressPin,
+    onShown,
+    ref,
+    ...content
+  } = props;
   const { t } = useTranslation();
   const wide = useWide();
   const margins = content.pins?.some((pin) => pin.named) ? ROOM_FOR_NAMES : MARGINS;
@@ -74,7 +88,13 @@ export function FieldsMap(props: Props) {
   }
 
   return (
-    <View onLayout={onLayout} style={[styles.map, height ? [styles.card, { height }] : styles.fill]}>
+    <View
+      onLayout={(event) => {
+        onLayout(event);
+        onShown?.();
+      }}
+      style={[styles.map, height ? [styles.card, { height }] : styles.fill]}
+    >
       {target && viewport && (
         <>
           <Scene
@@ -105,7 +125,7 @@ export function FieldsMap(props: Props) {
             items={listed}
             keyOf={(pin) => pin.id}
             render={(pin) => (
-              <ListCard icon={pin.icon ?? 'location'} title={pin.label} onPress={() => pressPins([pin])} />
+              <ListCard icon={pin.icon ?? 'location'} title={pin.label()} onPress={() => pressPins([pin])} />
             )}
             empty={null}
           />

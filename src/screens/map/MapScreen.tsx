@@ -1,4 +1,4 @@
-import { Suspense, useRef, useState } from 'react';
+import { Suspense, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { extentOf } from '../../../domain/geometry/boundary';
 import { grown } from '../../../domain/geometry/viewport';
@@ -10,7 +10,7 @@ import { FieldPanels } from '../fields/FieldPanels';
 import type { MapHandle } from './FieldsMap';
 import { ChosenField } from './home/ChosenField';
 import { ComparisonHead } from './home/ComparisonHead';
-import { FarmFigures, type Figures } from './home/FarmFigures';
+import { type Figures } from './home/FarmFigures';
 import { FieldRanking } from './home/FieldRanking';
 import { HomeMap } from './home/HomeMap';
 import { MapWithSheet, SheetScroller, type SheetHandle } from './home/MapWithSheet';
@@ -36,11 +36,11 @@ export function MapScreen() {
   const chosen = comparison.rows.find(({ id }) => id === chosenId);
   const empty = !fields.all().length;
 
-  function showField({ id, boundary }: Field) {
+  const showField = useCallback(({ id, boundary }: Field) => {
     setChosenId(id);
     sheet.current?.lower();
     map.current?.show(grown(extentOf(boundary), 0.4));
-  }
+  }, []);
 
   const head = chosen ? (
     <ChosenField row={chosen} metric={metric} onClose={() => setChosenId(undefined)} />
@@ -72,13 +72,13 @@ export function MapScreen() {
 
   return (
     <TabPage title={t('common.tabs.map')} body="full">
-      <FarmFigures onChange={setFigures} />
       <MapWithSheet ref={sheet} head={empty ? <NoFields /> : head} body={empty ? null : body}>
         {(tucked) => (
           <HomeMap
             ref={map}
             tucked={tucked}
             rows={comparison.rows}
+            onFigures={setFigures}
             images={layers.images}
             dots={layers.dots}
             chosenId={chosen?.id}

@@ -33,7 +33,7 @@ function nameOf({ count, pins }: PinGroup, zoom: number): MapMarker[] {
   if (!pin?.named) return [];
   const [x, y] = toScreen(pin.position, zoom);
   const position = fromScreen([x, y + NAME_BELOW_PIN], zoom);
-  return [{ id: `${pin.id}/${pin.label}`, position, view: <FieldLabel name={pin.label} /> }];
+  return [{ id: `${pin.id}/${pin.label()}`, position, view: <FieldLabel name={pin.label()} /> }];
 }
 
 const withoutCaption = (field: MapField) => ({ ...field, caption: undefined });
@@ -87,7 +87,7 @@ export function useScene(content: MapContent, viewport: Viewport, onPressPins: (
       id: [id, count, pin?.colour, pin?.icon].join('/'),
       position,
       view: pin ? <PinMark colour={pin.colour} icon={pin.icon} /> : <ClusterMark count={count} />,
-      action: { label: pin?.label ?? t('map.pinCount', { count }), onPress: () => onPressPins(members()) },
+      action: { label: pin?.label() ?? t('map.pinCount', { count }), onPress: () => onPressPins(members()) },
     };
   }
 

@@ -16,7 +16,7 @@ export function usePinsAt(point: GeoPoint | null) {
   return useMemo(
     () =>
       point
-        ? [{ id: 'point', position: point.coordinates, colour: tones.orange.ink, label: t('scouting.position') }]
+        ? [{ id: 'point', position: point.coordinates, colour: tones.orange.ink, label: () => t('scouting.position') }]
         : [],
     [point, t],
   );

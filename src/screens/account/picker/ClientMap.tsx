@@ -27,7 +27,7 @@ export function ClientMap({ memberships }: { memberships: Membership[] }) {
         const [field] = farms.find(({ view }) => view.farmId === farm.id)?.fields.all() ?? [];
         const position = farm.location?.coordinates ?? (field && pointInside(field.boundary));
         const colour = farm.id === chosenId ? colours.soil : colours.primary;
-        return position ? [{ id: farm.id, position, colour, label: farm.name, icon: 'home', named: true }] : [];
+        return position ? [{ id: farm.id, position, colour, label: () => farm.name, icon: 'home', named: true }] : [];
       }),
     [memberships, farms, chosenId],
   );

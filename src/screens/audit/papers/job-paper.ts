@@ -4,7 +4,8 @@ import { groundOf, type Ground } from '../../../../domain/reports/job-sheet';
 import type { Block, Paper } from '../../../../domain/reports/paper';
 import { roundsOf } from '../../../../domain/reports/rounds';
 import { isApplication } from '../../../../domain/spray/record';
-import { waitKinds, type Restriction } from '../../../../domain/spray/restrictions';
+import { waitKinds } from '../../../../domain/spray/restrictions';
+import type { Restrictions } from '../../../../domain/spray/track-restrictions';
 import { aboveLabelText, breachText } from '../breach-text';
 import { joined, letterhead, NOTHING, type Desk } from './desk';
 import { productBlocks } from './job-products';
@@ -15,7 +16,7 @@ import { tankBlocks } from './job-tanks';
 interface Surroundings {
   fields: readonly Field[];
   assets: readonly Asset[];
-  restrictions: Map<string, Restriction>;
+  restrictions: Restrictions;
 }
 
 const statusOf = (job: Job, { t }: Desk) =>

@@ -18,7 +18,7 @@ const NO_FIELDS: Field[] = [];
 const WORLD: Bounds = [-130, -50, 180, 65];
 
 export const farmPins = (position: Position | null | undefined, label: string): MapPin[] =>
-  position ? [{ id: position.join(), position, label, colour: colours.soil, icon: 'home' }] : [];
+  position ? [{ id: position.join(), position, label: () => label, colour: colours.soil, icon: 'home' }] : [];
 
 function boundsAt(place: string) {
   const position = readCoordinates(place);

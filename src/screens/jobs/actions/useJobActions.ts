@@ -6,9 +6,9 @@ import { actualFrom, copyOf, recommendationFrom, workOrderFrom, type JobStart } 
 import type { Job } from '../../../../domain/records';
 import type { IconName } from '../../../components/Icon';
 import { ask, flash } from '../../../components/prompts';
-import { useFarm, useOpenChains } from '../../../hooks/useFarm';
+import { useFarm } from '../../../hooks/useFarm';
 import type strings from '../../../i18n/en/jobs.json';
-import { chainOf } from '../chainOf';
+import { useChain } from '../chainOf';
 import { useSaveJob } from '../useSaveJob';
 
 export interface JobSheet {
@@ -31,7 +31,7 @@ export function useJobActions(job: Job, openSheet: (sheet: JobSheet) => void): J
   const onDetail = useRoute().name === 'JobDetail';
   const { actor, can, remove } = useFarm();
   const { save, saveAll } = useSaveJob();
-  const chain = chainOf(useOpenChains(), job);
+  const chain = useChain(job);
   const may = actionsOn(job, chain, actor);
   const jobId = job.id;
   const edit = () => navigation.navigate('JobEditor', { jobId });

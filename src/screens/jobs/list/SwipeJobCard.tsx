@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -23,7 +23,13 @@ declare module 'react-native-swipe-list-view' {
 }
 
 /** A job whose next step and whose removal lie behind a swipe. Its menu button offers the same, and the rest. */
-export function SwipeJobCard({ job, openSheet }: { job: Job; openSheet(sheet: JobSheet): void }) {
+export const SwipeJobCard = memo(function SwipeJobCard({
+  job,
+  openSheet,
+}: {
+  job: Job;
+  openSheet(sheet: JobSheet): void;
+}) {
   const { t } = useTranslation();
   const row = useRef<SwipeRow<Job>>(null);
   const [swiped, setSwiped] = useState(false);
@@ -69,7 +75,7 @@ export function SwipeJobCard({ job, openSheet }: { job: Job; openSheet(sheet: Jo
       </View>
     </SwipeRow>
   );
-}
+});
 
 function SwipeButton({ action, onPressed }: { action: JobAction; onPressed(): void }) {
   const [press] = useAction(() => {

@@ -1,37 +1,38 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { arrangeJobs, type ListTab } from '../../../../domain/jobs/list';
 import type { Job } from '../../../../domain/records';
 import type { Stage } from '../../../../domain/records/job';
+import { remembered } from '../../../../domain/remember';
 import { fold } from '../../../../domain/search';
-import { useFarm, useOpenChains, useTable } from '../../../hooks/useFarm';
+import { useCrash } from '../../../hooks/useCrash';
+import { useFarm, useTable, useWatched } from '../../../hooks/useFarm';
+import type { FarmView } from '../../../store/farm-view';
 import type { Table } from '../../../store/table';
 import { useOwnOperatorIds } from '../useOwnOperatorIds';
 
 /** The words that find a job. They are folded once, not on every keystroke. */
 function searchIndex(fields: Table<'field'>, operators: Table<'operator'>, assets: Table<'asset'>) {
-  const known = new WeakMap<Job, string>();
-  return (job: Job) => {
-    const text =
-      known.get(job) ??
-      fold(
-        [
-          job.title,
-          job.notes,
-          job.authorName,
-          ...job.lines.flatMap(({ product }) => [product?.name, product?.activeIngredient]),
-          ...job.fieldIds.map((id) => fields.get(id)?.name),
-          ...job.assignments.flatMap((to) => [operators.get(to.operatorId)?.name, assets.get(to.assetId)?.name]),
-        ].join(' '),
-      );
-    known.set(job, text);
-    return text;
-  };
+  return remembered((job: Job) => {
+    let text = `${job.title} ${job.notes} ${job.authorName}`;
+    const add = (words = '') => (text += ` ${words}`);
+    for (const { product } of job.lines) if (product) add(`${product.name} ${product.activeIngredient}`);
+    for (const id of job.fieldIds) add(fields.get(id)?.name);
+    for (const { operatorId, assetId } of job.assignments) {
+      add(operators.get(operatorId)?.name);
+      add(assets.get(assetId)?.name);
+    }
+    return fold(text);
+  });
 }
+
+const jobsAndWholeness = (view: FarmView) => [view.table('job'), view.replica.hasHistory] as const;
 
 /** The jobs under a tab, with how many each tab and each stage chip would show. */
 export function useJobList(tab: ListTab, stages: Stage[], query: string) {
-  const jobs = useOpenChains();
-  const { hasHistory } = useFarm().view.replica;
+  const { history } = useFarm();
+  const crash = useCrash();
+  useEffect(() => void history().catch(crash), [history, crash]);
+  const [jobs, hasHistory] = useWatched(jobsAndWholeness);
   const fields = useTable('field');
   const operators = useTable('operator');
   const assets = useTable('asset');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Field } from '../../../../domain/records';
@@ -17,6 +17,7 @@ import { SheetList } from './MapWithSheet';
 import { isMoney, type Basis } from './metrics';
 import { RankedRow } from './RankedRow';
 import type { Comparison } from './useComparison';
+import { highestFirst } from './useFigureOf';
 
 interface Props {
   comparison: Comparison;
@@ -39,19 +40,18 @@ export function FieldRanking({
   const format = useFormat();
   const [query, setQuery] = useState('');
   const [exporting, setExporting] = useState(false);
+  const words = useDeferredValue(query);
   const found = useMemo(() => {
-    const matches = matcher(query);
-    return rows.filter(({ field, crop }) => matches(`${field.name} ${crop ?? ''}`));
-  }, [rows, query]);
+    const matches = matcher(words);
+    return rows.filter(({ field, crop }) => matches(`${field.name} ${crop ?? ''}`)).sort(highestFirst);
+  }, [rows, words]);
 
   return (
     <>
       <SheetList
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <RankedRow row={item} metric={metric} scale={scale} onPress={() => onPressField(item.field)} />
-        )}
+        renderItem={({ item }) => <RankedRow row={item} metric={metric} scale={scale} onPress={onPressField} />}
         ListHeaderComponent={
           <Stack gap="sm" style={styles.tools}>
             <Row gap="none">

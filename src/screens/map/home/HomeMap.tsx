@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type RefObject } from 'react';
+import { memo, useMemo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { boundsAround, type Bounds } from '../../../../domain/geometry/boundary';
@@ -7,6 +7,7 @@ import { Button, IconButton } from '../../../components/Button';
 import { Chip, ChipStrip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { useAction } from '../../../hooks/useAction';
+import { useAfterFrame } from '../../../hooks/useAfterFrame';
 import { useSeason } from '../../../hooks/useFarm';
 import { useWide } from '../../../hooks/useWide';
 import { colours, radii, shadows, sizes, space } from '../../../theme';
@@ -14,6 +15,7 @@ import { FieldsMap, type MapHandle } from '../FieldsMap';
 import { MapButton } from '../MapButton';
 import { useOwnPosition } from '../useOwnPosition';
 import type { MapContent } from '../useScene';
+import { FarmFigures, type Figures } from './FarmFigures';
 import { TogglesSheet } from './TogglesSheet';
 import type { ComparedField } from './useComparison';
 import { useMapPins } from './useMapPins';
@@ -22,6 +24,7 @@ import type { Toggle } from './useShownLayers';
 interface Props extends Pick<MapContent, 'images' | 'dots'> {
   rows: ComparedField[];
   tucked: number;
+  onFigures(figures: Figures): void;
   chosenId: string | undefined;
   onChoose(id: string | undefined): void;
   toggles: readonly Toggle[];
@@ -32,12 +35,16 @@ interface Props extends Pick<MapContent, 'images' | 'dots'> {
 const CONTROL_ROOM = sizes.touch + space.xl;
 
 /** The farm's map with everything that floats over it. */
-export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggles, onToggle, ref }: Props) {
+export function HomeMap({ rows, tucked, onFigures, chosenId, onChoose, toggles, onToggle, ref, ...layers }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wide = useWide();
   const { self, locate } = useOwnPosition();
-  const { pins, openPin } = useMapPins(toggles);
+  // Fields, then pins, then the figures that need every past job. Each would hold up the one before.
+  const [shown, setShown] = useState(false);
+  const withPins = useAfterFrame(shown);
+  const withFigures = useAfterFrame(withPins);
+  const { pins, openPin } = useMapPins(withPins ? toggles : []);
   const [toggling, setToggling] = useState(false);
   const chosenIds = useMemo(() => (chosenId ? [chosenId] : []), [chosenId]);
   const show = (subject: Bounds | null | undefined) => subject && ref.current?.show(subject);
@@ -46,12 +53,11 @@ export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggle
   return (
     <>
       <FieldsMap
+        {...layers}
         ref={ref}
         fields={rows}
         chosenIds={chosenIds}
         pins={pins}
-        images={images}
-        dots={dots}
         self={self}
         tucked={tucked}
         insets={{
@@ -64,6 +70,7 @@ export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggle
           fieldId && fieldId === chosenId ? navigation.navigate('FieldDetail', { fieldId }) : onChoose(fieldId)
         }
         onPressPin={openPin}
+        onShown={() => setShown(true)}
         controls={
           <>
             <MapButton icon="layers-outline" label={t('map.layers')} onPress={() => setToggling(true)} />
@@ -74,6 +81,7 @@ export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggle
           </>
         }
       />
+      {withFigures && <FarmFigures onChange={onFigures} />}
       <SeasonChips />
       <Row style={[styles.actions, { bottom: tucked + space.lg }]}>
         {wide ? (
@@ -93,7 +101,7 @@ export function HomeMap({ rows, images, dots, tucked, chosenId, onChoose, toggle
   );
 }
 
-function SeasonChips() {
+const SeasonChips = memo(function SeasonChips() {
   const { t } = useTranslation();
   const { season, seasons, chooseSeason } = useSeason();
   const [choose] = useAction(chooseSeason);
@@ -106,7 +114,7 @@ function SeasonChips() {
       </ChipStrip>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   seasons: { position: 'absolute', top: space.sm, left: 0, maxWidth: '80%', paddingHorizontal: space.lg },

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Field } from '../../../../domain/records';
 import { Row, Stack } from '../../../components/Layout';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -13,10 +15,10 @@ interface Props {
   row: ComparedField;
   metric: Metric;
   scale: Comparison['scale'];
-  onPress(): void;
+  onPress(field: Field): void;
 }
 
-export function RankedRow({
+export const RankedRow = memo(function RankedRow({
   row: { field, crop, colour, value, text, otherText, restriction },
   metric,
   scale,
@@ -25,7 +27,7 @@ export function RankedRow({
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Tappable testID="field-row" onPress={onPress} style={styles.row}>
+    <Tappable testID="field-row" onPress={() => onPress(field)} style={styles.row}>
       <View style={[styles.edge, { backgroundColor: colour }]} />
       <Stack fill gap="xs">
         <Row align="flex-start">
@@ -42,9 +44,9 @@ export function RankedRow({
               <Text kind={text ? 'strong' : 'small'} colour={text ? 'text' : 'muted'}>
                 {text ?? t('map.noData')}
               </Text>
-              {!!otherText && (
+              {otherText && (
                 <Text kind="small" colour="soft">
-                  {otherText}
+                  {otherText()}
                 </Text>
               )}
             </View>
@@ -55,7 +57,7 @@ export function RankedRow({
       </Stack>
     </Tappable>
   );
-}
+});
 
 /** Runs from zero, so a loss points left of a gain. */
 function Bar({ value, min, max, colour }: { value: number; min: number; max: number; colour: string }) {

@@ -15,7 +15,7 @@ import type { MapField } from '../scene/types';
 import { cropColours } from './crop-colours';
 import type { Figures } from './FarmFigures';
 import type { Basis, Metric } from './metrics';
-import { useFigureOf, type Figure } from './useFigureOf';
+import { highestFirst, useFigureOf, type Figure } from './useFigureOf';
 
 /** A field as both the map and the list show it. */
 export interface ComparedField extends MapField, Figure {
@@ -27,13 +27,13 @@ export interface ComparedField extends MapField, Figure {
 
 export interface Comparison {
   metric: Metric;
-  /** Highest first, then those with no figure by name. */
+  /** By name whatever the metric, so that a map has only to recolour them. */
   rows: ComparedField[];
   loading: boolean;
   scale?: { min: number; max: number; low?: string; high?: string };
 }
 
-/** The season's fields, coloured and ranked by one figure. */
+/** The season's fields, coloured by one figure. */
 export function useComparison(
   figures: Figures | undefined,
   metric: Metric,
@@ -47,38 +47,38 @@ export function useComparison(
   const { season } = useSeason();
   const figureOf = useFigureOf(figures, metric, basis);
   const colourOfCrop = useMemo(() => cropColours(fields.all()), [fields]);
+  const named = useMemo(() => [...fields.all()].sort(byName), [fields]);
 
   return useMemo(() => {
     const isShown = ({ id, status }: Field) => {
       const economics = figures?.economics.get(id);
       return withArchived || status !== 'archived' || (!!economics && countsInSeason(economics));
     };
-    const ranked = fields
-      .all()
+    const shown = named
       .filter(isShown)
-      .map((field) => ({ field, crop: cropIn(field, season?.id ?? field.seasonId), ...figureOf(field) }))
-      .sort((a, b) => (b.value ?? -Infinity) - (a.value ?? -Infinity) || byName(a.field, b.field));
-    const valued = ranked.filter(({ value }) => value !== null);
-    const [highest, lowest] = [valued[0], valued.at(-1)];
+      .map((field) => ({ field, crop: cropIn(field, season?.id ?? field.seasonId), figure: figureOf(field) }));
+    const valued = shown.filter(({ figure }) => figure.value !== null);
+    const ranked = valued.map(({ figure }) => figure).sort(highestFirst);
+    const [highest, lowest] = [ranked[0], ranked.at(-1)];
     const [min, max] = [lowest?.value ?? 0, highest?.value ?? 0];
-    const uncropped = ranked.some(({ crop }) => crop) ? NO_DATA_COLOUR : mapColours.field;
+    const uncropped = shown.some(({ crop }) => crop) ? NO_DATA_COLOUR : mapColours.field;
 
-    const rows = ranked.map((row): ComparedField => {
-      const { id, name, boundary, status } = row.field;
+    const rows = shown.map(({ field, crop, figure: { value, text, otherText } }): ComparedField => {
+      const { id, name, boundary, status } = field;
       const restriction = figures?.restrictions.get(id);
       const warning = !!restriction?.entry.until;
-      const cropLine = status === 'active' ? (row.crop ?? undefined) : t(`common.statuses.${status}`);
+      const cropLine = status === 'active' ? (crop ?? undefined) : t(`common.statuses.${status}`);
       const wait = warning ? t('audit.noEntry') : restriction?.harvest.until && t('audit.noHarvest');
-      const look =
+      const { colour, caption } =
         metric === 'crop'
-          ? { colour: row.crop ? colourOfCrop(row.crop) : uncropped, caption: wait || cropLine }
-          : { colour: colourFor(row.value, min, max), caption: row.text };
-      return { ...row, ...look, id, name, boundary, restriction, warning };
+          ? { colour: crop ? colourOfCrop(crop) : uncropped, caption: wait || cropLine }
+          : { colour: colourFor(value, min, max), caption: text };
+      return { id, name, boundary, field, crop, value, text, otherText, colour, caption, restriction, warning };
     });
 
     // Fields are ranked by weight, and bushels of different crops weigh differently.
     const units = new Set(metric === 'yield' ? valued.map(({ crop }) => yieldUnit(unitSystem, crop).tHa) : []);
     const [low, high] = units.size > 1 ? [show.yield(min, null), show.yield(max, null)] : [lowest?.text, highest?.text];
     return { metric, rows, loading: !figures, scale: highest && { min, max, low, high } };
-  }, [metric, withArchived, fields, season, figures, figureOf, colourOfCrop, unitSystem, show, t]);
+  }, [metric, withArchived, named, season, figures, figureOf, colourOfCrop, unitSystem, show, t]);
 }

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { innerCircle, perBoundary } from '../../../../domain/geometry/boundary';
+import { innerCircle } from '../../../../domain/geometry/boundary';
 import { planeAround } from '../../../../domain/geometry/plane';
-import { openFieldIds } from '../../../../domain/jobs/chain';
+import { isPlan, openFieldIds } from '../../../../domain/jobs/chain';
 import { openWork } from '../../../../domain/jobs/todo';
 import type { Job } from '../../../../domain/records';
-import { stages } from '../../../../domain/records/job';
-import { chainTag } from '../../../../domain/rules/job-tags';
+import type { Boundary } from '../../../../domain/records/parts';
+import { remembered } from '../../../../domain/remember';
 import { useOpenChains, useSeason, useTable } from '../../../hooks/useFarm';
 import { tones } from '../../../theme';
+import { chainOf } from '../../jobs/chainOf';
 import { jobTitle, stageLooks } from '../../jobs/JobCard';
 import type { MapPin } from '../scene/types';
 import type { Toggle } from './useShownLayers';
@@ -17,7 +18,7 @@ import type { Toggle } from './useShownLayers';
 const LABEL_LENGTH = 80;
 
 /** Inside the field, above where its name is written. */
-const aboveName = perBoundary((boundary) => {
+const aboveName = remembered((boundary: Boundary) => {
   const { centre, radiusM } = innerCircle(boundary);
   return planeAround(centre).toPosition([0, radiusM * 0.6]);
 });
@@ -31,29 +32,29 @@ export function useMapPins(toggles: readonly Toggle[]) {
   const [withJobs, withObservations] = [toggles.includes('jobs'), toggles.includes('observations')];
 
   const pins = useMemo(() => {
+    if (!withJobs && !withObservations) return [];
     function placeOf(job: Job) {
       if (job.location) return job.location.coordinates;
-      const left = job.stage === 'observation' ? [] : openFieldIds(job, jobs.tagged(chainTag(job.chainId ?? job.id)));
+      const left = isPlan(job) && job.fieldIds.length > 1 ? openFieldIds(job, chainOf(jobs, job)) : [];
       const field = fields.get(left[0] ?? job.fieldIds[0]);
       return field && aboveName(field.boundary);
     }
-    const inSeason = jobs.all().filter((job) => job.seasonId === seasonId && job.stage !== 'actual');
+    const inSeason = jobs.all().filter((job) => job.stage !== 'actual' && job.seasonId === seasonId);
     const work = withJobs ? openWork(inSeason.filter(({ stage }) => stage !== 'observation')) : [];
     const seen = inSeason.filter(
       ({ stage, status }) => stage === 'observation' && (status === 'todo' || status === 'done'),
     );
 
-    const stageNames = new Map(stages.map((stage) => [stage, t(`common.stages.${stage}`)]));
     const jobPins = [...work, ...(withObservations ? seen : [])].flatMap((job): MapPin[] => {
       const [position, { icon, tone }] = [placeOf(job), stageLooks[job.stage]];
-      const label = `${stageNames.get(job.stage)}: ${jobTitle(t, job)}`;
+      const label = () => `${t(`common.stages.${job.stage}`)}: ${jobTitle(t, job)}`;
       return position ? [{ id: job.id, position, icon, label, colour: tones[tone].ink }] : [];
     });
     const notePins = (withObservations ? dropped.all() : []).map(({ id, point, note }): MapPin => ({
       id,
       position: point.coordinates,
       colour: tones.soil.ink,
-      label: note.slice(0, LABEL_LENGTH) || t('map.pin'),
+      label: () => note.slice(0, LABEL_LENGTH) || t('map.pin'),
     }));
     return [...jobPins, ...notePins];
   }, [jobs, dropped, fields, seasonId, withJobs, withObservations, t]);

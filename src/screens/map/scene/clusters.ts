@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 import { grown, MAX_ZOOM, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Position } from '../../../../domain/records/parts';
+import { keptIn } from '../../../../domain/remember';
 import type { MapPin } from './types';
 
 export interface PinGroup {
@@ -10,19 +11,24 @@ export interface PinGroup {
   pins(): MapPin[];
 }
 
-/** Indexes pins once, and gives a function that lists those in a view, grouped where they would overlap. */
+/** Gives a function that lists the pins in a view, grouped where they would overlap. */
 export function clusterPins(pins: readonly MapPin[]): (viewport: Viewport) => PinGroup[] {
   // Hundreds of pins are gathered more widely, or they would hide the fields.
   const radius = pins.length > 200 ? 96 : pins.some((pin) => pin.named) ? 64 : 36;
-  const index = new Supercluster<{ pin: MapPin }>({ radius, extent: 256, maxZoom: MAX_ZOOM }).load(
-    pins.map((pin) => ({
-      type: 'Feature',
-      properties: { pin },
-      geometry: { type: 'Point', coordinates: pin.position },
-    })),
-  );
-  return ({ region, zoom }) =>
-    index.getClusters(grown(region, 0.1), Math.min(Math.round(zoom), MAX_ZOOM)).map(({ properties, geometry }) => {
+  const points = pins.map((pin) => ({
+    type: 'Feature' as const,
+    properties: { pin },
+    geometry: { type: 'Point' as const, coordinates: pin.position },
+  }));
+  // Indexing all twenty zoom levels takes ten times as long as the one that is looked at.
+  const levels = new Map<number, Supercluster<{ pin: MapPin }>>();
+  const indexAt = (level: number) =>
+    new Supercluster<{ pin: MapPin }>({ radius, extent: 256, minZoom: level, maxZoom: level }).load(points);
+
+  return ({ region, zoom }) => {
+    const level = Math.min(Math.round(zoom), MAX_ZOOM);
+    const index = keptIn(levels, level, indexAt);
+    return index.getClusters(grown(region, 0.1), level).map(({ properties, geometry }) => {
       if (!('cluster' in properties)) {
         const { pin } = properties;
         return { id: pin.id, position: pin.position, count: 1, pins: () => [pin] };
@@ -34,4 +40,5 @@ export function clusterPins(pins: readonly MapPin[]): (viewport: Viewport) => Pi
         pins: () => index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.pin),
       };
     });
+  };
 }

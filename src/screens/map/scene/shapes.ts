@@ -1,7 +1,8 @@
-import { extentOf, mapRings, overlaps, perBoundary, within } from '../../../../domain/geometry/boundary';
+import { extentOf, mapRings, overlaps, within } from '../../../../domain/geometry/boundary';
 import { simplified } from '../../../../domain/geometry/simplify';
 import { grown, metresPerPoint, toScreen, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Boundary, Position } from '../../../../domain/records/parts';
+import { keptIn, remembered } from '../../../../domain/remember';
 import type { MapCircle, MapShape } from '../../../services/map';
 import { colours } from '../../../theme';
 import { faded, mapColours } from '../map-theme';
@@ -14,11 +15,16 @@ const SMALLEST_FIELD = 5;
 /** A dot's radius in points, which grows as the map is zoomed in. */
 const dotRadiusAt = (zoom: number) => Math.min(Math.max((zoom - 11) * 2, 4), 8);
 
+const sizeAtZoomZero = remembered((boundary: Boundary) => {
+  const [west, south, east, north] = extentOf(boundary);
+  const [[left, bottom], [right, top]] = [toScreen([west, south], 0), toScreen([east, north], 0)];
+  return { width: right - left, height: bottom - top };
+});
+
 /** The width and height of a boundary on screen. */
 export function sizeOnScreen(boundary: Boundary, zoom: number) {
-  const [west, south, east, north] = extentOf(boundary);
-  const [[left, bottom], [right, top]] = [toScreen([west, south], zoom), toScreen([east, north], zoom)];
-  return { width: right - left, height: bottom - top };
+  const { width, height } = sizeAtZoomZero(boundary);
+  return { width: width * 2 ** zoom, height: height * 2 ** zoom };
 }
 
 export function isSpeck(boundary: Boundary, zoom: number) {
@@ -31,7 +37,7 @@ export function middleOf(boundary: Boundary): Position {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-const looksOf = perBoundary(() => new Map<string, MapShape>());
+const looksOf = remembered(() => new Map<string, MapShape>());
 
 /** Fields as shapes. `hollow` lets a layer beneath them show. One that looks as before is not drawn again. */
 export const fieldShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>
@@ -58,19 +64,15 @@ export const highlightShapes = (fields: readonly MapField[], hollow: boolean): M
     { id: `${id}/chosen`, boundary, fill: mapColours.clear, stroke: mapColours.chosenOutline, strokeWidth: 2.5 },
   ]);
 
-const outlinesOf = perBoundary(() => new Map<number, Boundary>());
+const outlinesOf = remembered(() => new Map<number, Boundary>());
 
-function outlineAt(boundary: Boundary, level: number): Boundary {
-  const known = outlinesOf(boundary);
-  const outline =
-    known.get(level) ??
+const outlineAt = (boundary: Boundary, level: number) =>
+  keptIn(outlinesOf(boundary), level, () =>
     mapRings(boundary, (ring) => {
       const fewer = simplified(ring, metresPerPoint(extentOf(boundary)[1], level) / 3);
       return fewer.length < 4 ? ring : fewer;
-    });
-  known.set(level, outline);
-  return outline;
-}
+    }),
+  );
 
 const lastDrawn = new WeakMap<MapShape, MapShape>();
 

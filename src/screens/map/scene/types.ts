@@ -18,8 +18,8 @@ export interface MapPin {
   id: string;
   position: Position;
   colour: string;
-  /** For screen readers, and written beneath the pin if it is `named`. */
-  label: string;
+  /** For screen readers, and written beneath the pin if it is `named`. Most pins are in a group, and are never asked. */
+  label(): string;
   named?: boolean;
   icon?: IconName;
 }

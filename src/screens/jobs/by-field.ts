@@ -1,0 +1,15 @@
+import type { Job } from '../../../domain/records';
+import { remembered } from '../../../domain/remember';
+import { trackGroups } from '../../../domain/track-groups';
+import type { Table } from '../../store/table';
+
+/** Every screen of a farm shares one index, which follows its table from change to change. */
+function indexBy(keysOf: (job: Job) => readonly string[]) {
+  const trackerOf = remembered(() => trackGroups(keysOf));
+  return (table: Table<'job'>, jobs = table.all()) => trackerOf(table.server)(jobs);
+}
+
+export const jobsByField = indexBy((job) => job.fieldIds);
+
+/** A field's list outlasts any change to plans. */
+export const actualsByField = indexBy((job) => (job.stage === 'actual' ? job.fieldIds : []));
