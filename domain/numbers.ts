@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 export type ParsedNumber =
   | { kind: 'number'; value: number }
   | { kind: 'empty' }
@@ -11,7 +13,7 @@ export type ParsedNumber =
  */
 export type NumberKind = 'rate' | 'size';
 
-export const decimalMark = (locale: string) => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.');
+export const decimalMark = remembered((locale: string) => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.'));
 
 /** Reads a number as people type it, with either decimal mark and any usual grouping. */
 export function parseNumber(typed: string, locale: string, kind: NumberKind = 'rate'): ParsedNumber {

@@ -44,7 +44,8 @@ export const channelsOf = (hex: string) =>
 export class Canvas {
   private readonly instructions: string[] = [];
   private readonly colours: Record<string, string>;
-  private readonly typeset = new Map<TextStyle, Map<string, Line[]>>();
+  /** The style that the page's next text would have. */
+  private inForce: TextStyle | undefined;
 
   constructor(
     private readonly faces: Record<Weight, Typeface>,
@@ -54,23 +55,15 @@ export class Canvas {
     this.colours = Object.fromEntries(Object.entries(inks).map(([ink, hex]) => [ink, channelsOf(hex).join(' ')]));
   }
 
-  /** Text wrapped to a width. A register says the same few names over and over, so each is worked out once. */
+  /** Text wrapped to a width. */
   lines(text: string, style: TextStyle, room = Infinity): Line[] {
-    const known = this.typeset.get(style) ?? new Map<string, Line[]>();
-    this.typeset.set(style, known);
-    const key = `${Math.floor(room)} ${text}`;
-    let lines = known.get(key);
-    if (!lines) {
-      const face = this.faces[style.weight];
-      lines = face.wrap(text, style.size, Math.floor(room)).map((line) => ({
-        style,
-        codes: face.encode(line),
-        width: face.width(line, style.size),
-        height: style.size * LEADING,
-      }));
-      known.set(key, lines);
-    }
-    return lines;
+    const face = this.faces[style.weight];
+    return face.wrap(text, style.size, Math.floor(room)).map((line) => ({
+      style,
+      codes: face.encode(line),
+      width: face.width(line, style.size),
+      height: style.size * LEADING,
+    }));
   }
 
   /** `anchor` is the share of each line's width that lies left of `x`. Gives the `y` below the last line. */
@@ -78,9 +71,11 @@ export class Canvas {
     let y = top;
     for (const { style, codes, width, height } of lines) {
       const at = `${n(x - width * anchor)} ${n(this.pageHeight - y - style.size * 1.04)}`;
-      this.instructions.push(
-        `BT /${style.weight} ${style.size} Tf ${this.colours[style.ink]} rg ${at} Td <${codes}> Tj ET`,
-      );
+      if (style !== this.inForce) {
+        this.instructions.push(`/${style.weight} ${style.size} Tf ${this.colours[style.ink]} rg`);
+        this.inForce = style;
+      }
+      this.instructions.push(`BT ${at} Td <${codes}> Tj ET`);
       y += height;
     }
     return y;
@@ -101,10 +96,12 @@ export class Canvas {
     this.instructions.push(`q ${this.outline(box)} W n`);
     draw();
     this.instructions.push('Q');
+    this.inForce = undefined;
   }
 
   /** Hands over what has been drawn, and starts afresh. */
   take(): string {
+    this.inForce = undefined;
     return this.instructions.splice(0).join('\n');
   }
 
@@ -113,6 +110,7 @@ export class Canvas {
   }
 
   private paint(path: string, { fill, stroke, thickness = 0.6 }: Paint) {
+    this.inForce = undefined;
     if (fill) this.instructions.push(`${this.colours[fill]} rg`);
     if (stroke) this.instructions.push(`${this.colours[stroke]} RG ${thickness} w 1 j`);
     this.instructions.push(`${path} ${fill && stroke ? 'B*' : fill ? 'f*' : 'S'}`);

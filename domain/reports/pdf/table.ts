@@ -1,6 +1,7 @@
 import { sumBy } from '../../lists';
+import { remembered } from '../../remembered';
 import type { Cell, TableBlock } from '../paper';
-import { heightOf, type Box, type TextStyle } from './canvas';
+import { heightOf, type Box, type Line, type TextStyle } from './canvas';
 import type { Flow, Strip } from './flow';
 import { styles } from './styles';
 
@@ -18,19 +19,22 @@ export async function drawTable(flow: Flow, { columns, rows }: TableBlock) {
       : [styles.body, styles.strong, styles.small];
   const unit = area.width / sumBy(columns, (column) => column.width);
   let left = area.x;
+  // A register says the same few names over and over, so each is worked out once.
+  const typesetter = (room: number) =>
+    remembered((style: TextStyle) => remembered((text: string) => canvas.lines(text, style, room)));
+  const typesetNote = typesetter(area.width - 2 * GUTTER)(detail);
   const places = columns.map(({ width, numeric }) => {
     const room = width * unit - 2 * GUTTER;
     const x = left + GUTTER + (numeric ? room : 0);
     left += width * unit;
-    return { x, room, anchor: numeric ? 1 : 0 };
+    return { x, anchor: numeric ? 1 : 0, typeset: typesetter(room) };
   });
   const stripsOf = (cells: Cell[], style: TextStyle): Strip[] =>
-    places.map(({ x, room, anchor }, index) => {
+    places.map(({ x, anchor, typeset }, index) => {
       const cell = cells[index] ?? '';
-      const lines =
-        typeof cell === 'string'
-          ? canvas.lines(cell, style, room)
-          : cell.flatMap((text, part) => canvas.lines(text, part ? detail : style, room));
+      if (typeof cell === 'string') return { x, anchor, lines: typeset(style)(cell) };
+      const lines: Line[] = [];
+      cell.forEach((text, part) => lines.push(...typeset(part ? detail : style)(text)));
       return { x, anchor, lines };
     });
   const tinted = (box: Box) => canvas.box(box, { fill: 'tint' });
@@ -50,7 +54,7 @@ export async function drawTable(flow: Flow, { columns, rows }: TableBlock) {
   let restedAt = Date.now();
   for (const { cells, note = '', total } of rows) {
     const strips = stripsOf(cells, total ? strong : plain);
-    const noteLines = canvas.lines(note, detail, area.width - 2 * GUTTER);
+    const noteLines = typesetNote(note);
     const together = Math.max(...strips.map(({ lines }) => heightOf(lines))) + heightOf(noteLines) + 3 * PADDING;
     flow.reserve(Math.min(together, area.height / 3));
     flow.band(strips, PADDING, total ? tinted : undefined);

@@ -1,4 +1,4 @@
-import type { PDFFont } from 'pdf-lib';
+import type { EmbeddedFont } from './embedding';
 
 const NO_GLYPH = '□';
 const INVISIBLE = /[\u0000-\u0009\u000b-\u001f\u007f-\u009f]/g;
@@ -10,17 +10,13 @@ const JOINERS = /[\u200b-\u200f\ufe0f]/g;
  */
 export class Typeface {
   private readonly glyphs = new Map<string, { code: string; width: number }>();
-  private readonly known: Set<number>;
 
-  constructor(readonly font: PDFFont) {
-    this.known = new Set(font.getCharacterSet());
-  }
+  constructor(readonly font: EmbeddedFont) {}
 
   private glyph(character: string) {
     let glyph = this.glyphs.get(character);
     if (!glyph) {
-      const drawn = /\s/.test(character) ? ' ' : this.known.has(character.codePointAt(0) ?? 0) ? character : NO_GLYPH;
-      glyph = { code: this.font.encodeText(drawn).asString(), width: this.font.widthOfTextAtSize(drawn, 1) };
+      glyph = this.font.glyphFor(/\s/.test(character) ? ' ' : this.font.has(character) ? character : NO_GLYPH);
       this.glyphs.set(character, glyph);
     }
     return glyph;
@@ -28,9 +24,7 @@ export class Typeface {
 
   /** Glyph numbers in hexadecimal, so nothing in the text can be taken for a PDF instruction. */
   encode(text: string): string {
-    let codes = '';
-    for (const character of text) codes += this.glyph(character).code;
-    return codes;
+    return Array.from(text, (character) => this.glyph(character).code).join('');
   }
 
   width(text: string, size: number): number {

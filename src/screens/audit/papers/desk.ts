@@ -25,14 +25,5 @@ export const letterhead = ({ t, format, farm, author, now }: Desk) =>
     pageLabel: (page, pages) => t('audit.paper.page', { page, pages }),
   }) satisfies Partial<Paper>;
 
-/** Keeps what a function gave for each argument. Wording a value is slow, and a register repeats most of them. */
-export function remembered<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, work(key));
-    return known.get(key) as Value;
-  };
-}
-
 export const rounded = (value: number | null | undefined, decimals: number) =>
   typeof value === 'number' ? Number(value.toFixed(decimals)) : null;

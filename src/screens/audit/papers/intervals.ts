@@ -1,5 +1,5 @@
+import { remembered } from '../../../../domain/remembered';
 import type { Voice } from '../wording';
-import { remembered } from './desk';
 
 /** Re-entry hours and withholding days in words. One that is not on record says so. */
 export function intervalWords({ t, format }: Voice) {

@@ -1,10 +1,13 @@
 import { cropTreated } from '../../../../domain/labels/facts';
 import type { Job } from '../../../../domain/records';
+import type { SprayRecord } from '../../../../domain/records/spray-record';
+import { remembered } from '../../../../domain/remembered';
 import type { Block, TableRow } from '../../../../domain/reports/paper';
 import type { RegisterRow } from '../../../../domain/reports/register';
 import { blankSprayRecord } from '../../../../domain/spray/record';
+import { wallClock } from '../../../../domain/spray/times';
 import { sprayFactText } from '../wording';
-import { joined, NOTHING, remembered, type Desk } from './desk';
+import { joined, NOTHING, type Desk } from './desk';
 import { intervalWords } from './intervals';
 import { registerWords } from './register-words';
 
@@ -14,17 +17,17 @@ function* applicationRows(rows: RegisterRow[], desk: Desk): Iterable<TableRow> {
   const { hours, days } = intervalWords(desk);
   const date = remembered(format.date);
   const area = remembered(format.area);
-  const clock = new Intl.DateTimeFormat(format.locale, {
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-    timeZone: farm.timeZone,
-  });
-  const time = (instant: string | null) => (instant ? clock.format(new Date(instant)) : '?');
+  const clock = wallClock(farm.timeZone);
+  const time = (instant: string | null) => (instant ? clock(Date.parse(instant)).slice(-'HH:mm'.length) : '?');
+  const factText = <Fact extends keyof SprayRecord>(fact: Fact) =>
+    remembered((value: SprayRecord[Fact]) => sprayFactText({ ...blankSprayRecord, [fact]: value }, fact, desk));
+  const windSpeed = factText('windSpeedKmh');
+  const windDirection = factText('windDirection');
+  const temperature = factText('temperatureC');
   const notRecorded = remembered((facts: string) => facts && t('audit.record.missingList', { facts }));
   const sharedBy = remembered((actual: Job) => {
     const spray = actual.spray ?? blankSprayRecord;
-    const wind = joined([sprayFactText(spray, 'windSpeedKmh', desk), sprayFactText(spray, 'windDirection', desk)], ' ');
+    const wind = joined([windSpeed(spray.windSpeedKmh), windDirection(spray.windDirection)], ' ');
     return {
       when: [
         date(actual.appliedOn ?? ''),
@@ -32,7 +35,7 @@ function* applicationRows(rows: RegisterRow[], desk: Desk): Iterable<TableRow> {
       ],
       crop: joined([cropTreated(actual, lookup), spray.growthStage]),
       crew: [spray.applicator || NOTHING, joined([spray.licenceNumber, spray.equipment])],
-      weather: [wind || NOTHING, sprayFactText(spray, 'temperatureC', desk)],
+      weather: [wind || NOTHING, temperature(spray.temperatureC)],
     };
   });
   function remarks(actual: Job) {

@@ -1,8 +1,9 @@
 import { pointInside } from '../../../../domain/geometry/boundary';
 import { isLive } from '../../../../domain/jobs/chain';
 import { cropTreated, isSeed, labelFactsOf } from '../../../../domain/labels/facts';
-import type { Job } from '../../../../domain/records';
+import type { Field, Job } from '../../../../domain/records';
 import type { SprayRecord } from '../../../../domain/records/spray-record';
+import { remembered } from '../../../../domain/remembered';
 import type { CsvValue } from '../../../../domain/reports/csv';
 import type { RegisterRow } from '../../../../domain/reports/register';
 import { blankSprayRecord } from '../../../../domain/spray/record';
@@ -12,7 +13,7 @@ import { wallClock } from '../../../../domain/spray/times';
 import type { Dimension } from '../../../../domain/units';
 import type { Measure } from '../../../i18n/format';
 import { thermometer } from '../wording';
-import { remembered, rounded, type Desk } from './desk';
+import { rounded, type Desk } from './desk';
 import { registerWords } from './register-words';
 
 type Column = [title: string, value: (row: RegisterRow, spray: SprayRecord) => CsvValue];
@@ -45,6 +46,7 @@ export function registerCsv(rows: RegisterRow[], desk: Desk): CsvValue[][] {
   const shown = (measure: Measure, metric: number | null) => metric && significant(format.shown(measure, metric));
   const measureOf = (dimension: Dimension) => (dimension === 'mass' ? 'mass' : 'volume');
   const compass = remembered((from: SprayRecord['windDirection']) => from && t(`audit.compass.${from}`));
+  const placeOf = remembered((field: Field) => pointInside(field.boundary).map((angle) => rounded(angle, 6)));
   const [applied, voided] = [t('audit.register.applied'), t('audit.register.voided')];
 
   const columns: Column[] = [
@@ -88,8 +90,8 @@ export function registerCsv(rows: RegisterRow[], desk: Desk): CsvValue[][] {
     [t('audit.facts.cancelReason'), ({ actual }) => (isLive(actual) ? null : words.voidReason(actual))],
     [t('audit.csv.recordedBy'), ({ actual }) => recordedBy(actual).name],
     [t('audit.csv.corrections'), ({ actual }) => actual.revisions.length],
-    [t('audit.paper.latitude'), ({ field }) => field && rounded(pointInside(field.boundary)[1], 6)],
-    [t('audit.paper.longitude'), ({ field }) => field && rounded(pointInside(field.boundary)[0], 6)],
+    [t('audit.paper.latitude'), ({ field }) => field && placeOf(field)[1]],
+    [t('audit.paper.longitude'), ({ field }) => field && placeOf(field)[0]],
     [t('audit.csv.recordId'), ({ actual }) => actual.id],
   ];
   return [

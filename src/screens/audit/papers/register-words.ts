@@ -1,9 +1,10 @@
 import type { Job } from '../../../../domain/records';
+import { remembered } from '../../../../domain/remembered';
 import type { RegisterRow } from '../../../../domain/reports/register';
 import { missingFacts, type RecordFact } from '../../../../domain/spray/record';
 import { aboveLabelText, breachText } from '../breach-text';
 import { missingText } from '../wording';
-import { joined, remembered, type Desk } from './desk';
+import { joined, type Desk } from './desk';
 
 /** The remarks on a register's rows, which read the same in its PDF and its CSV. */
 export function registerWords(desk: Desk) {
