@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { fileSafe } from '../../domain/file-names';
 import type { FileStore } from '../../src/services/device';
 import { newId } from '../shared/ids';
 
@@ -15,11 +16,11 @@ async function place(name: string, fill: (scratch: File) => unknown) {
   return target.size;
 }
 
-/** Besides what file systems refuse, Android cannot parse a file's address that holds `[`, `]` or `^`. */
-const UNSAFE_IN_NAME = /[/\\:*?"<>|%#[\]^]/g;
+/** A file's address gives `%` and `#` a meaning, and Android cannot parse one that holds `[`, `]` or `^`. */
+const UNSAFE_IN_ADDRESS = /[%#[\]^]/g;
 
 async function share(fileName: string, mimeType: string, fill: (file: File) => unknown) {
-  const file = new File(Paths.cache, 'shared', fileName.replace(UNSAFE_IN_NAME, '-'));
+  const file = new File(Paths.cache, 'shared', fileSafe(fileName, '-').replace(UNSAFE_IN_ADDRESS, '-'));
   file.create({ intermediates: true, overwrite: true });
   await fill(file);
   await shareAsync(file.uri, { mimeType });
