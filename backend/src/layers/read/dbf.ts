@@ -18,11 +18,8 @@ interface DbfField {
   values: Float64Array;
 }
 
-/** 1 for each row that is marked as deleted. */
-function deletedRows(rows: Buffer, rowBytes: number, count: number) {
-  const deleted = new Uint8Array(count);
-  for (let row = 0; row < count; row++) if (rows[row * rowBytes] === DELETED) deleted[row] = 1;
-  return deleted;
+function markDeleted(dbf: Buffer, firstRow: number, rowBytes: number, deleted: Uint8Array, from: number, to: number) {
+  for (let row = from; row < to; row++) deleted[row] = Number(dbf[firstRow + row * rowBytes] === DELETED);
 }
 
 /** Reads a field's plain cells until it meets any other, and gives that one's row. */
@@ -85,15 +82,18 @@ export function readDbf(dbf: Buffer, codePage = '') {
     }
   }
 
+  const deleted = new Uint8Array(count);
   const marks = fields.map(markOf);
   for (let from = 0; from < count; from += BLOCK_ROWS) {
-    fields.forEach((field, index) => readRows(field, marks[index], from, Math.min(count, from + BLOCK_ROWS)));
+    const to = Math.min(count, from + BLOCK_ROWS);
+    markDeleted(dbf, firstRow, rowBytes, deleted, from, to);
+    fields.forEach((field, index) => readRows(field, marks[index], from, to));
   }
 
   return {
     count,
     columns: fields,
-    deleted: deletedRows(dbf.subarray(firstRow), rowBytes, count),
+    deleted,
     textAt(column: string, row: number) {
       const field = fields.find(({ name }) => name === column);
       return field ? textIn(field, row) : '';
