@@ -2,8 +2,7 @@ import { serve } from '../workers/serve';
 import { readBoundaries } from './read';
 
 const tasks = {
-  /** As JSON, because one string passes between threads far faster than a million small arrays. */
-  preview: (bytes: Uint8Array, fileName: string) => JSON.stringify(readBoundaries(bytes, fileName)),
+  previewAsJson: (bytes: Uint8Array, fileName: string) => JSON.stringify(readBoundaries(bytes, fileName)),
 };
 export type BoundaryTasks = typeof tasks;
 

@@ -31,11 +31,15 @@ export async function beginImport(
   const importId = randomUUID();
   const folder = spoolFolder(parts.settings.MEDIA_DIR, importId);
   const upload = path.join(folder, 'upload');
+  run.prepare();
   await mkdir(folder, { recursive: true });
   try {
-    await pipeline(bytes, createWriteStream(upload, { highWaterMark: 2 ** 20 }));
-    const preview = await run('previewFile', upload, fileName, await fieldsInUse(parts, owner.farmId));
-    await insertImport(parts.pool, { ...owner, importId });
+    const [fields] = await Promise.all([
+      fieldsInUse(parts, owner.farmId),
+      insertImport(parts.pool, { ...owner, importId }),
+      pipeline(bytes, createWriteStream(upload, { highWaterMark: 2 ** 20 })),
+    ]);
+    const preview = await run('previewFile', upload, fileName, fields);
     return { importId, ...preview };
   } catch (error) {
     await removeSpool(folder);

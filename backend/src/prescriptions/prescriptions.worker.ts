@@ -5,7 +5,6 @@ import { serve } from '../workers/serve';
 import { readPrescription } from './read';
 
 const tasks = {
-  /** As text, so that a large map is not written out on the request thread. */
   previewAsJson: (bytes: Uint8Array, fileName: string) => JSON.stringify(readPrescription(bytes, fileName)),
   zippedShapefile: (rateMap: Uint8Array, file: ControllerFile, folder: readonly string[]) =>
     zipOf(shapefileFor(folder, file, decodeRateMap(rateMap))),

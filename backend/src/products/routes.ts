@@ -25,6 +25,7 @@ export const productRoutes: Routes = async (app, { pool }) => {
     },
     async (request) => {
       await requireMember(pool, request.user, request.params.id, 'editProducts');
+      run.prepare();
       const upload = await receiveFile(request);
       const bytes = await buffer(wholeStream(upload));
       if (bytes.length > productImportLimits.bytes) throw fileTooLarge(productImportLimits.bytes);

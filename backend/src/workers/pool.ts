@@ -30,13 +30,29 @@ function refuseIfOutOfMemory(error: NodeJS.ErrnoException): never {
   throw new Refusal('file_too_complex', 'The file holds too much to read at once. Split it up.', undefined, 413);
 }
 
+export interface TaskRunner<T extends Tasks> {
+  <Name extends keyof T>(name: Name, ...args: Parameters<T[Name]>): Promise<Awaited<ReturnType<T[Name]>>>;
+  /** Has a thread start and load the worker, as it can while a file is still arriving. */
+  prepare(): void;
+}
+
 /**
  * Calls the functions that `<name>.worker.ts`, beside the module at `besideUrl`, passed to `serve`,
  * off the request thread. Arguments and results are copied, so a Buffer arrives as a Uint8Array.
  */
-export function workerTasks<T extends Tasks>(besideUrl: string, worker: string) {
+export function workerTasks<T extends Tasks>(besideUrl: string, worker: string): TaskRunner<T> {
   const filename = new URL(`${worker}.worker${extension}`, besideUrl).href;
-  return async <Name extends keyof T>(name: Name, ...args: Parameters<T[Name]>) => {
+  let loading: Promise<unknown> | undefined;
+  function prepare() {
+    if (loading && threads.threads.length) return;
+    // A task with no name does nothing. If the worker cannot load, the real task says so.
+    loading = threads.run({ args: [] }, { filename }).catch(() => {});
+  }
+  async function run<Name extends keyof T>(
+    name: Name,
+    ...args: Parameters<T[Name]>
+  ): Promise<Awaited<ReturnType<T[Name]>>> {
+    await loading;
     if (threads.queueSize >= MAX_WAITING) {
       throw new Refusal('server_busy', 'The server is reading many files. Try again in a minute.', undefined, 429);
     }
@@ -46,5 +62,6 @@ export function workerTasks<T extends Tasks>(besideUrl: string, worker: string) 
     if ('result' in outcome) return outcome.result;
     const { code, message, params } = outcome.refused;
     throw new Refusal(code, message, params, outcome.status);
-  };
+  }
+  return Object.assign(run, { prepare });
 }
