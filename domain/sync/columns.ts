@@ -53,6 +53,13 @@ function arrayColumn(arrays: unknown[][]): Column {
 
 function objectColumn(objects: Loose[], names: string[]): Column {
   const rows = objects.map((object) => Object.values(object));
+  // A few objects that repeat, as a product's facts do, are written once and shared. Their first value tells them apart.
+  const { choices, picks } = numbered(rows.map(([first]) => first));
+  if (choices.length < rows.length / 4) {
+    const models = new Map(rows.map((row) => [row[0], row]));
+    if (rows.every((row) => models.get(row[0])?.every((value, index) => value === row[index])))
+      return { choices: choices.map((_, pick) => objects[picks.indexOf(pick)]), picks };
+  }
   return { properties: names.map((name, index) => [name, toColumn(rows.map((row) => row[index]))]) };
 }
 

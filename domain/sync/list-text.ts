@@ -2,7 +2,7 @@ import { inChunks } from '../lists';
 import type { Entity, RecordOf } from '../records';
 import { fromColumn, toColumn, type Column } from './columns';
 
-// A list is a JSON array. Each item is a record, or a block of records written as columns.
+// A list of records is either a JSON array, or blocks of records that are each written as one column.
 
 interface Block {
   count: number;
@@ -10,33 +10,43 @@ interface Block {
 }
 
 /** Few enough for a slow phone to read or write between two key presses. */
-export const BLOCK_RECORDS = 250;
+export const BLOCK_RECORDS = 200;
 const FEWEST_TO_PACK = 4;
 
-/** JSON holds a bare tab only as white space, so one between blocks lets a list be cut up without parsing it. */
+/** `JSON.stringify` never writes a bare tab, so a list can be cut between blocks without parsing it. */
 export const BLOCK_BREAK = '\t';
 
 export const jsonArray = (items: string[]) => `[${items.join()}]`;
 
+// A boundary is most of a field, and lists and totals never look at it. So in a block it stays text until it is read.
+
+const withBoundaryAsText = (record: RecordOf) =>
+  'boundary' in record ? { ...record, boundary: JSON.stringify(record.boundary) } : record;
+
+function parseBoundaryOnRead(record: { boundary?: string }) {
+  const text = record.boundary;
+  let parsed: unknown;
+  return text ? Object.defineProperty(record, 'boundary', { get: () => (parsed ??= JSON.parse(text)) }) : record;
+}
+
 export const packBlock = (records: RecordOf[]) =>
-  JSON.stringify({ count: records.length, column: toColumn(records) } satisfies Block);
+  JSON.stringify({ count: records.length, column: toColumn(records.map(withBoundaryAsText)) } satisfies Block);
+
+function unpackBlock(text: string) {
+  const { column, count } = JSON.parse(text) as Block;
+  return (fromColumn(column, count) as object[]).map(parseBoundaryOnRead);
+}
 
 /** Takes each record's JSON. A block is parsed only in its turn, so the whole list is never in memory as objects. */
 export function packedList(items: string[]): string {
   if (items.length < FEWEST_TO_PACK) return jsonArray(items);
-  const blocks = inChunks(items, BLOCK_RECORDS).map((some) =>
-    packBlock(some.map((json) => JSON.parse(json) as RecordOf)),
-  );
-  return `[${blocks.join(`,${BLOCK_BREAK}`)}]`;
+  return inChunks(items, BLOCK_RECORDS)
+    .map((some) => packBlock(some.map((json) => JSON.parse(json) as RecordOf)))
+    .join(BLOCK_BREAK);
 }
 
-/** Parses a list, or a stretch of one that was cut at its breaks. */
-export function recordsIn<E extends Entity>(text: string): RecordOf<E>[] {
-  const records: unknown[] = [];
-  const items = text.slice(Math.max(0, text.indexOf('{')), text.lastIndexOf('}') + 1);
-  for (const item of JSON.parse(`[${items}]`) as (RecordOf | Block)[]) {
-    if ('id' in item) records.push(item);
-    else records.push(...fromColumn(item.column, item.count));
-  }
-  return records as RecordOf<E>[];
-}
+/** Parses a list, or some of its blocks. */
+export const recordsIn = <E extends Entity>(text: string) =>
+  (text.startsWith('[')
+    ? JSON.parse(text)
+    : text.split(BLOCK_BREAK).filter(Boolean).flatMap(unpackBlock)) as RecordOf<E>[];

@@ -23,20 +23,21 @@ export interface PageText {
 
 export interface PageHeader extends Pick<PageText, 'mark' | 'deleted'> {
   kinds: Entity[];
+  historyChars: number;
 }
 
 /** One line of JSON for the header, one for each list, and a last for the history. */
 export function writePage({ mark, deleted, lists, history }: PageText): string {
-  const header: PageHeader = { mark, deleted, kinds: lists.map(([entity]) => entity) };
+  const header: PageHeader = { mark, deleted, kinds: lists.map(([entity]) => entity), historyChars: history.length };
   return [JSON.stringify(header), ...lists.map(([, json]) => json), history].join('\n');
 }
 
 /** A whole page's mark, its history, and the text before that. */
 export function splitPage(text: string) {
   const [header = '', ...lines] = text.split('\n');
-  const { mark, kinds } = JSON.parse(header) as PageHeader;
+  const { mark, kinds, historyChars } = JSON.parse(header) as PageHeader;
   const history = lines[kinds.length];
-  if (history === undefined || (history && !history.endsWith('}]'))) throw new Error('The page is cut short');
+  if (history?.length !== historyChars) throw new Error('The page is cut short');
   return { mark, current: text.slice(0, text.length - history.length), history };
 }
 

@@ -1,11 +1,12 @@
+import { limits } from '../../domain/limits';
 import { groupBy } from '../../domain/lists';
 import { BLOCK_BREAK } from '../../domain/sync/list-text';
 import { lastPart, type Shelf } from './shelf';
 
 // Long text is stored in numbered slices, whose keys end like `003-007`. Each is read or written in a turn of its own.
 
-/** Room for one block of jobs. */
-const SLICE_CHARS = 200_000;
+/** A slice ends with the block that takes it past this length. */
+const SLICE_CHARS = 60_000;
 
 /** Is given a text part by part, none of which ends inside a block. */
 type Taker = (part: string) => void;
@@ -15,10 +16,9 @@ const padded = (count: number) => String(count).padStart(3, '0');
 function slice(text: string): string[] {
   const slices = [];
   for (let rest = text; rest;) {
-    let end = SLICE_CHARS;
+    let end = Math.min(rest.indexOf(BLOCK_BREAK, SLICE_CHARS) + 1 || Infinity, limits.recordChars);
     // Half of a surrogate pair would not survive being stored as UTF-8.
     if (/[\udc00-\udfff]/.test(rest.charAt(end))) end -= 1;
-    if (rest.length > end) end = rest.lastIndexOf(BLOCK_BREAK, end - 1) + 1 || end;
     slices.push(rest.slice(0, end));
     rest = rest.slice(end);
   }

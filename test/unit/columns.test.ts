@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { fromColumn, toColumn } from '../../domain/sync/columns';
-import { BLOCK_BREAK, BLOCK_RECORDS, jsonArray, packedList, recordsIn } from '../../domain/sync/list-text';
+import { BLOCK_BREAK, BLOCK_RECORDS, jsonArray, packBlock, packedList, recordsIn } from '../../domain/sync/list-text';
+import { square } from '../support/farm';
 
 const viaText = (value) => JSON.parse(JSON.stringify(value));
 
@@ -36,6 +37,18 @@ describe('records written as columns', () => {
     lines: Array.from({ length: index % 4 }, (__, line) => ({ rate: line / 3, unit: 'L/ha' })),
   }));
   const texts = records.map((record) => JSON.stringify(record));
+
+  it('gives each field a boundary that keeps its identity and survives a copy', () => {
+    const fields = Array.from({ length: 6 }, (_, index) => ({
+      id: String(index),
+      boundary: square(index % 2, 100),
+      areaHa: 1,
+    }));
+    const read = recordsIn(packedList(fields.map((field) => JSON.stringify(field))));
+    assert.equal(JSON.stringify(read), JSON.stringify(fields));
+    assert.equal({ ...read[0] }.boundary, read[0].boundary);
+    assert.deepEqual(recordsIn(packBlock(read)), fields);
+  });
 
   it('reads a list whole, cut at its breaks, or never packed', () => {
     const parts = packedList(texts).split(BLOCK_BREAK);
