@@ -15,7 +15,7 @@ import { writeSpool } from './spool';
 import { describeColumn, suggest } from './suggest';
 
 /** The rows that have a position. A receiver with no fix logs 0, 0. */
-function placedRows({ longitudes, latitudes }: Places): Uint32Array {
+function placedRows(longitudes: Float64Array, latitudes: Float64Array): Uint32Array {
   const rows = new Uint32Array(longitudes.length);
   let count = 0;
   let offEarth = 0;
@@ -69,7 +69,7 @@ export async function previewFile(
 ): Promise<Omit<LayerPreview, 'importId'>> {
   const bytes = readFileSync(upload);
   const [, file] = await Promise.all([unlink(upload), readPoints(bytes, fileName)]);
-  const rows = placedRows(file);
+  const rows = placedRows(file.longitudes, file.latitudes);
   const unplacedCount = file.longitudes.length - rows.length;
   const placed = (values: Float64Array) => {
     // In place, so that a large file is never held twice.

@@ -37,8 +37,7 @@ function paintLine(line: Uint8Array, levels: Float64Array, columns: number, acro
   }
 }
 
-function levelsOf(values: Float32Array) {
-  const { low, high } = colourRange(values);
+function levelsOf(values: Float32Array, low: number, high: number) {
   const levels = new Float64Array(values.length);
   for (let cell = 0; cell < values.length; cell++) {
     const value = values[cell] ?? 0;
@@ -52,7 +51,8 @@ export function paintGrid({ bounds, columns, rows, values }: Grid, boundary: Bou
   const zoom = Math.min(8, Math.max(1, Math.floor(Math.sqrt(MAX_PIXELS / values.length))));
   const width = columns * zoom;
   const pixels = maskOf({ bounds, columns: width, rows: rows * zoom }, boundary);
-  const levels = levelsOf(values);
+  const { low, high } = colourRange(values);
+  const levels = levelsOf(values, low, high);
   const across = blendsAlong(columns, zoom);
   blendsAlong(rows, zoom).forEach((y, line) =>
     paintLine(pixels.subarray(line * width, (line + 1) * width), levels, columns, across, y),
