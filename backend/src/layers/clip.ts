@@ -1,7 +1,7 @@
 import { contains, overlaps, type Bounds } from '../../../domain/geometry/boundary';
 import { cellAt, frameOver, maskOf, type Frame } from '../../../domain/layers/grid';
 import { layerLimits } from '../../../domain/layers/import';
-import type { Boundary } from '../../../domain/records/parts';
+import type { Boundary, Position } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
 import { boundsOver, type Places } from './points';
 
@@ -9,16 +9,35 @@ const MASK_METRES = 0.5;
 const MASK_CELLS = 2_000_000;
 const STRETCH_ROWS = 128;
 
-/** Adds to `found`, after its first `count`, the rows of a stretch that fall on a mask, and gives the new count. */
-function addMasked(places: Places, from: number, frame: Frame, mask: Uint8Array, found: Uint32Array, count: number) {
-  const { longitudes, latitudes } = places;
+/** Adds to `found`, after its first `count`, the rows of a stretch that lie in some bounds. Gives the new count. */
+function addInBounds(
+  { longitudes, latitudes }: Places,
+  from: number,
+  bounds: Bounds,
+  found: Uint32Array,
+  count: number,
+) {
+  const [west, south, east, north] = bounds;
   const to = Math.min(longitudes.length, from + STRETCH_ROWS);
   let next = count;
   for (let row = from; row < to; row++) {
-    const cell = cellAt(frame, longitudes[row] ?? 0, latitudes[row] ?? 0);
-    if (cell !== -1 && mask[cell]) found[next++] = row;
+    const x = longitudes[row] ?? 0;
+    const y = latitudes[row] ?? 0;
+    // One test for both sides, which the processor foresees even when points are in no order.
+    if ((x - west) * (east - x) >= 0 && (y - south) * (north - y) >= 0) found[next++] = row;
   }
   return next;
+}
+
+/** Moves the rows that fall on a mask to the front, and counts them. */
+function keepMasked({ longitudes, latitudes }: Places, rows: Uint32Array, frame: Frame, mask: Uint8Array) {
+  let count = 0;
+  for (let at = 0; at < rows.length; at++) {
+    const row = rows[at] ?? 0;
+    const cell = cellAt(frame, longitudes[row] ?? 0, latitudes[row] ?? 0);
+    if (cell !== -1 && mask[cell]) rows[count++] = row;
+  }
+  return count;
 }
 
 /**
@@ -37,19 +56,19 @@ export function clipperOf({ longitudes, latitudes }: Places): (boundary: Boundar
 
   return (boundary) => {
     const frame = frameOver(boundary, MASK_METRES, MASK_CELLS);
-    const near = stretches.filter(({ bounds }) => overlaps(bounds, frame.bounds));
-    if (!near.length) return new Uint32Array();
-    function rowsOn(over: Frame, cells: Uint8Array) {
-      const count = near.reduce((before, { from }) => addMasked(places, from, over, cells, found, before), 0);
-      return found.subarray(0, count);
-    }
-    if (found.length <= layerLimits.samples) {
-      const inBounds = rowsOn({ bounds: frame.bounds, columns: 1, rows: 1 }, Uint8Array.of(1));
-      return inBounds.filter((row) => contains(boundary, [longitudes[row] ?? 0, latitudes[row] ?? 0]));
+    const count = stretches
+      .filter(({ bounds }) => overlaps(bounds, frame.bounds))
+      .reduce((before, { from }) => addInBounds(places, from, frame.bounds, found, before), 0);
+    const near = found.subarray(0, count);
+    if (!count || found.length <= layerLimits.samples) {
+      return near.filter((row) => {
+        const position: Position = [longitudes[row] ?? 0, latitudes[row] ?? 0];
+        return cellAt(frame, ...position) !== -1 && contains(boundary, position);
+      });
     }
     const size = frame.columns * frame.rows;
     mask = size > mask.length ? new Uint8Array(size) : mask.fill(0, 0, size);
-    return rowsOn(frame, maskOf(frame, boundary, mask));
+    return near.subarray(0, keepMasked(places, near, frame, maskOf(frame, boundary, mask)));
   };
 }
 
