@@ -34,12 +34,11 @@ export async function beginImport(
   run.prepare();
   await mkdir(folder, { recursive: true });
   try {
-    const [fields] = await Promise.all([
-      fieldsInUse(parts, owner.farmId),
+    await pipeline(bytes, createWriteStream(upload, { highWaterMark: 2 ** 20 }));
+    const [preview] = await Promise.all([
+      run('previewFile', upload, fileName, await fieldsInUse(parts, owner.farmId)),
       insertImport(parts.pool, { ...owner, importId }),
-      pipeline(bytes, createWriteStream(upload, { highWaterMark: 2 ** 20 })),
     ]);
-    const preview = await run('previewFile', upload, fileName, fields);
     return { importId, ...preview };
   } catch (error) {
     await removeSpool(folder);

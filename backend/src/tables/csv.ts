@@ -10,7 +10,7 @@ const separators = [...Buffer.from('\t;|,')];
 const SAMPLE_BYTES = 64_000;
 const SAMPLE_ROWS = 100;
 /** Far more than any spreadsheet has in a row. */
-const MAX_CELLS = 1_000_000;
+const MAX_CELLS = 100_000;
 
 export const notATable = () =>
   new Refusal('table_unreadable', 'This file cannot be read as a table. Save it as XLSX or as CSV UTF-8.');

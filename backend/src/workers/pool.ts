@@ -32,7 +32,7 @@ function refuseIfOutOfMemory(error: NodeJS.ErrnoException): never {
 
 export interface TaskRunner<T extends Tasks> {
   <Name extends keyof T>(name: Name, ...args: Parameters<T[Name]>): Promise<Awaited<ReturnType<T[Name]>>>;
-  /** Has a thread start and load the worker, as it can while a file is still arriving. */
+  /** If there is no thread, starts one and loads the worker, as can be done while a file is still arriving. */
   prepare(): void;
 }
 
@@ -44,7 +44,7 @@ export function workerTasks<T extends Tasks>(besideUrl: string, worker: string):
   const filename = new URL(`${worker}.worker${extension}`, besideUrl).href;
   let loading: Promise<unknown> | undefined;
   function prepare() {
-    if (loading && threads.threads.length) return;
+    if (threads.threads.length) return;
     // A task with no name does nothing. If the worker cannot load, the real task says so.
     loading = threads.run({ args: [] }, { filename }).catch(() => {});
   }
@@ -52,6 +52,7 @@ export function workerTasks<T extends Tasks>(besideUrl: string, worker: string):
     name: Name,
     ...args: Parameters<T[Name]>
   ): Promise<Awaited<ReturnType<T[Name]>>> {
+    // Otherwise a second thread would start.
     await loading;
     if (threads.queueSize >= MAX_WAITING) {
       throw new Refusal('server_busy', 'The server is reading many files. Try again in a minute.', undefined, 429);

@@ -30,7 +30,7 @@ export class ColumnReader {
   private lastValue = NaN;
 
   constructor(
-    readonly column: number,
+    private readonly column: number,
     heading: string,
     sample: Cell[],
     fileMark: DecimalMark,
