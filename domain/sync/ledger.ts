@@ -60,5 +60,8 @@ export class Ledger implements Lookup {
   };
 
   tagged = <E extends Entity>(entity: E, tag: string) =>
-    [...this.index.ids(tag)].map((id) => this.find(entity, id)).filter((record) => record !== undefined);
+    this.index
+      .ids(tag)
+      .map((id) => this.find(entity, id))
+      .filter((record) => record !== undefined);
 }

@@ -1,15 +1,25 @@
-const none: ReadonlySet<string> = new Set();
-
-/** The ids of the records that carry each tag. */
+/** The ids of the records that carry each tag. Most tags have one record, which an array holds far more cheaply than a set. */
 export class TagIndex {
-  private readonly idsByTag = new Map<string, Set<string>>();
+  private readonly idsByTag = new Map<string, string[]>();
 
-  ids(tag: string): ReadonlySet<string> {
-    return this.idsByTag.get(tag) ?? none;
+  ids(tag: string): readonly string[] {
+    return this.idsByTag.get(tag) ?? [];
   }
 
   move(id: string, from: readonly string[], to: readonly string[]) {
-    for (const tag of from) if (!to.includes(tag)) this.idsByTag.get(tag)?.delete(id);
-    for (const tag of to) if (!this.idsByTag.get(tag)?.add(id)) this.idsByTag.set(tag, new Set<string>().add(id));
+    for (const tag of from) {
+      if (!to.includes(tag))
+        this.idsByTag.set(
+          tag,
+          this.ids(tag).filter((other) => other !== id),
+        );
+    }
+    for (const tag of to) {
+      if (from.includes(tag)) continue;
+      const ids = this.idsByTag.get(tag);
+      if (!ids) this.idsByTag.set(tag, [id]);
+      // A record may list a tag twice.
+      else if (ids.at(-1) !== id) ids.push(id);
+    }
   }
 }

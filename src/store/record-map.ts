@@ -33,7 +33,7 @@ export class RecordMap<E extends Entity> {
     this.parsed.set(record.id, record);
   }
 
-  idsTagged(tag: string): ReadonlySet<string> {
+  idsTagged(tag: string): readonly string[] {
     return this.updateIndex().ids(tag);
   }
 

@@ -60,10 +60,9 @@ export class Table<E extends Entity> {
 
   tagged(tag: string): RecordOf<E>[] {
     const { records } = this.overlay;
-    const [pulled, edited] = [this.server.idsTagged(tag), records.idsTagged(tag)];
-    const ids = [...pulled].filter((id) => edited.has(id) || !records.byId.has(id));
-    for (const id of edited) if (!pulled.has(id)) ids.push(id);
-    return this.pick(ids);
+    const edited = new Set(records.idsTagged(tag));
+    const pulled = this.server.idsTagged(tag).filter((id) => edited.delete(id) || !records.byId.has(id));
+    return this.pick([...pulled, ...edited]);
   }
 
   syncState(id: string): SyncState {
