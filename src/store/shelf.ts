@@ -2,8 +2,8 @@ import { Refusal } from '../../domain/refusal';
 import type { KeyValueStore } from '../services/device';
 import { takingTurns } from '../sync/one-at-a-time';
 
-/** Part of every key. A later format is written beside this one, then this one is removed. */
-export const STORE_FORMAT = 1;
+/** Starts every key. A format that cannot read these keys is written beside them, and then they are removed. */
+const KEY_LAYOUT = 'v1';
 
 /** Pads a counter so that keys sort in numeric order. */
 export const ordinal = (count: number) => String(count).padStart(10, '0');
@@ -22,7 +22,7 @@ export class Shelf {
   ) {}
 
   static async open(storage: KeyValueStore, accountKey: string) {
-    const root = `v${STORE_FORMAT}/${accountKey}/`;
+    const root = `${KEY_LAYOUT}/${accountKey}/`;
     const own = (await storage.keys()).filter((key) => key.startsWith(root));
     return new Shelf(storage, root, new Set(own.map((key) => key.slice(root.length))));
   }

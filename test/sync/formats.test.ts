@@ -10,13 +10,12 @@ import { derivedId } from '../../domain/ids';
 import { decodeLayer } from '../../domain/layers/file';
 import { entities } from '../../domain/records';
 import { Gate } from '../../src/store/session';
-import { STORE_FORMAT } from '../../src/store/shelf';
 import { throwawayStorage } from '../support/backend';
 import { memoryServices } from '../support/device';
 import { PASSWORD } from '../support/farm';
 import { signIn } from '../support/http';
 
-for (let format = 1; format <= STORE_FORMAT; format++) {
+for (const format of [1, 2]) {
   it(`opens the database, media, device store and outbox of format ${format}`, async (t) => {
     const folder = `test/fixtures/format-${format}`;
     const storage = await throwawayStorage();
@@ -50,7 +49,10 @@ for (let format = 1; format <= STORE_FORMAT; format++) {
     const [layer] = view.table('layer').all();
     assert.equal(decodeLayer(await media.bytes(layer.fileKey)).kind, 'yield');
 
+    const names = (fields) => fields.map(({ name, boundary }) => JSON.stringify([name, boundary])).sort();
+    const shown = names(view.table('field').all());
     await sync.syncAll();
+    assert.deepEqual(names(await recordsOf(backend.pool, farmId, 'field')), shown);
     assert.deepEqual(pins(), ['Mine: conflict', 'Unsent: synced']);
     const client = await signIn(backend.url, user);
     const download = async (fileKey: string) => (await client.send('GET', `/media/${fileKey}`)).body;
