@@ -56,7 +56,8 @@ export class Shelf {
       await this.storage.write(values.map(({ key, text }) => [this.root + key, text]));
     } catch (cause) {
       // Some may have been written, and what was reported as failed should not turn up after a restart.
-      await this.remove(values.map(({ key }) => key)).catch(() => {});
+      const fresh = values.map(({ key }) => key).filter((key) => !this.known.has(key));
+      await this.remove(fresh).catch(() => {});
       throw Object.assign(
         new Refusal('storage_failed', 'This device could not save. Free some space and try again.', undefined, 507),
         { cause },
