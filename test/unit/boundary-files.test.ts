@@ -122,7 +122,7 @@ test('a zip is refused if it unpacks too large, or to more than it declares', ()
   const bomb = Buffer.from(zipSync({ 'a.shp': new Uint8Array(4_000_000) }));
   assert.throws(() => unzip(bomb, 1_000_000), { code: 'zip_too_large' });
   bomb.writeUInt32LE(1000, bomb.lastIndexOf('PK\x01\x02') + 24);
-  assert.throws(() => unzip(bomb, 1_000_000), { code: 'zip_damaged' });
+  assert.throws(() => unzip(bomb, 1_000_000)[0].bytes, { code: 'zip_damaged' });
 });
 
 test('a mangled file gives sound fields or a refusal, never a fault', () => {

@@ -6,12 +6,12 @@ import type { Boundary } from '../../../domain/records/parts';
 import { Refusal } from '../../../domain/refusal';
 import { projectionOf } from './projection';
 import { nestRings } from './rings';
-import { orRefuse, type NamedFile } from './unzip';
+import { orRefuse, type UploadedFile } from './unzip';
 
 export interface ShapefileSet {
   name: string;
   shp: Buffer;
-  dbf?: Buffer;
+  dbf?: UploadedFile;
   prj?: string;
   cpg?: string;
 }
@@ -26,8 +26,8 @@ const SHAPE_TYPE_AT = 32;
 const polygonTypes = [5, 15, 25];
 
 /** Each .shp with the files that belong to it, whatever their letter case. */
-export function shapefilesIn(files: readonly NamedFile[]): ShapefileSet[] {
-  const byPath = new Map(files.map((file) => [file.path.toLowerCase(), file.bytes]));
+export function shapefilesIn(files: readonly UploadedFile[]): ShapefileSet[] {
+  const byPath = new Map(files.map((file) => [file.path.toLowerCase(), file]));
   return files
     .filter((file) => /\.shp$/i.test(file.path))
     .map((file) => {
@@ -36,8 +36,8 @@ export function shapefilesIn(files: readonly NamedFile[]): ShapefileSet[] {
         name: path.posix.parse(file.path).name,
         shp: file.bytes,
         dbf: beside('dbf'),
-        prj: beside('prj')?.toString().trim(),
-        cpg: beside('cpg')?.toString().trim(),
+        prj: beside('prj')?.bytes.toString().trim(),
+        cpg: beside('cpg')?.bytes.toString().trim(),
       };
     });
 }
@@ -50,7 +50,8 @@ function ringsOf(lines: Geometry | null) {
   return lines?.type === 'MultiLineString' ? lines.coordinates : [];
 }
 
-function readFeatures({ name, shp, dbf, prj, cpg }: ShapefileSet): PolygonFeature[] {
+function readFeatures({ name, shp, dbf: table, prj, cpg }: ShapefileSet): PolygonFeature[] {
+  const dbf = table?.bytes;
   if (shp.readInt32BE(0) !== 9994 || shp.readInt32BE(24) * 2 > shp.length) throw shapefileDamaged(name);
   const type = shp.readInt32LE(SHAPE_TYPE_AT);
   if (!polygonTypes.includes(type)) return [];

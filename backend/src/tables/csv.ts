@@ -1,9 +1,7 @@
 import { Refusal } from '../../../domain/refusal';
+import { Byte } from './bytes';
 import type { Rows } from './read';
 
-const QUOTE = 0x22;
-const LINE_FEED = 0x0a;
-const RETURN = 0x0d;
 const BYTE_ORDER_MARK = Buffer.from('\ufeff');
 /** The comma is last because it loses ties: it may be a decimal mark. */
 const separators = [...Buffer.from('\t;|,')];
@@ -23,14 +21,15 @@ function cellEnd(bytes: Buffer, from: number, separator: number): number {
   let at = from;
   for (; at < bytes.length; at++) {
     const byte = bytes[at];
-    if (byte === separator || byte === LINE_FEED || byte === RETURN) break;
+    if (byte === separator || byte === Byte.LineFeed || byte === Byte.Return) break;
   }
   return at;
 }
 
 /** The first quotation mark that is not doubled, or else the end of the bytes. */
 function closingQuote(bytes: Buffer, from: number): number {
-  for (let at = from; at < bytes.length; at++) if (bytes[at] === QUOTE && bytes[++at] !== QUOTE) return at - 1;
+  for (let at = from; at < bytes.length; at++)
+    if (bytes[at] === Byte.Quote && bytes[++at] !== Byte.Quote) return at - 1;
   return bytes.length;
 }
 
@@ -70,7 +69,7 @@ export class CsvRows implements Rows {
     let end = this.nextRow - 1;
     do {
       const start = end + 1;
-      if (bytes[start] === QUOTE) {
+      if (bytes[start] === Byte.Quote) {
         const close = closingQuote(bytes, start + 1);
         end = cellEnd(bytes, close, separator);
         if (end === close || (end > close + 1 && bytes.toString('utf8', close + 1, end).trim())) {
@@ -84,7 +83,8 @@ export class CsvRows implements Rows {
       }
       if (++length > MAX_CELLS) throw notATable();
     } while (end < bytes.length && bytes[end] === separator);
-    this.nextRow = end + (end + 1 < bytes.length && bytes[end] === RETURN && bytes[end + 1] === LINE_FEED ? 2 : 1);
+    this.nextRow =
+      end + (end + 1 < bytes.length && bytes[end] === Byte.Return && bytes[end + 1] === Byte.LineFeed ? 2 : 1);
     this.length = length;
     this.number++;
     return true;
@@ -94,7 +94,7 @@ export class CsvRows implements Rows {
     if (column >= this.length) return '';
     const start = this.starts[column] ?? 0;
     const text = this.bytes.toString('utf8', start, this.ends[column]);
-    return this.bytes[start - 1] === QUOTE ? text.replaceAll('""', '"').replace(/\r\n?/g, '\n') : text;
+    return this.bytes[start - 1] === Byte.Quote ? text.replaceAll('""', '"').replace(/\r\n?/g, '\n') : text;
   }
 
   private isBlank(): boolean {
@@ -102,7 +102,7 @@ export class CsvRows implements Rows {
       const start = this.starts[column] ?? 0;
       if (start === this.ends[column]) continue;
       const first = this.bytes[start] ?? 0;
-      const isPrintable = first > 0x20 && first < 0x7f;
+      const isPrintable = first > Byte.Space && first < Byte.Delete;
       if (isPrintable || this.at(column).trim()) return false;
     }
     return true;

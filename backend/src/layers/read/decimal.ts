@@ -1,11 +1,11 @@
+import { Byte } from '../../tables/bytes';
 import type { DecimalMark } from '../../tables/numbers';
 
 // A machine's file has millions of plain decimals, such as `-12.5`. Making a string of each for `Number` would take
 // most of an import.
 
-const SPACE = 0x20;
-const MINUS = 0x2d;
-const ZERO = 0x30;
+/** As many digits as one number always holds exactly. */
+const HEAD_BYTES = 15;
 /** Within these, the arithmetic below rounds exactly as `Number` does. */
 const MAX_BYTES = 24;
 const MAX_DECIMALS = 20;
@@ -44,34 +44,34 @@ function longQuotient(head: number, scale: number, tail: number, divisor: number
 export function readPlain(bytes: Buffer, from: number, to: number, mark: number, values: Float64Array, row: number) {
   let start = from;
   let end = to;
-  while (start < end && bytes[start] === SPACE) start++;
+  while (start < end && bytes[start] === Byte.Space) start++;
   if (start === end || startsText[bytes[start] ?? 0]) {
     values[row] = NaN;
     return true;
   }
-  while (bytes[end - 1] === SPACE) end--;
-  const negative = bytes[start] === MINUS;
+  while (bytes[end - 1] === Byte.Space) end--;
+  const negative = bytes[start] === Byte.Minus;
   if (negative) start++;
 
+  const split = Math.min(end, start + HEAD_BYTES);
   let head = 0;
-  let tail = 0;
-  let scale = 1;
-  let decimals = -1;
-  for (let at = start; at < end; at++) {
-    const digit = (bytes[at] ?? 0) - ZERO;
-    if (digit < 0 || digit > 9) {
-      if (digit + ZERO !== mark || decimals >= 0) return false;
-      decimals = end - at - 1;
-    } else if (head < 1e14) {
-      head = head * 10 + digit;
-    } else {
-      tail = tail * 10 + digit;
-      scale *= 10;
-    }
+  let point = -1;
+  for (let at = start; at < split; at++) {
+    const digit = (bytes[at] ?? 0) - Byte.Zero;
+    if (digit >= 0 && digit <= 9) head = head * 10 + digit;
+    else if (digit + Byte.Zero === mark && point < 0) point = at;
+    else return false;
   }
-  if (end - start <= (decimals < 0 ? 0 : 1) || end - start > MAX_BYTES || decimals > MAX_DECIMALS) return false;
-  const divisor = powersOfTen[Math.max(0, decimals)] ?? 1;
-  const value = scale === 1 ? head / divisor : longQuotient(head, scale, tail, divisor);
+  let tail = 0;
+  for (let at = split; at < end; at++) {
+    const digit = (bytes[at] ?? 0) - Byte.Zero;
+    if (digit < 0 || digit > 9) return false;
+    tail = tail * 10 + digit;
+  }
+  const decimals = point < 0 ? 0 : end - point - 1;
+  if (end - start <= (point < 0 ? 0 : 1) || end - start > MAX_BYTES || decimals > MAX_DECIMALS) return false;
+  const divisor = powersOfTen[decimals] ?? 1;
+  const value = split === end ? head / divisor : longQuotient(head, powersOfTen[end - split] ?? 1, tail, divisor);
   values[row] = negative ? -value : value;
   return true;
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '../../../../domain/refusal';
 import { projectionOf, type ToDegrees } from '../../geo-files/projection';
 import { shapefileDamaged, type ShapefileSet } from '../../geo-files/shapefile';
-import { orRefuse } from '../../geo-files/unzip';
+import { refuse } from '../../geo-files/unzip';
 import { checkSize, joined, type Places, type PointFile } from '../points';
 import { readDbf } from './dbf';
 
@@ -27,7 +27,7 @@ function readPlaces(shp: DataView, xOffset: number, deleted: Uint8Array, toDegre
   return at;
 }
 
-function readOne({ name, shp, dbf, prj, cpg }: ShapefileSet): PointFile | undefined {
+async function readOne({ name, shp, dbf, prj, cpg }: ShapefileSet): Promise<PointFile | undefined> {
   if (shp.readInt32BE(0) !== FILE_CODE) throw shapefileDamaged(name);
   const xOffset = xOffsets[shp.readInt32LE(32)];
   if (!xOffset) return undefined;
@@ -35,7 +35,7 @@ function readOne({ name, shp, dbf, prj, cpg }: ShapefileSet): PointFile | undefi
     const message = `The shapefile “${name}” came without its .dbf file. Zip its .shp, .dbf and .prj files together.`;
     throw new Refusal('layer_no_dbf', message, { name });
   }
-  const { count, columns, textAt, deleted } = readDbf(dbf, cpg);
+  const { count, columns, textAt, deleted } = await readDbf(dbf, cpg);
   const view = new DataView(shp.buffer, shp.byteOffset, shp.length);
   const places = { longitudes: new Float64Array(count), latitudes: new Float64Array(count) };
   const end = readPlaces(view, xOffset, deleted, projectionOf(prj), places);
@@ -64,16 +64,15 @@ function merged(files: PointFile[]): PointFile {
 }
 
 /** Reads the point shapefiles of an archive as one file, since farm software exports one for each field or load. */
-export function readShapefiles(sets: ShapefileSet[]): PointFile {
+export async function readShapefiles(sets: ShapefileSet[]): Promise<PointFile> {
+  const files: PointFile[] = [];
   let points = 0;
-  const files = sets.flatMap((set) => {
-    const file = orRefuse(
-      () => readOne(set),
-      () => shapefileDamaged(set.name),
-    );
-    if (file) checkSize((points += file.longitudes.length), file.columns.length);
-    return file ?? [];
-  });
+  for (const set of sets) {
+    const file = await readOne(set).catch((cause) => refuse(cause, () => shapefileDamaged(set.name)));
+    if (!file) continue;
+    checkSize((points += file.longitudes.length), file.columns.length);
+    files.push(file);
+  }
   if (files.length) return merged(files);
   throw new Refusal('layer_not_points', 'This shapefile holds polygons or lines. Export the data as points.');
 }
