@@ -75,7 +75,7 @@ export function readEdit<E extends Entity>(entity: E, record: Payload<E>, change
   if (!changes || typeof changes !== 'object' || Array.isArray(changes)) throw invalid(entity, 'must be object');
   const properties: Type.TProperties = schemas[entity].properties;
   const edited = namedProperties(entity, record);
-  let valid = true;
+  let valid = !Object.values(edited).includes(undefined);
   for (const [key, value] of Object.entries(changes)) {
     const schema = Object.hasOwn(properties, key) && properties[key];
     if (!schema || value === edited[key]) continue;
