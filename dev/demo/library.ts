@@ -34,7 +34,7 @@ async function attachSheets(demo: Demo) {
       sdsDocKey: (await storePdf(demo, 'consultant', safetyText(product))).fileKey,
     },
   }));
-  const results = await pushChanges(pool, people.consultant, await Promise.all(changes));
+  const { results } = await pushChanges(pool, people.consultant, await Promise.all(changes));
   const refused = results.find((result) => result.status !== 'ok');
   if (refused) throw new Error(`A label was refused: ${JSON.stringify(refused)}`);
 }

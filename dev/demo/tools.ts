@@ -42,7 +42,7 @@ export async function addRecords(
     payload,
     baseVersion: 0,
   }));
-  const refused = (await pushChanges(pool, user, items)).find((result) => result.status !== 'ok');
+  const refused = (await pushChanges(pool, user, items)).results.find((result) => result.status !== 'ok');
   if (refused) throw new Error(`A ${entity} was refused: ${JSON.stringify(refused)}`);
   return items.map((item) => item.entityId);
 }

@@ -53,6 +53,8 @@ function arrayColumn(arrays: unknown[][]): Column {
 
 function objectColumn(objects: Loose[], names: string[]): Column {
   const rows = objects.map((object) => Object.values(object));
+  // JSON leaves such a property out.
+  if (rows.some((row) => row.includes(undefined))) return toColumn(JSON.parse(JSON.stringify(objects)) as Loose[]);
   // A few objects that repeat, as a product's facts do, are written once and shared. Their first value tells them apart.
   const { choices, picks } = numbered(rows.map(([first]) => first));
   if (choices.length < rows.length / 4) {

@@ -16,7 +16,13 @@ const FEWEST_TO_PACK = 4;
 /** `JSON.stringify` never writes a bare tab, so a list can be cut between blocks without parsing it. */
 export const BLOCK_BREAK = '\t';
 
-export const jsonArray = (items: string[]) => `[${items.join()}]`;
+/** A record, or its JSON. */
+export type Listed = RecordOf | string;
+
+export const asRecord = (item: Listed) => (typeof item === 'string' ? (JSON.parse(item) as RecordOf) : item);
+
+export const jsonArray = (items: Listed[]) =>
+  `[${items.map((item) => (typeof item === 'string' ? item : JSON.stringify(item))).join()}]`;
 
 // A boundary is most of a field, and lists and totals never look at it. So in a block it stays text until it is read.
 
@@ -29,21 +35,18 @@ function parseBoundaryOnRead(record: { boundary?: string }) {
   return text ? Object.defineProperty(record, 'boundary', { get: () => (parsed ??= JSON.parse(text)) }) : record;
 }
 
-export const packBlock = (records: RecordOf[]) =>
-  JSON.stringify({ count: records.length, column: toColumn(records.map(withBoundaryAsText)) } satisfies Block);
+function packBlock(items: Listed[]) {
+  const records = items.map(asRecord).map(withBoundaryAsText);
+  return JSON.stringify({ count: records.length, column: toColumn(records) } satisfies Block);
+}
 
 function unpackBlock(text: string) {
   const { column, count } = JSON.parse(text) as Block;
   return (fromColumn(column, count) as object[]).map(parseBoundaryOnRead);
 }
 
-/** Takes each record's JSON. A block is parsed only in its turn, so the whole list is never in memory as objects. */
-export function packedList(items: string[]): string {
-  if (items.length < FEWEST_TO_PACK) return jsonArray(items);
-  return inChunks(items, BLOCK_RECORDS)
-    .map((some) => packBlock(some.map((json) => JSON.parse(json) as RecordOf)))
-    .join(BLOCK_BREAK);
-}
+export const packedList = (items: Listed[]) =>
+  items.length < FEWEST_TO_PACK ? jsonArray(items) : inChunks(items, BLOCK_RECORDS).map(packBlock).join(BLOCK_BREAK);
 
 /** Parses a list, or some of its blocks. */
 export const recordsIn = <E extends Entity>(text: string) =>

@@ -28,6 +28,12 @@ export const PushRequest = Type.Object({
   epoch: Type.Optional(
     Type.String({ description: 'The epoch last pulled. After a restore, the push is answered with 409.' }),
   ),
+  since: Type.Optional(
+    Type.String({
+      description:
+        "The cursor of the items' farm. If nothing else has changed there, the reply may hold the next `page`, laid out as `columns`.",
+    }),
+  ),
 });
 
 export interface Conflict {
@@ -43,6 +49,11 @@ export interface Rejection {
 }
 
 export type PushResult = { id: string } & ({ status: 'ok'; version: number } | Conflict | Rejection);
+
+export interface PushReply {
+  results: PushResult[];
+  page?: string;
+}
 
 export interface RecordBatch {
   records: { [E in Entity]?: RecordOf<E>[] };

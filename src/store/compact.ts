@@ -1,7 +1,7 @@
 import { inChunks } from '../../domain/lists';
 import { entities, type Entity, type RecordOf } from '../../domain/records';
 import { splitHistory } from '../../domain/sync/history';
-import { BLOCK_RECORDS, packBlock } from '../../domain/sync/list-text';
+import { BLOCK_RECORDS, packedList } from '../../domain/sync/list-text';
 import { splitPage, writePage, type PageText } from '../../domain/sync/page-text';
 import type { Replica } from './replica';
 
@@ -9,7 +9,7 @@ const SPARE_PAGES = 300;
 const SPARE_CHARS = 1_000_000;
 
 function* inPages(records: RecordOf[]) {
-  for (const block of inChunks(records, BLOCK_RECORDS)) yield packBlock(block);
+  for (const block of inChunks(records, BLOCK_RECORDS)) yield packedList(block);
 }
 
 /** Superseded versions and small pages have come to slow the farm's opening. */

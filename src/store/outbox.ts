@@ -30,6 +30,8 @@ export type Verdict = Conflict | (Rejection & { fileKey?: string }) | { status: 
 export interface OutboxEntry {
   readonly key: string;
   readonly item: OutboxItem;
+  /** The length of the stored item. */
+  readonly chars: number;
   /** `accepted`: the server has it. `landed`: its version is back on the device, and only files remain. */
   readonly progress: 'queued' | 'accepted' | 'landed';
   readonly verdict?: Verdict;
@@ -56,23 +58,28 @@ export class Outbox {
   static async open(shelf: Shelf): Promise<Outbox> {
     const outbox = new Outbox(shelf);
     const keys = shelf.keys('outbox/');
-    const [items, stored, attempts] = await Promise.all([
-      shelf.read<OutboxItem>(keys),
+    const [texts, stored, attempts] = await Promise.all([
+      shelf.readText(keys),
       shelf.read<[string, Verdict]>(shelf.keys('verdict/')),
       shelf.recall<Attempts>('attempts'),
     ]);
     const verdicts = new Map(stored);
-    for (const [index, item] of items.entries()) {
+    for (const [index, text] of texts.entries()) {
+      const item = JSON.parse(text) as OutboxItem;
       const tries = attempts?.counts[item.id] ?? 0;
-      outbox.enter(String(keys[index]), item, {
-        verdict: verdicts.get(item.id),
-        progress: 'fileKey' in (verdicts.get(item.id) ?? {}) ? 'accepted' : 'queued',
-        attempts: tries,
-        lastError: tries ? attempts?.lastError : undefined,
-      });
+      outbox.enter(
+        String(keys[index]),
+        { item, text },
+        {
+          verdict: verdicts.get(item.id),
+          progress: 'fileKey' in (verdicts.get(item.id) ?? {}) ? 'accepted' : 'queued',
+          attempts: tries,
+          lastError: tries ? attempts?.lastError : undefined,
+        },
+      );
     }
     outbox.count = parseInt(lastPart(keys.at(-1) ?? '0'), 10);
-    await outbox.remove(items.flatMap((item) => item.replaces ?? []));
+    await outbox.remove(outbox.entries.flatMap(({ item }) => item.replaces ?? []));
     return outbox;
   }
 
@@ -88,7 +95,7 @@ export class Outbox {
   async add(saves: Save[]): Promise<OutboxEntry[]> {
     const values = saves.map(({ item, text }) => ({ key: `outbox/${ordinal(++this.count)}-${item.id}`, item, text }));
     await this.shelf.addAll(values);
-    const entries = values.map(({ key, item }) => this.enter(key, item));
+    const entries = values.map((value) => this.enter(value.key, value));
     // The items are saved. If clearing up fails, the next start finishes it.
     for (const { item } of saves) if (item.replaces) await this.remove(item.replaces).catch(() => {});
     return entries;
@@ -119,10 +126,11 @@ export class Outbox {
     await this.shelf.remove(entries.filter((entry) => entry.verdict).map(({ item }) => verdictKey(item.id)));
   }
 
-  private enter(key: string, item: OutboxItem, known: Partial<OutboxEntry> = {}) {
+  private enter(key: string, { item, text }: Save, known: Partial<OutboxEntry> = {}) {
     const entry: OutboxEntry = {
       key,
       item,
+      chars: text.length,
       progress: 'queued',
       attempts: 0,
       lastError: undefined,

@@ -6,7 +6,7 @@ import { refreshAccount } from './account';
 import { Listeners } from './listeners';
 import { oneAtATime } from './one-at-a-time';
 import { toProblem, type SyncParts } from './parts';
-import { compactIfBloated, pullFarm, type FarmNews } from './pull';
+import { compactIfBloated, pullFarm, takePushedPage, type FarmNews } from './pull';
 import { pushOutbox } from './push';
 import { clearFinished, uploadFiles } from './uploads';
 
@@ -75,7 +75,7 @@ export class SyncEngine {
 
   private async pushAndPull(): Promise<void> {
     const { workspace } = this.parts;
-    const restored = (await pushOutbox(this.parts)) === 'restored';
+    const restored = (await pushOutbox(this.parts, this.landWithoutPull)) === 'restored';
     const everything = this.everythingWanted || restored;
     const asked = new Set(this.wanted);
     this.everythingWanted = false;
@@ -139,7 +139,16 @@ export class SyncEngine {
     );
   }
 
-  /** The pull that followed a push has brought back the server's version of everything accepted. */
+  private readonly landWithoutPull = async (farmId: string, page: string) => {
+    try {
+      if (await takePushedPage(this.parts, farmId, page, this.news.emit)) await this.land(farmId);
+    } catch (error) {
+      // A full disk must not hold up the rest of the outbox. The pull that follows will meet it and report it.
+      if (!hasStatus(error, 507)) throw error;
+    }
+  };
+
+  /** The page that followed a push has brought back the server's version of everything accepted. */
   private async land(farmId: string) {
     const { workspace } = this.parts;
     const items = workspace.outbox.entries.flatMap(({ item, progress }) =>

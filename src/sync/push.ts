@@ -2,13 +2,16 @@ import { limits } from '../../domain/limits';
 import type { Payload } from '../../domain/records';
 import { referencesOf } from '../../domain/rules';
 import { jsonArray } from '../../domain/sync/list-text';
-import type { Change, PushResult } from '../../domain/sync/protocol';
+import type { Change, PushReply, PushResult } from '../../domain/sync/protocol';
 import { hasStatus } from '../http/client';
 import type { OutboxEntry, OutboxItem } from '../store/outbox';
 import { toProblem, type SyncParts } from './parts';
 
 /** Small enough to get through a weak signal before the request times out. */
 const BATCH_CHARS = 1_500_000;
+
+/** However short its patches, the server has to hold a batch's whole records in memory. */
+const BATCH_RECORD_CHARS = 6_000_000;
 
 const needsAny = ({ entity, entityId, payload }: OutboxItem, recordIds: Set<string>) =>
   recordIds.size > 0 && referencesOf(entity, payload).some(([, id]) => id !== entityId && recordIds.has(id));
@@ -47,8 +50,8 @@ function nextBatch(entries: OutboxEntry[]) {
   const held = new Set<string>();
   const items: OutboxItem[] = [];
   const json: string[] = [];
-  let chars = 0;
-  for (const { item, verdict } of unsent) {
+  let [chars, recordChars] = [0, 0];
+  for (const { item, verdict, chars: itemChars } of unsent) {
     if (verdict || held.has(item.entityId) || needsAny(item, uncreated)) {
       held.add(item.entityId);
       continue;
@@ -58,7 +61,8 @@ function nextBatch(entries: OutboxEntry[]) {
     json.push(text);
     uncreated.delete(item.entityId);
     chars += text.length;
-    if (items.length === limits.batchItems || chars > BATCH_CHARS) break;
+    recordChars += itemChars;
+    if (items.length === limits.batchItems || chars > BATCH_CHARS || recordChars > BATCH_RECORD_CHARS) break;
   }
   return { items, json: jsonArray(json) };
 }
@@ -90,35 +94,45 @@ async function epochOf({ workspace }: SyncParts, items: OutboxItem[]) {
   return workspace.profile.epoch;
 }
 
-/** Sends the outbox in order, until nothing more can go or the server turns out to have been restored. */
-export async function pushOutbox(parts: SyncParts) {
+async function send(parts: SyncParts, items: OutboxItem[], data: string) {
   const { api, workspace } = parts;
+  try {
+    const headers = { 'Content-Type': 'application/json' };
+    const reply = await api.request<PushReply>({
+      url: '/sync/outbox',
+      method: 'POST',
+      headers,
+      data,
+      transformRequest: [],
+    });
+    await takeResults(parts, items, reply.results);
+    return reply;
+  } catch (error) {
+    if (hasStatus(error, 409)) return 'restored';
+    await workspace.outbox.noteFailure(
+      items.map((item) => item.id),
+      toProblem(error),
+    );
+    throw error;
+  } finally {
+    // Only a verdict changes what the screens show.
+    workspace.showOutbox(
+      items.filter((item) => workspace.outbox.entriesFor(item.entityId).some((entry) => entry.verdict)),
+    );
+  }
+}
+
+/** Sends the outbox in order, until nothing more can go or the server turns out to have been restored. */
+export async function pushOutbox(parts: SyncParts, onPage: (farmId: string, page: string) => Promise<void>) {
+  const { workspace } = parts;
   for (;;) {
     const { items, json } = nextBatch(workspace.outbox.entries);
-    if (!items.length) return 'sent';
-    const body = `{"epoch":${JSON.stringify(await epochOf(parts, items))},"items":${json}}`;
-    try {
-      const headers = { 'Content-Type': 'application/json' };
-      const { results } = await api.request<{ results: PushResult[] }>({
-        url: '/sync/outbox',
-        method: 'POST',
-        headers,
-        data: body,
-        transformRequest: [],
-      });
-      await takeResults(parts, items, results);
-    } catch (error) {
-      if (hasStatus(error, 409)) return 'restored';
-      await workspace.outbox.noteFailure(
-        items.map((item) => item.id),
-        toProblem(error),
-      );
-      throw error;
-    } finally {
-      // Only a verdict changes what the screens show.
-      workspace.showOutbox(
-        items.filter((item) => workspace.outbox.entriesFor(item.entityId).some((entry) => entry.verdict)),
-      );
-    }
+    const [farmId, otherFarmId] = new Set(items.map((item) => item.farmId));
+    if (!farmId) return 'sent';
+    const epoch = await epochOf(parts, items);
+    const since = otherFarmId ? undefined : workspace.view(farmId)?.replica.mark?.cursor;
+    const reply = await send(parts, items, `{"items":${json},${JSON.stringify({ epoch, since }).slice(1)}`);
+    if (reply === 'restored') return reply;
+    if (reply.page) await onPage(farmId, reply.page);
   }
 }

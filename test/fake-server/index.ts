@@ -116,7 +116,7 @@ export async function startFakeServer() {
     return writePage({
       mark,
       deleted,
-      lists: entities.map((entity) => [entity, packedList(records[entity].map((record) => JSON.stringify(record)))]),
+      lists: entities.map((entity) => [entity, packedList(records[entity])]),
       history: '',
     });
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { fromColumn, toColumn } from '../../domain/sync/columns';
-import { BLOCK_BREAK, BLOCK_RECORDS, jsonArray, packBlock, packedList, recordsIn } from '../../domain/sync/list-text';
+import { BLOCK_BREAK, BLOCK_RECORDS, jsonArray, packedList, recordsIn } from '../../domain/sync/list-text';
 import { square } from '../support/farm';
 
 const viaText = (value) => JSON.parse(JSON.stringify(value));
@@ -47,7 +47,12 @@ describe('records written as columns', () => {
     const read = recordsIn(packedList(fields.map((field) => JSON.stringify(field))));
     assert.equal(JSON.stringify(read), JSON.stringify(fields));
     assert.equal({ ...read[0] }.boundary, read[0].boundary);
-    assert.deepEqual(recordsIn(packBlock(read)), fields);
+    assert.deepEqual(recordsIn(packedList(read)), fields);
+  });
+
+  it('leaves out an undefined property, as JSON does', () => {
+    const products = Array.from({ length: 6 }, (_, index) => ({ id: String(index), costCurrency: undefined }));
+    assert.deepEqual(recordsIn(packedList(products)), viaText(products));
   });
 
   it('reads a list whole, cut at its breaks, or never packed', () => {

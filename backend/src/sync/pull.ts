@@ -1,8 +1,10 @@
 import type { User } from '../../../domain/account';
+import { sumBy } from '../../../domain/lists';
 import type { Actor } from '../../../domain/permissions';
-import { entities, type Entity, type RecordOf } from '../../../domain/records';
+import { entities, type Entity } from '../../../domain/records';
 import { revealTo, seesWhole } from '../../../domain/rules';
-import { jsonArray, packedList } from '../../../domain/sync/list-text';
+import type { WrittenRow } from '../../../domain/sync/ledger';
+import { asRecord, jsonArray, packedList, type Listed } from '../../../domain/sync/list-text';
 import { viewpointOf, type PageText } from '../../../domain/sync/page-text';
 import { formatStamp, parseStamp } from '../../../domain/sync/stamp';
 import type { Queryable } from '../database/pool';
@@ -31,24 +33,45 @@ const selections = {
 
 const stampOf = (given: string | undefined) => (given ? parseStamp(given) : 0);
 
-/** Sorts as many rows as fit on a page by kind. */
+/** A page's records by kind, as one viewer may see them. */
+class Contents {
+  readonly records: Partial<Record<Entity, Listed[]>> = {};
+  readonly deleted: PageText['deleted'] = {};
+
+  constructor(private readonly viewer: Actor) {}
+
+  add(id: string, entity: Entity, stored: Listed | null) {
+    const shown = stored && !seesWhole(entity, this.viewer) ? revealTo(this.viewer, entity, asRecord(stored)) : stored;
+    if (shown) (this.records[entity] ??= []).push(shown);
+    else (this.deleted[entity] ??= []).push(id);
+  }
+
+  lists(listOf: (items: Listed[]) => string): PageText['lists'] {
+    return entities.flatMap((entity) => (this.records[entity] ? [[entity, listOf(this.records[entity])]] : []));
+  }
+}
+
 function fillPage(rows: ChangedRow[], limit: number, viewer: Actor) {
-  const records: Partial<Record<Entity, string[]>> = {};
-  const deleted: PageText['deleted'] = {};
+  const contents = new Contents(viewer);
   let taken = 0;
   let chars = 0;
-  for (const [id, entity, , stored] of rows) {
+  for (const [id, entity, , json] of rows) {
     if (taken === limit || chars > PAGE_CHARS) break;
     taken += 1;
-    chars += stored?.length ?? 0;
-    const json =
-      stored && !seesWhole(entity, viewer)
-        ? JSON.stringify(revealTo(viewer, entity, JSON.parse(stored) as RecordOf) ?? undefined)
-        : stored;
-    if (json) (records[entity] ??= []).push(json);
-    else (deleted[entity] ??= []).push(id);
+    chars += json?.length ?? 0;
+    contents.add(id, entity, json);
   }
-  return { records, deleted, hasMore: taken < rows.length, last: Number(rows[taken - 1]?.[2] ?? 0) };
+  return { contents, hasMore: taken < rows.length, last: Number(rows[taken - 1]?.[2] ?? 0) };
+}
+
+/** The page that a device would pull next if nothing but these rows had been written since its cursor. */
+export function pageOfWrites(rows: WrittenRow[], viewer: Actor, epoch: string): PageText | undefined {
+  if (!rows.length || sumBy(rows, ({ json }) => json.length) > PAGE_CHARS) return undefined;
+  const contents = new Contents(viewer);
+  for (const { entity, record, deleted } of rows) contents.add(record.id, entity, deleted ? null : record);
+  const cursor = rows.reduce((last, { record }) => (record.updatedAt > last ? record.updatedAt : last), '');
+  const mark = { cursor, hasMore: false, viewpoint: viewpointOf(viewer), epoch };
+  return { mark, deleted: contents.deleted, lists: contents.lists(packedList), history: '' };
 }
 
 /** One page of a farm's changes. */
@@ -69,7 +92,7 @@ export async function pullChanges(db: Queryable, user: User, farmId: string, que
     return fillPage(rows, limit, actor);
   }
 
-  const { records, deleted, hasMore, last } = await select('current', stampOf(since));
+  const { contents, hasMore, last } = await select('current', stampOf(since));
   const past = historyBefore && !last ? await select('history', stampOf(query.historySince)) : undefined;
   const listOf = query.layout === 'columns' ? packedList : jsonArray;
   return {
@@ -84,11 +107,9 @@ export async function pullChanges(db: Queryable, user: User, farmId: string, que
         historySince: past ? formatStamp(past.last) : query.historySince,
       }),
     },
-    deleted,
-    lists: entities.flatMap((entity) =>
-      records[entity] ? [[entity, listOf(records[entity])] as [Entity, string]] : [],
-    ),
-    history: past?.records.job ? listOf(past.records.job) : '',
+    deleted: contents.deleted,
+    lists: contents.lists(listOf),
+    history: past?.contents.records.job ? listOf(past.contents.records.job) : '',
   };
 }
 

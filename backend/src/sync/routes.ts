@@ -37,7 +37,7 @@ export const syncRoutes: Routes = async (app, { pool }) => {
     { schema: { summary: 'Apply outbox items in order', body: PushRequest } },
     async ({ user, body }) => {
       if (body.epoch) await requireEpoch(pool, body.epoch);
-      return { results: await pushChanges(pool, user, body.items) };
+      return pushChanges(pool, user, body.items, body.since);
     },
   );
 };
