@@ -25,6 +25,8 @@ export const drawShape = ({ boundary, fill, stroke, strokeWidth }: MapShape) =>
     {
       pane: 'shapes',
       interactive: false,
+      // The scene has already left out what is far from the view, and the corners that cannot be seen.
+      noClip: true,
       smoothFactor: 0,
       fillColor: fill,
       fillOpacity: 1,
@@ -70,9 +72,13 @@ export class SquaredPaper extends L.GridLayer {
   }
 }
 
-/** Leaflet rounds each corner to a whole pixel, which makes a pivot's circle look hand-cut. */
+const toTenth = (pixels: number) => Math.round(pixels * 10) / 10;
+
+/** Leaflet rounds each corner to a whole pixel, which makes a pivot's circle look hand-cut. Tenths are enough. */
 export class SmoothMap extends L.Map {
   override latLngToLayerPoint(at: L.LatLngExpression) {
-    return this.project(at).subtract(this.getPixelOrigin());
+    const { x, y } = this.project(at);
+    const origin = this.getPixelOrigin();
+    return new L.Point(toTenth(x - origin.x), toTenth(y - origin.y));
   }
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { jobsDueByField } from '../../../domain/jobs/todo';
 import { countsInSeason } from '../../../domain/money/economics';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
@@ -10,7 +9,7 @@ import { Chip, ChipStrip } from '../../components/Chip';
 import { Stack } from '../../components/Layout';
 import { Page, Scroller } from '../../components/Page';
 import { TabStrip } from '../../components/TabStrip';
-import { useFarm, useSeason, useTable, useToday } from '../../hooks/useFarm';
+import { useFarm, useSeason } from '../../hooks/useFarm';
 import { space } from '../../theme';
 import { FarmFigures } from './FarmFigures';
 import { FieldRanking } from './FieldRanking';
@@ -24,9 +23,6 @@ export function EconomicsScreen() {
   const [tab, setTab] = useState<'farm' | 'fields'>('farm');
   const byField = useFieldEconomics(season?.id);
   const fields = useMemo(() => [...byField.values()].filter(countsInSeason), [byField]);
-  const jobs = useTable('job');
-  const today = useToday();
-  const due = useMemo(() => jobsDueByField(jobs.counted(), today), [jobs, today]);
 
   if (!can('seeMoney')) {
     return (
@@ -78,7 +74,7 @@ export function EconomicsScreen() {
           <FarmFigures fields={fields} onBudget={() => setTab('fields')} />
         </Scroller>
       ) : (
-        <FieldRanking fields={fields} due={due} seasonId={season.id} />
+        <FieldRanking fields={fields} seasonId={season.id} />
       )}
     </Page>
   );

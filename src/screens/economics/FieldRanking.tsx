@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { jobsDueByField } from '../../../domain/jobs/todo';
 import type { FieldEconomics } from '../../../domain/money/economics';
 import { financeTag } from '../../../domain/rules/finance';
 import { byName, matcher } from '../../../domain/search';
@@ -12,7 +13,7 @@ import { Row, Stack } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
 import { Pill, SyncPill } from '../../components/Pill';
 import { SearchBox } from '../../components/TextBox';
-import { useTable } from '../../hooks/useFarm';
+import { useTable, useToday } from '../../hooks/useFarm';
 import { useFormat } from '../../hooks/useFormat';
 import { useEconomicsFormat } from './useEconomicsFormat';
 
@@ -29,14 +30,16 @@ function scoreOf(figures: FieldEconomics, order: Order): number {
 
 interface Props {
   fields: FieldEconomics[];
-  due: Map<string, number>;
   seasonId: string;
 }
 
-export function FieldRanking({ fields, due, seasonId }: Props) {
+export function FieldRanking({ fields, seasonId }: Props) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<Order>('name');
+  const jobs = useTable('job');
+  const today = useToday();
+  const due = useMemo(() => jobsDueByField(jobs.counted(), today), [jobs, today]);
   const ranked = useMemo(
     () => [...fields].sort((a, b) => scoreOf(b, order) - scoreOf(a, order) || byName(a.field, b.field)),
     [fields, order],
