@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 /** When a submit last failed. Errors on screen at that moment ask to be scrolled to. */
@@ -17,7 +17,7 @@ export function useForm<V extends object>(initial: V, check: (values: V) => Form
   const [values, setValues] = useState(initial);
   const [submitted, setSubmitted] = useState(false);
   const errors = check(values);
-  const set = (change: Partial<V>) => setValues((before) => ({ ...before, ...change }));
+  const set = useCallback((change: Partial<V>) => setValues((before) => ({ ...before, ...change })), []);
 
   return {
     values,

@@ -141,3 +141,30 @@ test('audit: a manager downloads the farm, and staff are offered neither that no
   await expect(group(staff, 'Spray register')).toBeVisible();
   await expect(group(staff, /Margin report|Farm archive/)).toHaveCount(0);
 });
+
+test('a form that is being typed in keeps its words, and takes in a colleague’s application', async ({
+  farm,
+  device,
+}) => {
+  const productId = await farm.add('consultant', 'product', { name: 'Rustoff', modeOfAction: 'F3', reentryHours: 72 });
+  const page = await device(farm.users.consultant);
+  await openTab(page, 'Jobs');
+  await button(page, 'New job').click();
+  await chooseFields(page, ['North']);
+  await choose(page, 'Add a product', 'Rustoff');
+  await textbox(page, 'Rate').fill('1');
+
+  const applied = { stage: 'actual', status: 'done', appliedOn: day(0), lines: [farm.line(1, { productId })] };
+  await Promise.all([
+    textbox(page, 'Notes').pressSequentially('Headland first', { delay: 40 }),
+    farm.add('grower', 'job', farm.job({ ...applied, fieldIds: [farm.fieldIds[0]] })),
+  ]);
+  await expect(text(page, 'No entry')).toBeVisible();
+  await expect(group(page, 'Label checks')).toContainText('Same group (F3) twice running');
+
+  await textbox(page, 'Rate').fill('2');
+  await submitJob(page);
+  await expect
+    .poll(async () => (await farm.stored('job')).filter(({ stage }) => stage === 'recommendation'))
+    .toMatchObject([{ notes: 'Headland first', lines: [{ rate: 2 }] }]);
+});

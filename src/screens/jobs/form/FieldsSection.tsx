@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../components/Button';
 import { ErrorText } from '../../../components/Labelled';
@@ -12,11 +12,11 @@ import { useFormat } from '../../../hooks/useFormat';
 import { colours } from '../../../theme';
 import { Abridged } from '../Abridged';
 import { fieldSummary } from '../fieldSummary';
+import { sameDetails, type JobDetails } from './details';
 import { FieldPicker } from './FieldPicker';
-import type { JobFormState } from './useJobForm';
 import type { Coverage } from './values';
 
-export function FieldsSection({ form, among }: { form: JobFormState; among?: string[] }) {
+export const FieldsSection = memo(function FieldsSection({ form, among }: { form: JobDetails; among?: string[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
@@ -38,9 +38,9 @@ export function FieldsSection({ form, among }: { form: JobFormState; among?: str
       )}
     </Panel>
   );
-}
+}, sameDetails);
 
-function ChosenField({ form, id, field, coverage }: { form: JobFormState } & JobFormState['parts'][number]) {
+function ChosenField({ form, id, field, coverage }: { form: JobDetails } & JobDetails['parts'][number]) {
   const { t } = useTranslation();
   const format = useFormat();
   const { values } = form;

@@ -36,6 +36,15 @@ interface Kept {
   spray: SprayRecordForm['values'] | undefined;
 }
 
+/** After the form has appeared, and before its user can have started on it. */
+const LULL_MS = 100;
+
+/** The schemas are left out of the app's start, and would otherwise be loaded by its first save. */
+function loadSchemasSoon() {
+  const timer = setTimeout(() => void import('../../../../domain/records/validate'), LULL_MS);
+  return () => clearTimeout(timer);
+}
+
 /** The one form for writing any job, recording a plan's actuals and correcting an actual. It goes in a Resumable. */
 export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved }: Props) {
   const { t } = useTranslation();
@@ -54,6 +63,7 @@ export function JobForm({ title, subtitle, source, planFieldIds, notice, onSaved
   const spray = useSprayRecordForm({ job: jobs.get(id) ?? form.parent, assignments, appliedOn, seasonId, fieldIds });
   const resumeSpray = useEffectEvent(() => resumed?.spray && spray.set(resumed.spray));
   useEffect(() => resumeSpray(), []);
+  useEffect(() => loadSchemasSoon(), []);
 
   const kept: Kept = { job: values, spray: spray.changed ? spray.values : undefined };
   const label = [t(`common.stages.${stage}`), values.title || subtitle, form.parts[0]?.field?.name];

@@ -13,12 +13,12 @@ import { RateCheckPill } from '../../catalogue/RateCheckPill';
 import { RateInput } from '../../catalogue/RateInput';
 import { ProductDocButtons } from '../../library/ProductDocButtons';
 import { LineTotals } from '../Totals';
+import type { JobDetails } from './details';
 import { labelRangeText } from './labelRangeText';
 import type { LineReading } from './reading';
-import type { JobFormState } from './useJobForm';
 import type { LineValues } from './values';
 
-export function LineEditor({ form, reading }: { form: JobFormState; reading: LineReading }) {
+export function LineEditor({ form, reading }: { form: JobDetails; reading: LineReading }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useFarm();

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import type { GeoPoint } from '../../../../domain/records/parts';
 import { useTable } from '../../../hooks/useFarm';
 import { fieldUnder } from '../../scouting/fieldUnder';
 import { PositionPanel } from '../../scouting/PositionPanel';
-import type { JobFormState } from './useJobForm';
+import { sameDetails, type JobDetails } from './details';
 
-export function PositionSection({ form, locate }: { form: JobFormState; locate: boolean }) {
+export const PositionSection = memo(function PositionSection({ form, locate }: { form: JobDetails; locate: boolean }) {
   const fields = useTable('field');
   const { fieldIds, location } = form.values;
 
@@ -21,4 +22,4 @@ export function PositionSection({ form, locate }: { form: JobFormState; locate: 
   }
 
   return <PositionPanel optional value={location} onChange={place} onFound={locate ? placeIfOnSite : undefined} />;
-}
+}, sameDetails);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Product } from '../../../../domain/records';
@@ -12,11 +13,11 @@ import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../theme';
 import { ProductPicker } from '../../catalogue/ProductPicker';
 import { JobCost } from '../Totals';
+import { sameDetails, type JobDetails } from './details';
 import { LineEditor } from './LineEditor';
-import type { JobFormState } from './useJobForm';
 import { newLine } from './values';
 
-export function ProductsSection({ form }: { form: JobFormState }) {
+export const ProductsSection = memo(function ProductsSection({ form }: { form: JobDetails }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -62,6 +63,6 @@ export function ProductsSection({ form }: { form: JobFormState }) {
       {mix.lines.length === values.lines.length && <JobCost job={mix} areaHa={areaHa} />}
     </Panel>
   );
-}
+}, sameDetails);
 
 const styles = StyleSheet.create({ inHeading: { marginVertical: -space.md, marginRight: -space.sm } });

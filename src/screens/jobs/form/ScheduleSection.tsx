@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { seasonOn } from '../../../../domain/jobs/season';
 import { Choice } from '../../../components/Choice';
@@ -5,9 +6,13 @@ import { DateBox } from '../../../components/DateBox';
 import { Panel } from '../../../components/Panel';
 import { useSeason } from '../../../hooks/useFarm';
 import { AssignmentPicker } from './AssignmentPicker';
-import type { JobFormState } from './useJobForm';
+import { sameDetails, type JobDetails } from './details';
 
-export function ScheduleSection({ form: { date, seasonId, errors, values, isActual, set } }: { form: JobFormState }) {
+export const ScheduleSection = memo(function ScheduleSection({
+  form: { date, seasonId, errors, values, isActual, set },
+}: {
+  form: JobDetails;
+}) {
   const { t } = useTranslation();
   const { seasons } = useSeason();
   const season = seasons.find(({ id }) => id === seasonId);
@@ -36,10 +41,10 @@ export function ScheduleSection({ form: { date, seasonId, errors, values, isActu
       )}
     </Panel>
   );
-}
+}, sameDetails);
 
 /** An actual's date heads its form, as yesterday's work is so often written up today. */
-export function DateDoneSection({ form: { date, errors, set } }: { form: JobFormState }) {
+export function DateDoneSection({ form: { date, errors, set } }: { form: JobDetails }) {
   const { t } = useTranslation();
   return (
     <Panel>
