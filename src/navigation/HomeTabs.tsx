@@ -5,10 +5,11 @@ import { Icon, type IconName } from '../components/Icon';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { badgeText } from '../screens/messages/CountBadge';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { useUnreadMessages } from '../screens/messages/useUnreadMessages';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { colours, sizes, space, typeScale } from '../theme';
+import { colours, fonts, sizes, space, typeScale } from '../theme';
 import { whileLoading } from './whileLoading';
 
 export type TabRoutes = { Map: undefined; Jobs: undefined; Library: undefined; Messages: undefined; More: undefined };
@@ -42,6 +43,7 @@ export function HomeTabs() {
           marginHorizontal: -space.xs,
           maxWidth: '120%',
         },
+        tabBarBadgeStyle: { fontFamily: fonts.semibold, fontSize: typeScale.tiny.fontSize, maxWidth: sizes.touch },
         tabBarStyle: { height: sizes.touch + space.md + bottom, borderTopWidth: 2 },
       }}
     >
@@ -55,7 +57,10 @@ export function HomeTabs() {
       <Tabs.Screen
         name="Messages"
         component={MessagesScreen}
-        options={{ ...tab(t('common.tabs.messages'), 'chatbubbles-outline'), tabBarBadge: unread || undefined }}
+        options={{
+          ...tab(t('common.tabs.messages'), 'chatbubbles-outline'),
+          tabBarBadge: badgeText(unread) || undefined,
+        }}
       />
       <Tabs.Screen name="More" component={MoreScreen} options={tab(t('common.tabs.more'), 'grid-outline')} />
     </Tabs.Navigator>

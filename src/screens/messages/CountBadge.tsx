@@ -3,6 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../components/Text';
 import { colours, radii, space } from '../../theme';
 
+export const badgeText = (count: number) => (count > 99 ? '99+' : count);
+
 const SIZE = 20;
 
 /** How many are unread. It is nothing when none are. */
@@ -12,7 +14,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   return (
     <View role="img" aria-label={t('messages.unread', { count })} style={[styles.badge, style]}>
       <Text kind="tiny" colour="onDark" allowFontScaling={false}>
-        {count > 99 ? '99+' : count}
+        {badgeText(count)}
       </Text>
     </View>
   );
