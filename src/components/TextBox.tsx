@@ -78,7 +78,12 @@ export function NumberBox(props: InputProps & LabelledProps) {
   return <TextBox inputMode="decimal" maxLength={24} {...props} />;
 }
 
-export function SearchBox({ label, value, onChange }: Pick<InputProps, 'label' | 'value' | 'onChange'>) {
+export function SearchBox({
+  label,
+  value,
+  onChange,
+  ...focus
+}: Pick<InputProps, 'label' | 'value' | 'onChange' | 'onFocus' | 'onBlur'>) {
   const { t } = useTranslation();
   return (
     <BareInput
@@ -86,6 +91,7 @@ export function SearchBox({ label, value, onChange }: Pick<InputProps, 'label' |
       placeholder={label}
       value={value}
       onChange={onChange}
+      {...focus}
       icon="search-outline"
       autoCorrect={false}
       autoCapitalize="none"

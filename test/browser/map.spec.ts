@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { addFarm } from '../../dev/demo/tools';
+import { addFarm, addRecords } from '../../dev/demo/tools';
 import { contains, extentOf } from '../../domain/geometry/boundary';
 import { button, expect, group, openTab, test, text, textbox } from '../support/browser';
 import { makeUser, square } from '../support/farm';
@@ -57,6 +57,31 @@ test('the map’s costs follow a colleague’s actuals, in sight and from behind
   await expect(page.getByRole('tab', { name: 'Done · 2' })).toBeVisible();
   await openTab(page, 'Map');
   await expect(group(page, 'Legend')).toHaveText('$0.00/ha$30.00/ha');
+});
+
+test('a farm of many fields gets its pins and figures, and keeps the chosen outline on top', async ({
+  backend,
+  device,
+  farm,
+}) => {
+  const plots = Array.from({ length: 120 }, (_, n) => ({
+    name: `Plot ${n}`,
+    seasonId: farm.seasonId,
+    boundary: square(800 + n * 50, 400),
+  }));
+  await addRecords(backend.pool, farm.users.manager, farm.id, 'field', plots);
+  await farm.add('consultant', 'job', farm.job({ dueDate: today() }));
+  const page = await device(farm.users.grower, desk);
+  await expect(button(page, 'Recommendation: Weedaway')).toBeVisible();
+  await colourBy(page, 'Jobs due');
+  await expect(group(page, 'Legend')).toHaveText('0 due1 due');
+
+  const shapes = page.locator('.leaflet-shapes-pane path');
+  await page.getByTestId('field-row').first().click();
+  await expect.poll(() => shapes.count()).toBeLessThan(20);
+  await button(page, 'Show the whole farm').click();
+  await expect(shapes).toHaveCount(124);
+  await expect(shapes.last()).toHaveAttribute('stroke', '#FFFFFF');
 });
 
 test('staff are offered no money, and cannot change an active field', async ({ device, farm }) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { colourFor, NO_DATA_COLOUR, rgbAt } from '../../domain/colour-scale';
 import { cornersOf } from '../../domain/geometry/boundary';
+import { metresBetween } from '../../domain/geometry/plane';
 import { metresPerPoint, regionFitting, viewportOf } from '../../domain/geometry/viewport';
 import { clusterPins } from '../../src/screens/map/scene/clusters';
 import { fieldAt } from '../../src/screens/map/scene/hit';
@@ -59,6 +60,22 @@ test('2,000 pins become a few groups that still count them all', () => {
   const groups = clusterPins(pins)(viewOf(10_000));
   assert.ok(groups.length < 40, `${groups.length} groups`);
   assert.equal(groups.flatMap((group) => group.pins()).length, 2000);
+});
+
+test('a pin’s exact place is worked out only from close by, or when it stands alone', () => {
+  const asked = new Set();
+  const pins = Array.from({ length: 300 }, (_, n) => ({
+    id: String(n),
+    near: ground(n ? 500 : 30_000, 500),
+    get position() {
+      asked.add(n);
+      return ground(n ? 500 : 30_000, 700);
+    },
+  }));
+  const groupsIn = clusterPins(pins);
+  assert.deepEqual(groupsIn(viewOf(40_000)).find(({ count }) => count === 1).position, ground(30_000, 700));
+  assert.equal(asked.size, 1);
+  assert.ok(metresBetween(groupsIn(viewOf(1000))[0].position, ground(500, 700)) < 5);
 });
 
 test('a press finds the field in a hole, and a tiny field beside it', () => {

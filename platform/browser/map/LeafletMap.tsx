@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import * as L from 'leaflet';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Bounds } from '../../../domain/geometry/boundary';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/geometry/viewport';
 import type { MapViewProps } from '../../../src/services/map';
@@ -60,13 +60,12 @@ function useDrawing(
 export function LeafletMap({ label, region, creditInset, inline, onPress, onMoved, ...drawn }: MapViewProps) {
   const frame = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
-  const firstRegion = useEffectEvent(() => region);
   const pressed = useEffectEvent((at: L.LatLng) => onPress(toPosition(at)));
   const moved = useEffectEvent((to: L.LatLngBounds) =>
     onMoved([to.getWest(), to.getSouth(), to.getEast(), to.getNorth()]),
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!frame.current) return;
     const element = frame.current.appendChild(document.createElement('div'));
     Object.assign(element.style, { height: '100%', background: colours.ground });
@@ -80,7 +79,7 @@ export function LeafletMap({ label, region, creditInset, inline, onPress, onMove
       zoomSnap: 0,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
-    }).fitBounds(toLatLngBounds(firstRegion()));
+    });
     panes.forEach((name, index) => (created.createPane(name).style.zIndex = String(401 + index)));
     new SquaredPaper({ maxZoom: MAX_ZOOM }).addTo(created);
     const handlers: L.LeafletEventHandlerFnMap = {

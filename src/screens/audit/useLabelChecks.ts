@@ -4,7 +4,7 @@ import { remembering } from '../../../domain/labels/limits';
 import { treatmentsByField } from '../../../domain/labels/rotation';
 import { useTable, useToday } from '../../hooks/useFarm';
 import { moveToFirstError } from '../../hooks/useForm';
-import { jobsByField } from '../jobs/by-field';
+import { jobsOn } from '../jobs/by-field';
 import { useLookup } from './useLookup';
 
 /** A job's label checks while it is typed. `validate` is false while a passed limit still lacks its reason. */
@@ -18,7 +18,7 @@ export function useLabelChecks(typed: JobDraft & { limitReason: string }) {
   const { fieldIds } = typed;
   const needed = draft.lines.length > 0;
   const treatments = useMemo(() => {
-    const onFields = needed ? fieldIds.flatMap((id) => jobsByField(jobs).get(id) ?? []) : [];
+    const onFields = needed ? fieldIds.flatMap((id) => jobsOn(jobs, id)) : [];
     return treatmentsByField([...new Set(onFields)], today);
   }, [jobs, fieldIds, needed, today]);
   const known = useMemo(() => remembering(lookup), [lookup]);

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { Panel } from '../../components/Panel';
 import { useTable } from '../../hooks/useFarm';
-import { jobsByField } from '../jobs/by-field';
+import { jobsOn } from '../jobs/by-field';
 import { JobCard } from '../jobs/JobCard';
 
 const AT_FIRST = 4;
@@ -19,7 +19,7 @@ export function FieldJobs({ field, season }: { field: Field; season: Season }) {
   const table = useTable('job');
   const [shown, setShown] = useState(AT_FIRST);
   const jobs = useMemo(() => {
-    const here = (jobsByField(table).get(field.id) ?? []).filter((job) => job.seasonId === season.id);
+    const here = jobsOn(table, field.id).filter((job) => job.seasonId === season.id);
     const { todo, draft, done } = arrangeJobs(here, new Set());
     const ordered = new Set(here.flatMap((job) => (job.stage === 'work_order' && isLive(job) ? job.parentJobId : [])));
     return [...todo, ...draft, ...done].filter((job) => job.stage !== 'recommendation' || !ordered.has(job.id));

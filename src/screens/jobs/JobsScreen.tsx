@@ -7,6 +7,7 @@ import { Blank, Busy } from '../../components/Blank';
 import { Button, FloatingButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { Chip, ChipStrip } from '../../components/Chip';
+import { InSteps } from '../../components/InSteps';
 import { TabStrip } from '../../components/TabStrip';
 import { SearchBox } from '../../components/TextBox';
 import { toggled } from '../../components/Tick';
@@ -30,7 +31,10 @@ export function JobsScreen() {
   const [stages, setStages] = useState<Stage[]>([]);
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<JobSheet | null>(null);
-  const { byTab, stageCounts } = useJobList(tab, stages, useDeferredValue(query));
+  const [searching, setSearching] = useState(false);
+  const { byTab, stageCounts, textOf } = useJobList(tab, stages, useDeferredValue(query));
+  // The words of thousands of jobs are gathered between the tap on the search box and the first key.
+  const toGather = useDeferredValue(searching && !query ? byTab[tab] : undefined);
 
   function showAll() {
     setStages([]);
@@ -47,7 +51,13 @@ export function JobsScreen() {
         controls={
           <>
             <UnfinishedCard />
-            <SearchBox label={t('jobs.list.search')} value={query} onChange={setQuery} />
+            <SearchBox
+              label={t('jobs.list.search')}
+              value={query}
+              onChange={setQuery}
+              onFocus={() => setSearching(true)}
+              onBlur={() => setSearching(false)}
+            />
             <TabStrip
               tabs={listTabs.map((value) => ({
                 value,
@@ -89,6 +99,7 @@ export function JobsScreen() {
           )
         }
       />
+      {toGather && <InSteps items={toGather} atATime={500} work={textOf} />}
       <JobSheets sheet={sheet} onChange={setSheet} />
     </TabPage>
   );

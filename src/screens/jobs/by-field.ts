@@ -9,7 +9,9 @@ function indexBy(keysOf: (job: Job) => readonly string[]) {
   return (table: Table<'job'>, jobs = table.all()) => trackerOf(table.server)(jobs);
 }
 
-export const jobsByField = indexBy((job) => job.fieldIds);
-
 /** A field's list outlasts any change to plans. */
 export const actualsByField = indexBy((job) => (job.stage === 'actual' ? job.fieldIds : []));
+const othersByField = indexBy((job) => (job.stage === 'actual' ? [] : job.fieldIds));
+
+export const jobsOn = (table: Table<'job'>, fieldId: string) =>
+  [othersByField, actualsByField].flatMap((index) => index(table).get(fieldId) ?? []);

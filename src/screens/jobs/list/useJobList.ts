@@ -58,6 +58,6 @@ export function useJobList(tab: ListTab, stages: Stage[], query: string) {
     const stageCounts = { observation: 0, recommendation: 0, work_order: 0, actual: 0 };
     for (const job of found[tab] ?? []) stageCounts[job.stage] += 1;
     // Closed jobs are read a moment after the farm opens, and Done shows nothing rather than part of them.
-    return { byTab: { ...byTab, done: hasHistory ? byTab.done : undefined }, stageCounts };
-  }, [arranged, found, tab, stages, hasHistory]);
+    return { byTab: { ...byTab, done: hasHistory ? byTab.done : undefined }, stageCounts, textOf };
+  }, [arranged, found, tab, stages, hasHistory, textOf]);
 }

@@ -1,12 +1,14 @@
 import { memo, startTransition, Suspense, useEffect, useMemo } from 'react';
 import { jobsDueByField } from '../../../../domain/jobs/todo';
 import type { FieldEconomics } from '../../../../domain/money/economics';
+import type { Field } from '../../../../domain/records';
 import { once } from '../../../../domain/remember';
 import type { Restrictions } from '../../../../domain/spray/track-restrictions';
+import { InSteps } from '../../../components/InSteps';
 import { useSeason, useTable, useToday } from '../../../hooks/useFarm';
 import { useRestrictions } from '../../audit/useRestrictions';
 import { seasonCost, useFieldEconomics } from '../../economics/useFieldEconomics';
-import { actualsByField, jobsByField } from '../../jobs/by-field';
+import { actualsByField } from '../../jobs/by-field';
 
 /** What the farm's jobs add up to, by field id. */
 export interface Figures {
@@ -19,8 +21,6 @@ interface Props {
   onChange(figures: Figures): void;
 }
 
-const FIELDS_AT_A_TIME = 20;
-
 /** Figures wait for every past job to be read. Waiting here lets the map be drawn first. */
 export const FarmFigures = memo(function FarmFigures(props: Props) {
   return (
@@ -31,31 +31,16 @@ export const FarmFigures = memo(function FarmFigures(props: Props) {
   );
 });
 
-/**
- * A large farm's figures take longer than a key press may wait. React can pause between components, so each Step works
- * out a few fields, and the Reporter then finds them all remembered.
- */
+/** Works out a few fields at a time, so that the Reporter and a field's own screen find them remembered. */
 function Workings() {
-  const [jobs, fields] = [useTable('job'), useTable('field').all()];
+  const [jobs, fields] = [useTable('job'), useTable('field')];
   const { season } = useSeason();
   const restrictions = useRestrictions();
-  const workOut = (start: number) => {
-    for (const { id } of fields.slice(start, start + FIELDS_AT_A_TIME)) {
-      restrictions.get(id);
-      if (season) seasonCost(actualsByField(jobs).get(id), id, season.id);
-    }
-  };
-  return (
-    <>
-      {fields.map((_, index) => index % FIELDS_AT_A_TIME === 0 && <Step key={index} work={() => workOut(index)} />)}
-      <Step work={() => jobsByField(jobs)} />
-    </>
-  );
-}
-
-function Step({ work }: { work(): unknown }) {
-  work();
-  return null;
+  function workOut({ id }: Field) {
+    restrictions.get(id);
+    if (season) seasonCost(actualsByField(jobs).get(id), id, season.id);
+  }
+  return <InSteps items={fields.all()} atATime={10} work={workOut} />;
 }
 
 function Reporter({ onChange }: Props) {

@@ -32,6 +32,8 @@ interface Props extends Pick<MapContent, 'images' | 'dots'> {
   ref: RefObject<MapHandle | null>;
 }
 
+/** These get their pins at once. Their names show, and would be seen to make way for pins that came later. */
+const FEW_FIELDS = 100;
 const CONTROL_ROOM = sizes.touch + space.xl;
 
 /** The farm's map with everything that floats over it. */
@@ -42,8 +44,9 @@ export function HomeMap({ rows, tucked, onFigures, chosenId, onChoose, toggles, 
   const { self, locate } = useOwnPosition();
   // Fields, then pins, then the figures that need every past job. Each would hold up the one before.
   const [shown, setShown] = useState(false);
-  const withPins = useAfterFrame(shown);
-  const withFigures = useAfterFrame(withPins);
+  const drawn = useAfterFrame(shown);
+  const withPins = drawn || rows.length <= FEW_FIELDS;
+  const withFigures = useAfterFrame(shown && withPins);
   const { pins, openPin } = useMapPins(withPins ? toggles : []);
   const [toggling, setToggling] = useState(false);
   const chosenIds = useMemo(() => (chosenId ? [chosenId] : []), [chosenId]);

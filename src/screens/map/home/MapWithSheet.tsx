@@ -29,7 +29,8 @@ const PANEL_WIDTH = 360;
 const HANDLE_HEIGHT = 24;
 /** The map ends this far above the foot of the screen, which the sheet covers even at its lowest. */
 const MAP_FOOT = 96;
-const USUAL_HEAD = 132;
+/** If the head measures anything else, the sheet has to move and the map to be drawn again. */
+const USUAL_HEAD = 126;
 
 /** A map under a sheet with three heights, or from 720 points wide beside a panel. */
 export function MapWithSheet(props: Props) {

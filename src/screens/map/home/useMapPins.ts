@@ -12,6 +12,7 @@ import { useOpenChains, useSeason, useTable } from '../../../hooks/useFarm';
 import { tones } from '../../../theme';
 import { chainOf } from '../../jobs/chainOf';
 import { jobTitle, stageLooks } from '../../jobs/JobCard';
+import { middleOf } from '../scene/shapes';
 import type { MapPin } from '../scene/types';
 import type { Toggle } from './useShownLayers';
 
@@ -21,6 +22,13 @@ const LABEL_LENGTH = 80;
 const aboveName = remembered((boundary: Boundary) => {
   const { centre, radiusM } = innerCircle(boundary);
   return planeAround(centre).toPosition([0, radiusM * 0.6]);
+});
+
+const placeIn = (boundary: Boundary) => ({
+  near: middleOf(boundary),
+  get position() {
+    return aboveName(boundary);
+  },
 });
 
 /** Pins for the work still to do, the season's observations and dropped pins, and the way to open each. */
@@ -33,11 +41,9 @@ export function useMapPins(toggles: readonly Toggle[]) {
 
   const pins = useMemo(() => {
     if (!withJobs && !withObservations) return [];
-    function placeOf(job: Job) {
-      if (job.location) return job.location.coordinates;
+    function fieldOf(job: Job) {
       const left = isPlan(job) && job.fieldIds.length > 1 ? openFieldIds(job, chainOf(jobs, job)) : [];
-      const field = fields.get(left[0] ?? job.fieldIds[0]);
-      return field && aboveName(field.boundary);
+      return fields.get(left[0] ?? job.fieldIds[0]);
     }
     const inSeason = jobs.all().filter((job) => job.stage !== 'actual' && job.seasonId === seasonId);
     const work = withJobs ? openWork(inSeason.filter(({ stage }) => stage !== 'observation')) : [];
@@ -46,9 +52,12 @@ export function useMapPins(toggles: readonly Toggle[]) {
     );
 
     const jobPins = [...work, ...(withObservations ? seen : [])].flatMap((job): MapPin[] => {
-      const [position, { icon, tone }] = [placeOf(job), stageLooks[job.stage]];
+      const { icon, tone } = stageLooks[job.stage];
       const label = () => `${t(`common.stages.${job.stage}`)}: ${jobTitle(t, job)}`;
-      return position ? [{ id: job.id, position, icon, label, colour: tones[tone].ink }] : [];
+      const pin = { id: job.id, icon, label, colour: tones[tone].ink };
+      if (job.location) return [{ ...pin, position: job.location.coordinates }];
+      const field = fieldOf(job);
+      return field ? [Object.assign(placeIn(field.boundary), pin)] : [];
     });
     const notePins = (withObservations ? dropped.all() : []).map(({ id, point, note }): MapPin => ({
       id,

@@ -17,6 +17,8 @@ export interface MapField {
 export interface MapPin {
   id: string;
   position: Position;
+  /** Stands in from far away for a position that is slow to work out. */
+  near?: Position;
   colour: string;
   /** For screen readers, and written beneath the pin if it is `named`. Most pins are in a group, and are never asked. */
   label(): string;
