@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { schemas } from '../../../../domain/records/schemas';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
 import { flash } from '../../../components/prompts';
@@ -39,9 +40,9 @@ interface Kept {
 /** After the form has appeared, and before its user can have started on it. */
 const LULL_MS = 100;
 
-/** The schemas are left out of the app's start, and would otherwise be loaded by its first save. */
+/** A module runs when it is first used, so the first save would otherwise wait for the schemas to be built. */
 function loadSchemasSoon() {
-  const timer = setTimeout(() => void import('../../../../domain/records/validate'), LULL_MS);
+  const timer = setTimeout(() => schemas.job, LULL_MS);
   return () => clearTimeout(timer);
 }
 
