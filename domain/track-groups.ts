@@ -1,4 +1,4 @@
-import { keptIn } from './remember';
+import { keptIn } from './remembered';
 
 /**
  * Keeps a long list grouped while it changes. Only the items that differ from the last list's are looked at, and a

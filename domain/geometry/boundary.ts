@@ -2,7 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import geodesic from 'geographiclib-geodesic';
 import polylabel from 'polylabel';
 import type { Boundary, Position } from '../records/parts';
-import { remembered } from '../remember';
+import { perObject } from '../remembered';
 import { planeAround, signedArea } from './plane';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
@@ -66,7 +66,7 @@ export const overlaps = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] &
 export const within = (bounds: Bounds, [x, y]: Position) =>
   x >= bounds[0] && x <= bounds[2] && y >= bounds[1] && y <= bounds[3];
 
-export const extentOf = remembered((boundary: Boundary): Bounds => boundsOf(cornersOf(boundary)) ?? [0, 0, 0, 0]);
+export const extentOf = perObject((boundary: Boundary): Bounds => boundsOf(cornersOf(boundary)) ?? [0, 0, 0, 0]);
 
 export const diagonalOf = ([west, south, east, north]: Bounds): Position[] => [
   [west, south],
@@ -81,7 +81,7 @@ export const contains = (boundary: Boundary, position: Position) =>
   within(extentOf(boundary), position) && booleanPointInPolygon(position, boundary);
 
 /** The largest circle that fits in the largest part. */
-export const innerCircle = remembered((boundary: Boundary) => {
+export const innerCircle = perObject((boundary: Boundary) => {
   const size = ([outer = []]: Position[][]) => Math.abs(signedArea(outer));
   const rings = partsOf(boundary).reduce((largest, part) => (size(part) > size(largest) ? part : largest));
   const plane = planeAround(rings[0]?.[0] ?? [0, 0]);

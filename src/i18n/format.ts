@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { fromCalendarDate } from '../../domain/dates';
 import { numberToInput, parseNumber, type NumberKind } from '../../domain/numbers';
-import { keptIn, once } from '../../domain/remember';
+import { keptIn, once } from '../../domain/remembered';
 import {
   HA_PER_ACRE,
   KG_PER_POUND,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { actorOf } from '../../domain/account';
 import { can } from '../../domain/permissions';
-import { once } from '../../domain/remember';
+import { once } from '../../domain/remembered';
 import { Blank, Busy } from '../components/Blank';
 import { Button } from '../components/Button';
 import { useCrash } from '../hooks/useCrash';

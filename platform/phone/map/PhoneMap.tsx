@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Overlay, Polygon, Polyline, type LatLng, type Region } from 'react-native-maps';
 import { partsOf, type Bounds } from '../../../domain/geometry/boundary';
 import type { Boundary, Position } from '../../../domain/records/parts';
-import { remembered } from '../../../domain/remember';
+import { perObject } from '../../../domain/remembered';
 import type { MapMarker, MapShape, MapViewProps } from '../../../src/services/map';
 import { colours } from '../../../src/theme';
 
@@ -31,7 +31,7 @@ const toBounds = ({ longitude, latitude, longitudeDelta, latitudeDelta }: Region
 ];
 
 /** The same arrays for as long as a boundary lives, so that a new colour sends no corner to the native map again. */
-const polygonsOf = remembered((boundary: Boundary) =>
+const polygonsOf = perObject((boundary: Boundary) =>
   partsOf(boundary).map(([outer = [], ...holes]) => ({
     coordinates: outer.map(toLatLng),
     holes: holes.map((hole) => hole.map(toLatLng)),

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { yieldsFromLayers } from '../../../domain/layers/field-yield';
 import { costsToDate, fieldEconomics, type FieldEconomics } from '../../../domain/money/economics';
 import type { Job } from '../../../domain/records';
-import { keptIn, remembered } from '../../../domain/remember';
+import { keptIn, perObject } from '../../../domain/remembered';
 import { financeTag } from '../../../domain/rules/finance';
 import { useTable } from '../../hooks/useFarm';
 import { actualsByField } from '../jobs/by-field';
 
-const costsBySeason = remembered(() => new Map<string, ReturnType<typeof costsToDate>>());
+const costsBySeason = perObject(() => new Map<string, ReturnType<typeof costsToDate>>());
 
 /** A field's season is summed once for every screen, and again only when one of the field's actuals changes. */
 export function seasonCost(actuals: readonly Job[] = [], fieldId: string, seasonId: string) {

@@ -1,11 +1,11 @@
 import type { Job } from '../../../domain/records';
-import { remembered } from '../../../domain/remember';
+import { perObject } from '../../../domain/remembered';
 import { trackGroups } from '../../../domain/track-groups';
 import type { Table } from '../../store/table';
 
 /** Every screen of a farm shares one index, which follows its table from change to change. */
 function indexBy(keysOf: (job: Job) => readonly string[]) {
-  const trackerOf = remembered(() => trackGroups(keysOf));
+  const trackerOf = perObject(() => trackGroups(keysOf));
   return (table: Table<'job'>, jobs = table.all()) => trackerOf(table.server)(jobs);
 }
 

@@ -40,7 +40,7 @@ interface Props extends MapContent {
   onPress?(position: Position, fieldId: string | undefined): void;
   onPressField?(id: string): void;
   onPressPin?(id: string): void;
-  /** Called once the map's size is known, and it is being drawn. */
+  /** Called when the map is given a size, which is when it is drawn. */
   onShown?(): void;
   ref?: Ref<MapHandle>;
 }

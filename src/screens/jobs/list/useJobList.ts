@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { arrangeJobs, type ListTab } from '../../../../domain/jobs/list';
 import type { Job } from '../../../../domain/records';
 import type { Stage } from '../../../../domain/records/job';
-import { remembered } from '../../../../domain/remember';
+import { perObject } from '../../../../domain/remembered';
 import { fold } from '../../../../domain/search';
 import { useCrash } from '../../../hooks/useCrash';
 import { useFarm, useTable, useWatched } from '../../../hooks/useFarm';
@@ -12,7 +12,7 @@ import { useOwnOperatorIds } from '../useOwnOperatorIds';
 
 /** The words that find a job. They are folded once, not on every keystroke. */
 function searchIndex(fields: Table<'field'>, operators: Table<'operator'>, assets: Table<'asset'>) {
-  return remembered((job: Job) => {
+  return perObject((job: Job) => {
     let text = `${job.title} ${job.notes} ${job.authorName}`;
     const add = (words = '') => (text += ` ${words}`);
     for (const { product } of job.lines) if (product) add(`${product.name} ${product.activeIngredient}`);

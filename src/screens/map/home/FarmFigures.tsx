@@ -1,8 +1,8 @@
-import { memo, startTransition, Suspense, useEffect, useMemo } from 'react';
+import { memo, startTransition, Suspense, useLayoutEffect, useMemo, useRef } from 'react';
 import { jobsDueByField } from '../../../../domain/jobs/todo';
 import type { FieldEconomics } from '../../../../domain/money/economics';
 import type { Field } from '../../../../domain/records';
-import { once } from '../../../../domain/remember';
+import { once } from '../../../../domain/remembered';
 import type { Restrictions } from '../../../../domain/spray/track-restrictions';
 import { InSteps } from '../../../components/InSteps';
 import { useSeason, useTable, useToday } from '../../../hooks/useFarm';
@@ -46,12 +46,17 @@ function Workings() {
 function Reporter({ onChange }: Props) {
   const jobs = useTable('job');
   const today = useToday();
-  const economics = useFieldEconomics(useSeason().season?.id);
+  const seasonId = useSeason().season?.id;
+  const economics = useFieldEconomics(seasonId);
   const restrictions = useRestrictions();
   const due = useMemo(() => once(() => jobsDueByField(jobs.counted(), today)), [jobs, today]);
-  useEffect(
-    () => startTransition(() => onChange({ economics, restrictions, due })),
-    [onChange, economics, restrictions, due],
-  );
+  const reportedSeasonId = useRef(seasonId);
+  useLayoutEffect(() => {
+    const report = () => onChange({ economics, restrictions, due });
+    // One season's figures must not be seen under another's name, even for a frame.
+    if (seasonId === reportedSeasonId.current) startTransition(report);
+    else report();
+    reportedSeasonId.current = seasonId;
+  }, [onChange, seasonId, economics, restrictions, due]);
   return null;
 }

@@ -7,7 +7,7 @@ import { isPlan, openFieldIds } from '../../../../domain/jobs/chain';
 import { openWork } from '../../../../domain/jobs/todo';
 import type { Job } from '../../../../domain/records';
 import type { Boundary } from '../../../../domain/records/parts';
-import { remembered } from '../../../../domain/remember';
+import { perObject } from '../../../../domain/remembered';
 import { useOpenChains, useSeason, useTable } from '../../../hooks/useFarm';
 import { tones } from '../../../theme';
 import { chainOf } from '../../jobs/chainOf';
@@ -19,7 +19,7 @@ import type { Toggle } from './useShownLayers';
 const LABEL_LENGTH = 80;
 
 /** Inside the field, above where its name is written. */
-const aboveName = remembered((boundary: Boundary) => {
+const aboveName = perObject((boundary: Boundary) => {
   const { centre, radiusM } = innerCircle(boundary);
   return planeAround(centre).toPosition([0, radiusM * 0.6]);
 });

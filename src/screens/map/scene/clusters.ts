@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { grown, MAX_ZOOM, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Position } from '../../../../domain/records/parts';
-import { keptIn } from '../../../../domain/remember';
+import { keptIn } from '../../../../domain/remembered';
 import type { MapPin } from './types';
 
 export interface PinGroup {

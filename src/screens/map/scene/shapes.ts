@@ -2,7 +2,7 @@ import { extentOf, mapRings, overlaps, within } from '../../../../domain/geometr
 import { simplified } from '../../../../domain/geometry/simplify';
 import { grown, metresPerPoint, toScreen, type Viewport } from '../../../../domain/geometry/viewport';
 import type { Boundary, Position } from '../../../../domain/records/parts';
-import { keptIn, remembered } from '../../../../domain/remember';
+import { keptIn, perObject } from '../../../../domain/remembered';
 import type { MapCircle, MapShape } from '../../../services/map';
 import { colours } from '../../../theme';
 import { faded, mapColours } from '../map-theme';
@@ -15,7 +15,7 @@ const SMALLEST_FIELD = 5;
 /** A dot's radius in points, which grows as the map is zoomed in. */
 const dotRadiusAt = (zoom: number) => Math.min(Math.max((zoom - 11) * 2, 4), 8);
 
-const sizeAtZoomZero = remembered((boundary: Boundary) => {
+const sizeAtZoomZero = perObject((boundary: Boundary) => {
   const [west, south, east, north] = extentOf(boundary);
   const [[left, bottom], [right, top]] = [toScreen([west, south], 0), toScreen([east, north], 0)];
   return { width: right - left, height: bottom - top };
@@ -37,7 +37,7 @@ export function middleOf(boundary: Boundary): Position {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-const looksOf = remembered(() => new Map<string, MapShape>());
+const looksOf = perObject(() => new Map<string, MapShape>());
 
 /** Fields as shapes. `hollow` lets a layer beneath them show. One that looks as before is not drawn again. */
 export const fieldShapes = (fields: readonly MapField[], hollow: boolean): MapShape[] =>
@@ -64,7 +64,7 @@ export const highlightShapes = (fields: readonly MapField[], hollow: boolean): M
     { id: `${id}/chosen`, boundary, fill: mapColours.clear, stroke: mapColours.chosenOutline, strokeWidth: 2.5 },
   ]);
 
-const outlinesOf = remembered(() => new Map<number, Boundary>());
+const outlinesOf = perObject(() => new Map<number, Boundary>());
 
 const outlineAt = (boundary: Boundary, level: number) =>
   keptIn(outlinesOf(boundary), level, () =>
