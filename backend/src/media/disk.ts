@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Files are named by their content, so a stored file is never overwritten with other bytes. */
@@ -9,6 +9,13 @@ async function partialsFolder(mediaDir: string) {
   const folder = path.join(mediaDir, 'partial');
   await mkdir(folder, { recursive: true });
   return folder;
+}
+
+/** Until its folder is flushed, a power cut can take a new name away. Windows cannot flush a folder. */
+async function flushFolder(folder: string) {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Streams bytes to disk. The file appears under its name only once it is whole, flushed and passed by `vet`. */
@@ -31,8 +38,10 @@ export async function writeToDisk(
     await writeFile(partial, measured(), { flush: true });
     const sha256 = hash.digest('hex');
     await vet?.(sha256);
-    await mkdir(path.dirname(pathOf(mediaDir, sha256)), { recursive: true });
-    await rename(partial, pathOf(mediaDir, sha256));
+    const file = pathOf(mediaDir, sha256);
+    const madeFolder = await mkdir(path.dirname(file), { recursive: true });
+    await rename(partial, file);
+    await Promise.all([flushFolder(path.dirname(file)), madeFolder && flushFolder(mediaDir)]);
     return { sha256, size };
   } catch (error) {
     await rm(partial, { force: true });
