@@ -1,14 +1,15 @@
+import { encode } from 'fast-png';
 import { rgbAt, shareOf } from '../../../../domain/colour-scale';
 import { maskOf, type Grid } from '../../../../domain/layers/grid';
 import { colourRange } from '../../../../domain/layers/spread';
 import type { Boundary } from '../../../../domain/records/parts';
-import { paletteImage } from './png';
 
 const MAX_PIXELS = 200_000;
 
 /** Few enough shades that the picture packs small and its bands read as contours. */
 const SHADES = 16;
-const palette = Array.from({ length: SHADES }, (_, shade) => rgbAt(shade / (SHADES - 1)));
+const CLEAR = [0, 0, 0, 0];
+const palette = [CLEAR, ...Array.from({ length: SHADES }, (_, shade) => [...rgbAt(shade / (SHADES - 1)), 255])];
 
 /** For each pixel along one side: its own cell, the neighbour on its side of the centre, and that neighbour's pull. */
 function blendsAlong(cells: number, zoom: number) {
@@ -57,5 +58,5 @@ export function paintGrid({ bounds, columns, rows, values }: Grid, boundary: Bou
   blendsAlong(rows, zoom).forEach((y, line) =>
     paintLine(pixels.subarray(line * width, (line + 1) * width), levels, columns, across, y),
   );
-  return paletteImage(pixels, width, palette);
+  return encode({ width, height: rows * zoom, data: pixels, channels: 1, palette });
 }
