@@ -58,5 +58,5 @@ export function paintGrid({ bounds, columns, rows, values }: Grid, boundary: Bou
   blendsAlong(rows, zoom).forEach((y, line) =>
     paintLine(pixels.subarray(line * width, (line + 1) * width), levels, columns, across, y),
   );
-  return encode({ width, height: rows * zoom, data: pixels, channels: 1, palette });
+  return encode({ width, height: rows * zoom, data: pixels, channels: 1, palette }, { zlib: { level: 1, mem: 0 } });
 }
