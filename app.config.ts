@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Fieldfare',
   slug: 'fieldfare',
   scheme: 'fieldfare',
-  version: '1.0.0',
+  version: '1.1.0',
   userInterfaceStyle: 'light',
   icon: './src/assets/icon.png',
   locales: Object.fromEntries(['en', 'es', 'pt-BR'].map((language) => [language, `${CONFIG}/${language}.json`])),

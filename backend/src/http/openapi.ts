@@ -7,7 +7,7 @@ export async function describeApi(app: FastifyInstance) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Fieldfare', version: '1.0.0' },
+      info: { title: 'Fieldfare', version: '1.1.0' },
       components: {
         schemas: schemas as Record<string, object>,
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
