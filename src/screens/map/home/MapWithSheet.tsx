@@ -75,9 +75,11 @@ function Stacked({ head, body, children, ref }: Props) {
     },
   }));
 
-  // A screen behind another measures zero, which must not move the sheet.
+  // In a browser a screen behind another measures zero, and on its return the sheet would slide down over the map.
+  // So a lowered sheet is taken away meanwhile. A raised one stays, with its search and its place in the list.
+  const measure = (height: number) => (height || !level) && setRoom(height);
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout.height)}>
+    <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => measure(layout.height)}>
       <View style={styles.map}>{children(Math.max(lowest - MAP_FOOT, 0))}</View>
       {room > 0 && (
         <BottomSheet
