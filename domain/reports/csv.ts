@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { inChunks } from '../lists';
 import { decimalMark } from '../numbers';
 
 export type CsvValue = string | number | null | undefined;
@@ -24,8 +25,8 @@ export function writeCsv(rows: CsvValue[][], locale: string): Uint8Array {
   const asText = (value: CsvValue) => (typeof value === 'number' ? digitsOf(value).replace('.', mark) : value || null);
   const settings = { delimiter: mark === ',' ? ';' : ',', quotes: true, escapeFormulae: FORMULA };
   const parts = ['\uFEFF'];
-  for (let from = 0; from < rows.length; from += BATCH_ROWS) {
-    const batch = rows.slice(from, from + BATCH_ROWS).map((row) => row.map(asText));
+  for (const some of inChunks(rows, BATCH_ROWS)) {
+    const batch = some.map((row) => row.map(asText));
     parts.push([Papa.unparse(batch, settings), '\r\n'].join(''));
   }
   return new TextEncoder().encode(parts.join(''));

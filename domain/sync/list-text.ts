@@ -1,5 +1,6 @@
 import { inChunks } from '../lists';
 import type { Entity, RecordOf } from '../records';
+import { once } from '../remembered';
 import { fromColumn, toColumn, type Column } from './columns';
 
 // A list of records is either a JSON array, or blocks of records that are each written as one column.
@@ -31,8 +32,7 @@ const withBoundaryAsText = (record: RecordOf) =>
 
 function parseBoundaryOnRead(record: { boundary?: string }) {
   const text = record.boundary;
-  let parsed: unknown;
-  return text ? Object.defineProperty(record, 'boundary', { get: () => (parsed ??= JSON.parse(text)) }) : record;
+  return text ? Object.defineProperty(record, 'boundary', { get: once((): unknown => JSON.parse(text)) }) : record;
 }
 
 function packBlock(items: Listed[]) {

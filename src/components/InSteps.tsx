@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { inChunks } from '../../domain/lists';
 
 interface Props<T> {
   items: readonly T[];
@@ -13,9 +14,7 @@ interface Props<T> {
  * transition between components, so each step is one.
  */
 function Steps<T>({ items, atATime, work }: Props<T>): ReactNode {
-  return Array.from({ length: Math.ceil(items.length / atATime) }, (_, step) => (
-    <Step key={step} items={items.slice(step * atATime, (step + 1) * atATime)} work={work} />
-  ));
+  return inChunks(items, atATime).map((some, step) => <Step key={step} items={some} work={work} />);
 }
 
 export const InSteps = memo(Steps) as typeof Steps;

@@ -1,3 +1,4 @@
+import { inChunks } from '../../../domain/lists';
 import type { Actor } from '../../../domain/permissions';
 import type { Entity, RecordOf } from '../../../domain/records';
 import type { RecordMeta } from '../../../domain/records/parts';
@@ -20,8 +21,8 @@ export async function openRecords(db: Queryable, farmId: string, viewer: Actor):
   );
   return async function* <E extends Entity>(entity: E) {
     const ids = rows.filter((row) => row.entity === entity).map((row) => row.id);
-    for (let first = 0; first < ids.length; first += BATCH) {
-      const batch = await rowsById(db, farmId, ids.slice(first, first + BATCH));
+    for (const some of inChunks(ids, BATCH)) {
+      const batch = await rowsById(db, farmId, some);
       const records = batch.filter(({ deleted }) => !deleted).map(({ record }) => record as RecordMeta as RecordOf<E>);
       yield records.map((record) => revealTo(viewer, entity, record)).filter((record) => record !== null);
     }

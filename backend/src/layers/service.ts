@@ -4,6 +4,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { LayerChoice, LayerPreview, MadeLayer } from '../../../domain/layers/import';
+import { inChunks } from '../../../domain/lists';
 import type { Parts } from '../http/context';
 import { writeToDisk } from '../media/disk';
 import { insertMedia, type MediaFile } from '../media/repository';
@@ -82,8 +83,8 @@ export async function finishImport(parts: Parts, begun: LayerImport, choice: Lay
   return withProgress(parts, importId, async (percentDone) => {
     const made = await run('makeLayers', spoolFolder(settings.MEDIA_DIR, importId), choice, fields, percentDone);
     const layers: MadeLayer[] = [];
-    while (made.length) {
-      const writing = made.splice(0, LAYERS_AT_ONCE).map(async ({ fieldId, facts, file, image, ...cleaning }) => {
+    for (const some of inChunks(made, LAYERS_AT_ONCE)) {
+      const writing = some.map(async ({ fieldId, facts, file, image, ...cleaning }) => {
         const [fileKey, imageKey] = await Promise.all([
           write(file, 'layer.gz', 'application/gzip'),
           image && write(image, 'layer.png', 'image/png'),
